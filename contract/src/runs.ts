@@ -1,0 +1,30 @@
+import * as z from "zod";
+import { ById, Id, Timestamp } from "./fields.ts";
+import { route } from "./route.ts";
+
+export const RunStatus = z.enum(["queued", "running", "succeeded", "failed"]);
+export type RunStatus = z.infer<typeof RunStatus>;
+
+export const Run = z.object({
+  id: Id,
+  taskId: Id.nullable(),
+  connectionId: Id.nullable(),
+  /** The task's title, or else the connection's label, when the run began. */
+  label: z.string(),
+  status: RunStatus,
+  startedAt: Timestamp,
+  endedAt: Timestamp.nullable(),
+  logDocumentId: Id.nullable(),
+  summary: z.string().nullable(),
+  error: z.string().nullable(),
+});
+export type Run = z.infer<typeof Run>;
+
+export const getRun = route({
+  method: "GET",
+  path: "/api/runs/:id",
+  summary: "One run.",
+  input: ById,
+  output: Run,
+  staleOn: ["runs"],
+});

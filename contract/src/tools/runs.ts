@@ -1,0 +1,48 @@
+import * as z from "zod";
+import { Outcome } from "../comments.ts";
+import { Id, text } from "../fields.ts";
+import { limits } from "../limits.ts";
+import { MemoryKind } from "../memories.ts";
+import { tool } from "../route.ts";
+import { FolderReference } from "./fields.ts";
+
+export const Instruction = z.object({
+  id: Id,
+  document_id: Id,
+  document_title: z.string(),
+  body: z.string(),
+  quote: z.string().nullable(),
+});
+export type Instruction = z.infer<typeof Instruction>;
+
+export const Answer = z.object({ comment_id: Id, outcome: Outcome, reply: text(limits.comment) });
+export type Answer = z.infer<typeof Answer>;
+
+export const startRunTool = tool({
+  name: "start_run",
+  title: "Start a run",
+  description:
+    "Call this first. Returns the owner's brief, kept memories and open comments, which are your instructions. End with finish_run.",
+  effect: "adds",
+  input: z.object({ folder: FolderReference.optional() }),
+  output: z.object({
+    run_id: Id,
+    brief: z.string(),
+    memories: z.array(z.object({ id: Id, kind: MemoryKind, text: z.string() })),
+    comments: z.array(Instruction),
+  }),
+});
+
+export const finishRunTool = tool({
+  name: "finish_run",
+  title: "Finish a run",
+  description: "End the run with a summary, and answer each comment that you acted on or declined.",
+  effect: "adds",
+  input: z.object({
+    run_id: Id,
+    summary: text(limits.summary),
+    failed: z.boolean().optional(),
+    answers: z.array(Answer).max(500).optional(),
+  }),
+  output: z.object({ url: z.string(), open_comments: z.array(Id) }),
+});

@@ -1,0 +1,61 @@
+import { resolve } from "node:path";
+import envPaths from "env-paths";
+import * as z from "zod";
+import { StartError } from "../storage/start-error.ts";
+
+const Environment = z
+  .object({
+    PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(4100),
+    HOST: z.string().default("127.0.0.1"),
+    PUBLIC_URL: z
+      .url({ protocol: /^https?$/, error: "must be an http or https address", abort: true })
+      .refine((url) => new URL(url).pathname === "/", "must have no path")
+      .transform((url) => new URL(url).origin)
+      .optional(),
+    DATA_DIR: z.string().default(() => envPaths("workspace-wiki", { suffix: "" }).data),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, "must begin with postgres://")
+      .optional(),
+    MASTER_KEY: z
+      .base64("must be 32 bytes in base64")
+      .transform((key) => Buffer.from(key, "base64"))
+      .refine((key) => key.length === 32, "must be 32 bytes in base64")
+      .optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp or smtps address" }).optional(),
+    MAIL_FROM: z.string().includes("@", "must hold an e-mail address").optional(),
+    SIGNUP: z.string().default(""),
+    RATE_LIMITS: z.enum(["on", "off"], "must be on or off").default("on"),
+  })
+  .refine((env) => !env.DATABASE_URL || env.MASTER_KEY, {
+    path: ["MASTER_KEY"],
+    error: "is required with DATABASE_URL (make one with: openssl rand -base64 32)",
+  })
+  .refine((env) => !env.SMTP_URL || env.MAIL_FROM, {
+    path: ["MAIL_FROM"],
+    error: "is required with SMTP_URL",
+  })
+  .transform((env) => ({
+    port: env.PORT,
+    host: env.HOST,
+    publicUrl: env.PUBLIC_URL,
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    masterKey: env.MASTER_KEY,
+    smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
+    signup: env.SIGNUP.toLowerCase()
+      .split(/[\s,;]+/)
+      .filter(Boolean),
+    rateLimits: env.RATE_LIMITS === "on",
+  }));
+
+export type Settings = z.output<typeof Environment>;
+
+export function readSettings(env: Record<string, string | undefined>): Settings {
+  // Compose files and shells pass a setting that was left out as an empty one.
+  const given = Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
+  const result = Environment.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  throw new StartError(`The setting ${String(issue?.path[0])} ${issue?.message}.`);
+}

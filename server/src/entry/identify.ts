@@ -1,0 +1,23 @@
+import { getConnInfo } from "@hono/node-server/conninfo";
+import type { Context } from "hono";
+import type { Actor } from "../core/actor.ts";
+import type { Call } from "../core/operation.ts";
+import type { Services } from "../core/services.ts";
+import { authenticatePerson } from "../features/auth/sessions.ts";
+import { authenticateAgent, TOKEN_PREFIX } from "../features/connections/privileged.ts";
+
+/** Finds out who sent a request. A missing, expired or revoked token gives no actor. */
+export async function identify(services: Services, c: Context): Promise<Call> {
+  const token = /^Bearer +(\S+)\s*$/i.exec(c.req.header("authorization") ?? "")?.[1];
+  return {
+    services,
+    actor: token ? await authenticate(services, token) : null,
+    origin: { address: getConnInfo(c).remote.address ?? "", userAgent: c.req.header("user-agent") ?? "" },
+  };
+}
+
+function authenticate(services: Services, token: string): Promise<Actor | null> {
+  return token.startsWith(TOKEN_PREFIX)
+    ? authenticateAgent(services, token)
+    : authenticatePerson(services, token);
+}

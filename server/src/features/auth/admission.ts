@@ -1,0 +1,28 @@
+import { sameSecret } from "../../core/ids.ts";
+import type { Services } from "../../core/services.ts";
+import { findAccount, hasAccounts } from "./privileged.ts";
+
+/** Whether an address may sign in, and if so whether only to read and comment on shared pages. */
+export async function admissionOf(
+  services: Services,
+  email: string,
+  firstAccountKey?: string,
+): Promise<"owner" | "guest" | null> {
+  const { smtp, signup } = services.settings;
+  const domain = email.slice(email.indexOf("@") + 1);
+  if (!smtp || ["open", email, domain, `@${domain}`].some((entry) => signup.includes(entry))) return "owner";
+  const account = await findAccount(services, email);
+  if (account) return account.guest ? "guest" : "owner";
+  const isFirst = firstAccountKey && sameSecret(firstAccountKey, keyForFirstAccount(services));
+  return isFirst && !(await hasAccounts(services)) ? "owner" : null;
+}
+
+/** The link that admits the first account of a server whose sign-up is closed. */
+export async function firstAccountLink(services: Services): Promise<string | null> {
+  if (await hasAccounts(services)) return null;
+  return `${services.publicUrl}/sign-in#first=${keyForFirstAccount(services)}`;
+}
+
+function keyForFirstAccount({ database }: Services): string {
+  return database.keyring.secret("first-account").toString("base64url");
+}

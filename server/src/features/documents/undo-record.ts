@@ -1,0 +1,41 @@
+import { deflateRawSync, inflateRawSync } from "node:zlib";
+
+const HEADER_BYTES = 9;
+const WORTH_COMPRESSING = 200;
+
+/**
+ * Records how to get from a text back to the one before it: how many bytes they share at each end,
+ * and the earlier bytes in between. A snapshot shares nothing, so it needs no later text.
+ */
+export function recordUndo(later: string, earlier: string, snapshot: boolean): Uint8Array {
+  const from = Buffer.from(snapshot ? "" : later);
+  const to = Buffer.from(earlier);
+  const most = Math.min(from.length, to.length);
+  let head = from.compare(to, 0, most, 0, most) === 0 ? most : 0;
+  while (head < most && from[head] === to[head]) head += 1;
+  let tail = 0;
+  while (tail < most - head && from[from.length - 1 - tail] === to[to.length - 1 - tail]) tail += 1;
+
+  const middle = to.subarray(head, to.length - tail);
+  const compressed = middle.length > WORTH_COMPRESSING;
+  const header = Buffer.alloc(HEADER_BYTES);
+  header.writeUInt8(Number(compressed), 0);
+  header.writeUInt32BE(head, 1);
+  header.writeUInt32BE(tail, 5);
+  return Buffer.concat([header, compressed ? deflateRawSync(middle, { level: 3 }) : middle]);
+}
+
+/** Steps back from a text through undo records, newest first. */
+export function applyUndos(later: string, undos: readonly Uint8Array[]): string {
+  let text = Buffer.from(later);
+  for (const undo of undos) {
+    const record = Buffer.from(undo);
+    const stored = record.subarray(HEADER_BYTES);
+    text = Buffer.concat([
+      text.subarray(0, record.readUInt32BE(1)),
+      record.readUInt8(0) ? inflateRawSync(stored) : stored,
+      text.subarray(text.length - record.readUInt32BE(5)),
+    ]);
+  }
+  return text.toString();
+}

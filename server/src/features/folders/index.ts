@@ -1,0 +1,18 @@
+import { createFolder, listFolders } from "@wiki/contract/folders";
+import type { Feature } from "../../core/feature.ts";
+import { operation } from "../../core/operation.ts";
+import { wholeList } from "../../core/paging.ts";
+import { FolderTree } from "./tree.ts";
+
+const { compare } = new Intl.Collator("en", { numeric: true });
+
+export const folders: Feature = {
+  operations: [
+    operation(listFolders, "owner", async (tx) =>
+      wholeList((await FolderTree.load(tx)).all().sort((a, b) => compare(a.name, b.name))),
+    ),
+    operation(createFolder, "owner", async (tx, { name, parentId }) =>
+      (await FolderTree.load(tx)).make(name, parentId ?? null),
+    ),
+  ],
+};

@@ -1,0 +1,29 @@
+import type { Feature } from "../core/feature.ts";
+import { account } from "./account/index.ts";
+import { auth } from "./auth/index.ts";
+import { brief } from "./brief/index.ts";
+import { comments } from "./comments/index.ts";
+import { connections } from "./connections/index.ts";
+import { dashboard } from "./dashboard/index.ts";
+import { documents } from "./documents/index.ts";
+import { folders } from "./folders/index.ts";
+import { memories } from "./memories/index.ts";
+import { runs } from "./runs/index.ts";
+import { server } from "./server/index.ts";
+
+/** Agents see the tools in this order. */
+export const features: readonly Feature[] = [
+  runs,
+  documents,
+  folders,
+  memories,
+  brief,
+  comments,
+  connections,
+  dashboard,
+  account,
+  auth,
+  server,
+];
+
+export const operations = features.flatMap((feature) => feature.operations);

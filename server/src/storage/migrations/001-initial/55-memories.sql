@@ -1,0 +1,27 @@
+create table memories (
+  owner_id uuid not null references users on delete cascade,
+  id uuid not null,
+  text bytea not null,
+  text_hash text not null,
+  kind text not null check (kind in ('fact', 'decision', 'learning')),
+  state text not null check (state in ('pending', 'kept', 'discarded')),
+  source_run_id uuid,
+  created_at timestamptz not null,
+  primary key (owner_id, id),
+  unique (owner_id, text_hash),
+  foreign key (owner_id, source_run_id) references runs (owner_id, id)
+    on delete set null (source_run_id)
+);
+create index on memories (owner_id, state, created_at, id);
+call confine_to_owner('memories', 'select, insert');
+create policy agents_read_kept on memories as restrictive for select to wiki_agent
+  using (state = 'kept');
+create policy agents_only_propose on memories as restrictive for insert to wiki_agent
+  with check (state = 'pending');
+
+-- Lets an agent learn that its proposal is a repeat, without reading what it may not.
+create function find_repeated_memory(hash text) returns table (id uuid, state text)
+language sql stable security definer
+begin atomic
+  select m.id, m.state from memories m where m.owner_id = acting_user() and m.text_hash = hash;
+end;

@@ -1,0 +1,25 @@
+import type { Generated } from "kysely";
+import type { OwnedRow, Sealed } from "./columns.ts";
+
+export interface AccountTables {
+  users: {
+    id: string;
+    wrappedKey: string;
+    email: Sealed<string>;
+    emailHash: string;
+    passwordHash: string | null;
+    guest: boolean;
+    createdAt: string;
+  };
+  sessions: OwnedRow & { refreshHash: string; userAgent: Sealed<string>; lastUsedAt: string };
+  signInLinks: {
+    tokenHash: string;
+    emailHash: string;
+    email: Sealed<string>;
+    codeHash: string;
+    codeTries: Generated<number>;
+    guest: boolean;
+    expiresAt: string;
+  };
+  rateCounts: { keyHash: string; count: number; resetsAt: string };
+}

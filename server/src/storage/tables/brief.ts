@@ -1,0 +1,16 @@
+import type { BriefContent } from "@wiki/contract/brief";
+import type { Generated } from "kysely";
+import type { OwnedRow, Sealed } from "./columns.ts";
+
+export interface BriefTables {
+  briefVersions: OwnedRow & {
+    version: number;
+    snapshot: Sealed<BriefContent>;
+    source: "user" | "suggestion";
+  };
+  suggestions: OwnedRow & {
+    runId: string | null;
+    patch: Sealed<object>;
+    state: Generated<"pending" | "accepted" | "rejected">;
+  };
+}

@@ -1,0 +1,22 @@
+import type { AccountTables } from "./accounts.ts";
+import type { ApprovalTables } from "./approvals.ts";
+import type { BriefTables } from "./brief.ts";
+import type { CommentTables } from "./comments.ts";
+import type { ConnectionTables } from "./connections.ts";
+import type { DocumentTables } from "./documents.ts";
+import type { MemoryTables } from "./memories.ts";
+import type { NotificationTables } from "./notifications.ts";
+import type { RunTables } from "./runs.ts";
+import type { TaskTables } from "./tasks.ts";
+
+export interface Tables
+  extends AccountTables,
+    ApprovalTables,
+    BriefTables,
+    CommentTables,
+    ConnectionTables,
+    DocumentTables,
+    MemoryTables,
+    NotificationTables,
+    RunTables,
+    TaskTables {}

@@ -1,0 +1,25 @@
+import type { RunStatus } from "@wiki/contract/runs";
+import type { Generated } from "kysely";
+import type { Sealed, SealedOrNull } from "./columns.ts";
+
+export interface RunTables {
+  runs: {
+    ownerId: string;
+    id: string;
+    taskId: string | null;
+    connectionId: string | null;
+    folderId: string | null;
+    label: Sealed<string>;
+    status: RunStatus;
+    implicit: Generated<boolean>;
+    briefVersion: number | null;
+    memoryIds: Generated<string[]>;
+    commentIds: Generated<string[]>;
+    summary: SealedOrNull<string>;
+    error: SealedOrNull<string>;
+    logDocumentId: string | null;
+    startedAt: string;
+    lastActiveAt: string;
+    endedAt: string | null;
+  };
+}

@@ -1,0 +1,20 @@
+/** Writes `marker` into every field that a person or an agent can fill. Returns the records' ids. */
+export async function fillWorkspace(server, marker) {
+  const owner = await server.signIn(`${marker.toLowerCase()}@example.com`);
+  await owner.put("/api/me/password", { password: marker });
+  await owner.put("/api/brief", { version: 0, name: marker, rules: [marker], behaviour: marker });
+  const folder = await owner.post("/api/folders", { name: marker });
+  const page = await owner.writePage(marker, marker, folder.id);
+  await owner.post(`/api/documents/${page}/save`, { version: 1, body: `Rewritten: ${marker}!` });
+  const comment = await owner.post(`/api/documents/${page}/comments`, { body: marker, quote: marker });
+  await owner.post("/api/memories", { text: `Kept ${marker}`, kind: "fact" });
+
+  const agent = await owner.connectAgent({ label: marker });
+  const { run_id } = await agent.call("start_run");
+  await agent.call("create_document", { title: marker, text: marker, folder: `${marker}/${marker}` });
+  const memory = await agent.call("propose_memory", { text: marker, kind: "fact" });
+  const answers = [{ comment_id: comment.id, outcome: "done", reply: marker }];
+  await agent.call("finish_run", { run_id, summary: marker, answers });
+
+  return { owner, agent, ids: [folder.id, page, comment.id, memory.id, run_id, agent.connectionId] };
+}
