@@ -1,0 +1,66 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { refresh, type SignedIn, signOut as signOutRoute, type User } from "@wiki/contract/auth";
+import { create } from "zustand";
+import { storedRefreshToken, storeRefreshToken } from "./device";
+import { ApiError, send } from "./send.ts";
+
+const USER_KEY = "user";
+
+/** `user` is undefined until the device has been read, and null when nobody is signed in. */
+export const useSession = create<{ user: User | null | undefined }>(() => ({ user: undefined }));
+
+let accessToken: string | undefined;
+let renewal: Promise<string> | undefined;
+
+/** For screens behind Sign in. */
+export function useUser(): User {
+  return useSession((session) => session.user) as User;
+}
+
+/** Trusts what the device remembers, so that the app opens without a network. */
+export async function restoreSession(): Promise<void> {
+  const stored = await AsyncStorage.getItem(USER_KEY);
+  useSession.setState({ user: stored ? JSON.parse(stored) : null });
+}
+
+export async function beginSession({ user, refreshToken, ...signedIn }: SignedIn): Promise<void> {
+  await Promise.all([storeRefreshToken(refreshToken), AsyncStorage.setItem(USER_KEY, JSON.stringify(user))]);
+  accessToken = signedIn.accessToken;
+  useSession.setState({ user });
+}
+
+/** Needs the server, because only it can end a browser's session. */
+export async function signOut(): Promise<void> {
+  await send(signOutRoute, { refreshToken: await storedRefreshToken() });
+  await forgetSession();
+}
+
+export async function forgetSession(): Promise<void> {
+  accessToken = undefined;
+  useSession.setState({ user: null });
+  await Promise.all([storeRefreshToken(undefined), AsyncStorage.removeItem(USER_KEY)]);
+}
+
+/** The access token. Pass one that was just refused to get a new one. */
+export async function getAccessToken(refused?: string): Promise<string> {
+  if (accessToken && accessToken !== refused) return accessToken;
+  renewal ??= renew().finally(() => {
+    renewal = undefined;
+  });
+  return renewal;
+}
+
+async function renew(): Promise<string> {
+  const expectedId = useSession.getState().user?.id;
+  try {
+    const signedIn = await send(refresh, { refreshToken: await storedRefreshToken() });
+    await beginSession(signedIn);
+    // Another tab signed in as somebody else: this request must not be made in their name.
+    if (signedIn.user.id !== expectedId)
+      throw new ApiError("unauthenticated", "Another account is signed in now.");
+    return signedIn.accessToken;
+  } catch (error) {
+    if (error instanceof ApiError && error.code === "session_ended") await forgetSession();
+    throw error;
+  }
+}

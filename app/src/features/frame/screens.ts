@@ -1,0 +1,56 @@
+import { useNavigation } from "@react-navigation/native";
+import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+
+/** Every screen and its parameters. They appear in URLs, so they are strings and never content. */
+export type ScreenParams = {
+  SignIn: undefined;
+  Mailbox: undefined;
+  Dashboard: undefined;
+  Wiki: { tab?: string; folderId?: string } | undefined;
+  Trash: undefined;
+  Document: { id: string; heading?: string; commentId?: string };
+  Editor: { id: string; line?: string; folderId?: string; isNew?: "true" };
+  History: { id: string; from?: string; to?: string };
+  Instructions: { tab?: string } | undefined;
+  Memory: { tab?: string } | undefined;
+  Connections: undefined;
+  Tasks: { tab?: string } | undefined;
+  Task: { id: string };
+  Run: { id: string };
+  Model: undefined;
+  Inbox: undefined;
+  Approvals: undefined;
+  Sharing: undefined;
+  Account: undefined;
+  Help: { tab?: string } | undefined;
+};
+
+export type ScreenName = keyof ScreenParams;
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;
+
+export const screenPaths: Record<ScreenName, string> = {
+  SignIn: "sign-in",
+  Mailbox: "mailbox",
+  Dashboard: "",
+  Wiki: "wiki",
+  Trash: "trash",
+  Document: "documents/:id",
+  Editor: "documents/:id/edit",
+  History: "documents/:id/history",
+  Instructions: "instructions",
+  Memory: "memory",
+  Connections: "connections",
+  Tasks: "tasks",
+  Task: "tasks/:id",
+  Run: "runs/:id",
+  Model: "model",
+  Inbox: "inbox",
+  Approvals: "approvals",
+  Sharing: "sharing",
+  Account: "account",
+  Help: "help",
+};
+
+export function useGo(): NativeStackNavigationProp<ScreenParams> {
+  return useNavigation();
+}

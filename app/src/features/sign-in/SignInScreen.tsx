@@ -1,0 +1,43 @@
+import { type ReactNode, useState } from "react";
+import { PlainPage } from "../frame/PlainPage.tsx";
+import { AddressForm } from "./AddressForm.tsx";
+import { CodeForm } from "./CodeForm.tsx";
+import { ConfirmLink } from "./ConfirmLink.tsx";
+import { useFragment } from "./fragment";
+
+export function SignInScreen(): ReactNode {
+  const fragment = useFragment();
+  const token = fragment.get("token");
+  const [spentToken, setSpentToken] = useState<string>();
+  const [email, setEmail] = useState("");
+  const [mailed, setMailed] = useState(false);
+
+  if (token && token !== spentToken) {
+    return (
+      <PlainPage title="Welcome">
+        <ConfirmLink
+          key={token}
+          token={token}
+          next={fragment.get("next")}
+          onStartOver={() => setSpentToken(token)}
+        />
+      </PlainPage>
+    );
+  }
+  return mailed ? (
+    <PlainPage title="Check your e-mail">
+      <CodeForm email={email} onStartOver={() => setMailed(false)} />
+    </PlainPage>
+  ) : (
+    <PlainPage title="Sign in">
+      <AddressForm
+        email={email}
+        firstAccountKey={fragment.get("first") ?? undefined}
+        onMailed={(address) => {
+          setEmail(address);
+          setMailed(true);
+        }}
+      />
+    </PlainPage>
+  );
+}

@@ -1,0 +1,27 @@
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { DataProvider } from "../data/DataProvider.tsx";
+import { restoreSession, useSession } from "../data/session.ts";
+import { useFontsReady } from "../ui/load-fonts";
+import { Toasts } from "../ui/Toasts.tsx";
+import { Navigation } from "./Navigation.tsx";
+
+export function App(): ReactNode {
+  const fontsReady = useFontsReady();
+  const user = useSession((session) => session.user);
+  useEffect(() => void restoreSession(), []);
+  if (!fontsReady || user === undefined) return null;
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <StatusBar />
+        <DataProvider key={user?.id} userId={user?.id}>
+          <Navigation signedIn={user !== null} />
+        </DataProvider>
+        <Toasts />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,63 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ComponentType, type ReactNode, useMemo, useState } from "react";
+import { useColorScheme } from "react-native";
+import { phoneTabOf } from "../features/frame/places.ts";
+import type { ScreenName, ScreenParams } from "../features/frame/screens.ts";
+import { useDestination } from "../features/sign-in/destination.ts";
+import { useColors } from "../ui/theme.ts";
+import { Chrome } from "./Chrome.tsx";
+import { linkingFor, stateFor } from "./linking.ts";
+import { privateScreens, publicScreens } from "./screens.ts";
+
+const Stack = createNativeStackNavigator<ScreenParams>();
+
+export function Navigation({ signedIn }: { signedIn: boolean }): ReactNode {
+  const colors = useColors();
+  const base = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
+  const container = useNavigationContainerRef<ScreenParams>();
+  const linking = useMemo(() => linkingFor(signedIn), [signedIn]);
+  const [initialState] = useState(() => (signedIn ? takeDestination() : undefined));
+  const screens = signedIn ? { ...privateScreens, ...publicScreens } : publicScreens;
+  return (
+    <NavigationContainer
+      ref={container}
+      linking={linking}
+      initialState={initialState}
+      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+      documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Workspace Wiki` }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <Chrome
+            screen={state.routes[state.index]?.name as ScreenName}
+            onOpen={(name) => container.resetRoot({ index: 0, routes: [{ name }] })}
+          >
+            {children}
+          </Chrome>
+        )}
+      >
+        {(Object.entries(screens) as [ScreenName, ComponentType][]).map(([name, component]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ animation: phoneTabOf(name) ? "none" : "default" }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function takeDestination(): ReturnType<typeof stateFor> {
+  const { path } = useDestination.getState();
+  useDestination.setState({ path: undefined });
+  return path === undefined ? undefined : stateFor(path);
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+import { avatarPlaces, type Place, placeIcons } from "../features/frame/places.ts";
+import { Icon } from "../ui/Icon.tsx";
+import { Stack } from "../ui/Stack.tsx";
+import { Text } from "../ui/Text.tsx";
+import { Touchable } from "../ui/Touchable.tsx";
+import { space, useColors, widths } from "../ui/theme.ts";
+
+export function Sidebar({ current, onOpen }: { current: Place; onOpen(place: Place): void }): ReactNode {
+  const colors = useColors();
+  const links = (places: readonly Place[]): ReactNode =>
+    places.map((place) => (
+      <Touchable
+        key={place}
+        role="link"
+        aria-current={place === current && "page"}
+        onPress={() => onOpen(place)}
+        style={[{ paddingHorizontal: space.m }, place === current && { backgroundColor: colors.card }]}
+      >
+        <Stack row gap="m">
+          <Icon glyph={placeIcons[place]} tone={place === current ? "action" : "secondary"} size={18} />
+          <Text variant={place === current ? "strong" : "row"} style={{ fontSize: 15 }}>
+            {place}
+          </Text>
+        </Stack>
+      </Touchable>
+    ));
+  return (
+    <Stack
+      role="navigation"
+      aria-label="Main"
+      style={{ width: widths.sidebar, backgroundColor: colors.sidebar }}
+    >
+      <ScrollView contentContainerStyle={{ flexGrow: 1, padding: space.m, gap: 2 }}>
+        <Text variant="heading2" style={{ fontSize: 20, padding: space.m, marginVertical: space.m }}>
+          Workspace Wiki
+        </Text>
+        {links(["Dashboard", "Wiki", "Tasks", "Inbox", "Approvals"])}
+        <Text
+          variant="label"
+          tone="secondary"
+          style={{ paddingHorizontal: space.m, paddingTop: space.xl, paddingBottom: space.xs }}
+        >
+          Your AI
+        </Text>
+        {links(["Instructions", "Memory", "Connections"])}
+        <Stack grow style={{ minHeight: space.xl }} />
+        {links(avatarPlaces)}
+      </ScrollView>
+    </Stack>
+  );
+}

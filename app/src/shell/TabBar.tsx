@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { type Place, phoneTabs } from "../features/frame/places.ts";
+import { Icon } from "../ui/Icon.tsx";
+import { Stack } from "../ui/Stack.tsx";
+import { Text } from "../ui/Text.tsx";
+import { Touchable } from "../ui/Touchable.tsx";
+import { space, useColors } from "../ui/theme.ts";
+
+export function TabBar({ current, onOpen }: { current: Place; onOpen(place: Place): void }): ReactNode {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Stack
+      row
+      role="navigation"
+      aria-label="Main"
+      style={{
+        paddingBottom: bottom,
+        borderTopWidth: 1,
+        borderColor: colors.divider,
+        backgroundColor: colors.sidebar,
+      }}
+    >
+      {phoneTabs.map(({ label, icon, places }) => {
+        const selected = places.includes(current);
+        const tone = selected ? "action" : "secondary";
+        return (
+          <Touchable
+            key={label}
+            role="link"
+            aria-current={selected && "page"}
+            onPress={() => onOpen(places[0])}
+            style={{ flex: 1, alignItems: "center", gap: 2, paddingVertical: space.s }}
+          >
+            <Icon glyph={icon} tone={tone} size={22} />
+            <Text
+              variant={selected ? "label" : "detail"}
+              tone={tone}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Stack>
+  );
+}

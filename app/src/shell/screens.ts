@@ -1,0 +1,21 @@
+import type { ComponentType } from "react";
+import { ConnectionsScreen } from "../features/connections/ConnectionsScreen.tsx";
+import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
+import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
+import { MailboxScreen } from "../features/sign-in/MailboxScreen.tsx";
+import { SignInScreen } from "../features/sign-in/SignInScreen.tsx";
+
+export type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
+
+export const publicScreens: Screens = { SignIn: SignInScreen, Mailbox: MailboxScreen };
+
+export const privateScreens: Screens = {
+  Dashboard: DashboardScreen,
+  Connections: ConnectionsScreen,
+};
+
+/** These fill the window, with no tabs or sidebar. */
+export const standaloneScreens: readonly ScreenName[] = ["SignIn", "Mailbox"];
+
+/** On phones these hide the tabs. */
+export const immersiveScreens: readonly ScreenName[] = ["Document", "Editor", "History"];

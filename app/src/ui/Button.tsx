@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { type Glyph, Icon } from "./Icon.tsx";
+import { Text, type Tone } from "./Text.tsx";
+import { Touchable, type TouchableProps } from "./Touchable.tsx";
+import { space, useColors } from "./theme.ts";
+
+interface ButtonProps extends Omit<TouchableProps, "children"> {
+  label: string;
+  /** A screen or card has at most one filled button. */
+  kind?: "filled" | "outlined" | "quiet";
+  danger?: boolean;
+  icon?: Glyph;
+  busy?: boolean;
+}
+
+export function Button({
+  label,
+  kind = "outlined",
+  danger,
+  icon,
+  busy,
+  onPress,
+  style,
+  ...props
+}: ButtonProps): ReactNode {
+  const colors = useColors();
+  const accent = danger ? "danger" : "action";
+  const tone: Tone = kind === "filled" ? "onFill" : kind === "outlined" && !danger ? "text" : accent;
+  return (
+    <Touchable
+      aria-busy={busy}
+      // Not disabled while busy, which would drop the keyboard's focus.
+      onPress={busy ? undefined : onPress}
+      {...props}
+      style={[
+        { flexDirection: "row", alignItems: "center", gap: space.s, maxWidth: "100%" },
+        { paddingHorizontal: kind === "quiet" ? space.m : space.l },
+        kind === "filled" && { backgroundColor: colors[accent] },
+        kind === "outlined" && { borderWidth: 1, borderColor: colors.border },
+        style,
+      ]}
+    >
+      {icon && <Icon glyph={icon} tone={tone} size={18} />}
+      <Text variant="strong" tone={tone} style={{ fontSize: 15, flexShrink: 1, opacity: busy ? 0.6 : 1 }}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends Omit<TouchableProps, "children"> {
+  label: string;
+  icon: Glyph;
+  tone?: Tone;
+}
+
+export function IconButton({ label, icon, tone, style, ...props }: IconButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={label} {...props} style={[{ alignItems: "center" }, style]}>
+      <Icon glyph={icon} tone={tone} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,83 @@
+import { LegendList } from "@legendapp/list/react-native";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { View } from "react-native";
+import { type Fetching, Loaded } from "./States.tsx";
+import { type Space, space, useLayout, widths } from "./theme.ts";
+
+export interface Paging<Item> extends Fetching<Item[]> {
+  loadMore?(): void;
+}
+
+interface ListProps<Item> {
+  query: Paging<Item>;
+  renderItem(item: Item, index: number): ReactNode;
+  header?: ReactElement;
+  empty?: ReactNode;
+  gap?: Space;
+  itemHeight?: number;
+  gutter?: number;
+  /** Whatever `renderItem` reads besides its item, so that rows redraw when it changes. */
+  extraData?: unknown;
+}
+
+/** A long list that fills its parent, draws only what is near, and asks for pages as it scrolls. */
+export function List<Item extends { id: string }>({
+  query,
+  renderItem,
+  header,
+  empty,
+  gap,
+  itemHeight = 56,
+  gutter,
+  extraData,
+}: ListProps<Item>): ReactNode {
+  const layout = useLayout();
+  const column = useColumn(gutter ?? layout.gutter);
+  const [refreshing, setRefreshing] = useState(false);
+  const refresh = (): void => {
+    setRefreshing(true);
+    void Promise.resolve(query.refetch()).finally(() => setRefreshing(false));
+  };
+  return (
+    <LegendList
+      style={{ flex: 1 }}
+      contentContainerStyle={{ paddingBottom: space.huge }}
+      data={query.data ?? []}
+      extraData={extraData}
+      keyExtractor={(item) => item.id}
+      estimatedItemSize={itemHeight}
+      recycleItems={false}
+      keyboardShouldPersistTaps="handled"
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={2}
+      refreshing={refreshing}
+      onRefresh={refresh}
+      renderItem={({ item, index }) => (
+        <View style={[column, gap && { paddingBottom: space[gap] }]}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={header && <View style={[column, { paddingBottom: space.m }]}>{header}</View>}
+      ListEmptyComponent={
+        <View style={column}>
+          <Loaded query={query}>{() => empty}</Loaded>
+        </View>
+      }
+    />
+  );
+}
+
+/** The centred column that a screen's header and content share. */
+export function useColumn(gutter?: number): {
+  width: "100%";
+  maxWidth: number;
+  alignSelf: "center";
+  paddingHorizontal: number;
+} {
+  const layout = useLayout();
+  const paddingHorizontal = gutter ?? layout.gutter;
+  return {
+    width: "100%",
+    maxWidth: widths.column + 2 * paddingHorizontal,
+    alignSelf: "center",
+    paddingHorizontal,
+  };
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { type Glyph, Icon } from "./Icon.tsx";
+import { Stack } from "./Stack.tsx";
+import { Text, type Tone } from "./Text.tsx";
+import { Touchable } from "./Touchable.tsx";
+import { space, useLayout } from "./theme.ts";
+
+interface RowProps {
+  title: string;
+  detail?: ReactNode;
+  icon?: Glyph;
+  tone?: Tone;
+  /** A count or short status at the end of the row. */
+  value?: string | number;
+  /** Controls of its own, set beside the pressable part. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+}
+
+/** A line of a list. Its text lines up with the page, and its highlight reaches into the gutter. */
+export function Row({
+  title,
+  detail,
+  icon,
+  tone,
+  value,
+  trailing,
+  onPress,
+  onLongPress,
+}: RowProps): ReactNode {
+  const { target } = useLayout();
+  const content = (
+    <Stack row gap="m" style={{ paddingVertical: space.s }}>
+      {icon && <Icon glyph={icon} tone={tone} />}
+      <Stack grow>
+        <Text tone={tone === "danger" ? tone : "text"} numberOfLines={2}>
+          {title}
+        </Text>
+        {typeof detail === "string" ? (
+          <Text variant="detail" tone="secondary">
+            {detail}
+          </Text>
+        ) : (
+          detail
+        )}
+      </Stack>
+      {value !== undefined && (
+        <Text tone="secondary" style={{ fontVariant: ["tabular-nums"] }}>
+          {value}
+        </Text>
+      )}
+    </Stack>
+  );
+  return (
+    <Stack row gap="s">
+      {onPress ? (
+        <Touchable
+          onPress={onPress}
+          onLongPress={onLongPress}
+          style={{ flex: 1, marginHorizontal: -space.s, paddingHorizontal: space.s }}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <Stack grow justify="center" style={{ minHeight: target }}>
+          {content}
+        </Stack>
+      )}
+      {trailing}
+    </Stack>
+  );
+}

@@ -1,0 +1,33 @@
+import { type ComponentRef, type ReactNode, type Ref, useState } from "react";
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from "react-native";
+import { radius, useColors, useLayout } from "./theme.ts";
+
+export interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+  onPress?: () => unknown;
+  ref?: Ref<ComponentRef<typeof View>>;
+}
+
+/** Anything that can be pressed: large enough for a thumb, and visibly hovered and pressed. */
+export function Touchable({ style, disabled, onPress, ...props }: TouchableProps): ReactNode {
+  const colors = useColors();
+  const { target } = useLayout();
+  const [hovered, setHovered] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => onPress?.()}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      {...props}
+      style={({ pressed }) => [
+        { minHeight: target, minWidth: target, borderRadius: radius, justifyContent: "center" },
+        (hovered || pressed) && !disabled && { backgroundColor: colors.hover },
+        style,
+        { opacity: disabled ? 0.45 : pressed ? 0.7 : 1 },
+      ]}
+    />
+  );
+}
