@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { ById, Id, Timestamp } from "./fields.ts";
+import { ById, Id, listOf, Paged, Timestamp } from "./fields.ts";
 import { route } from "./route.ts";
 
 export const RunStatus = z.enum(["queued", "running", "succeeded", "failed"]);
@@ -17,6 +17,7 @@ export const Run = z.object({
   logDocumentId: Id.nullable(),
   summary: z.string().nullable(),
   error: z.string().nullable(),
+  undoneAt: Timestamp.nullable(),
 });
 export type Run = z.infer<typeof Run>;
 
@@ -26,5 +27,14 @@ export const getRun = route({
   summary: "One run.",
   input: ById,
   output: Run,
+  staleOn: ["runs"],
+});
+
+export const listRuns = route({
+  method: "GET",
+  path: "/api/runs",
+  summary: "Runs, newest first.",
+  input: Paged.extend({ taskId: Id.optional(), connectionId: Id.optional(), status: RunStatus.optional() }),
+  output: listOf(Run),
   staleOn: ["runs"],
 });

@@ -1,5 +1,6 @@
 import type { Feature } from "../core/feature.ts";
 import { account } from "./account/index.ts";
+import { approvals } from "./approvals/index.ts";
 import { auth } from "./auth/index.ts";
 import { brief } from "./brief/index.ts";
 import { comments } from "./comments/index.ts";
@@ -18,6 +19,7 @@ export const features: readonly Feature[] = [
   folders,
   memories,
   brief,
+  approvals,
   comments,
   connections,
   dashboard,

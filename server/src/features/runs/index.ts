@@ -1,31 +1,20 @@
-import { getRun } from "@wiki/contract/runs";
-import { found } from "../../core/errors.ts";
+import { getRun, listRuns } from "@wiki/contract/runs";
 import type { Feature } from "../../core/feature.ts";
 import { operation } from "../../core/operation.ts";
+import { newestFirst } from "../../core/paging.ts";
+import { readRun, selectRuns } from "./read.ts";
 import { runTools } from "./tools.ts";
 
 export const runs: Feature = {
   operations: [
     ...runTools,
-    operation(getRun, "owner", async (tx, { id }) => {
-      const run = await tx.db
-        .selectFrom("runs")
-        .select([
-          "id",
-          "taskId",
-          "connectionId",
-          "label",
-          "status",
-          "startedAt",
-          "endedAt",
-          "logDocumentId",
-          "summary",
-          "error",
-        ])
-        .where("ownerId", "=", tx.userId)
-        .where("id", "=", id)
-        .executeTakeFirst();
-      return found(run, "run");
+    operation(getRun, "owner", (tx, { id }) => readRun(tx, id)),
+    operation(listRuns, "owner", (tx, { cursor, taskId, connectionId, status }) => {
+      let query = selectRuns(tx);
+      if (taskId) query = query.where("taskId", "=", taskId);
+      if (connectionId) query = query.where("connectionId", "=", connectionId);
+      if (status) query = query.where("status", "=", status);
+      return newestFirst(query, "runs.startedAt", cursor);
     }),
   ],
 };

@@ -21,5 +21,7 @@ export interface RunTables {
     startedAt: string;
     lastActiveAt: string;
     endedAt: string | null;
+    undoneAt: string | null;
   };
+  runPages: { ownerId: string; runId: string; documentId: string };
 }
