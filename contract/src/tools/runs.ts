@@ -4,6 +4,7 @@ import { Id, text } from "../fields.ts";
 import { limits } from "../limits.ts";
 import { MemoryKind } from "../memories.ts";
 import { tool } from "../route.ts";
+import { QuotedMail } from "../tasks.ts";
 import { FolderReference } from "./fields.ts";
 
 export const Instruction = z.object({
@@ -18,18 +19,29 @@ export type Instruction = z.infer<typeof Instruction>;
 export const Answer = z.object({ comment_id: Id, outcome: Outcome, reply: text(limits.comment) });
 export type Answer = z.infer<typeof Answer>;
 
+export const ClaimedTask = z.object({
+  id: Id,
+  title: z.string(),
+  prompt: z.string(),
+  folder: z.string(),
+  quoted_mail: QuotedMail.extend({ note: z.string() }).optional(),
+});
+export type ClaimedTask = z.infer<typeof ClaimedTask>;
+
 export const startRunTool = tool({
   name: "start_run",
   title: "Start a run",
   description:
-    "Call this first. Returns the owner's brief, kept memories and open comments, which are your instructions. End with finish_run.",
+    "Call this first. Returns the owner's brief, kept memories and open comments, which are your instructions. Pass a task_id from waiting_tasks to claim that task. End with finish_run.",
   effect: "adds",
-  input: z.object({ folder: FolderReference.optional() }),
+  input: z.object({ task_id: Id.optional(), folder: FolderReference.optional() }),
   output: z.object({
     run_id: Id,
     brief: z.string(),
     memories: z.array(z.object({ id: Id, kind: MemoryKind, text: z.string() })),
     comments: z.array(Instruction),
+    task: ClaimedTask.nullable(),
+    waiting_tasks: z.array(z.object({ id: Id, title: z.string() })),
   }),
 });
 

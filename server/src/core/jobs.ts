@@ -6,5 +6,5 @@ export interface JobData {
 
 export interface JobQueue {
   /** Call it outside any transaction: the queue needs a connection of its own. */
-  enqueue(worker: string, data: JobData): Promise<void>;
+  enqueue(worker: string, data: JobData, notBefore?: string): Promise<void>;
 }

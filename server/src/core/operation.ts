@@ -31,6 +31,8 @@ export interface Operation<R extends Route = Route> {
   route: R;
   audience: Audience;
   execute(call: Call, input: ParsedInputOf<R>): Promise<OutputOf<R>>;
+  /** Its work alone, for a caller that does several operations in one transaction. */
+  within?(tx: Tx, input: ParsedInputOf<R>): Promise<OutputOf<R>>;
 }
 
 /** An operation that is one transaction. */
@@ -40,9 +42,10 @@ export function operation<R extends Route, A extends Exclude<Audience, "anyone">
   run: (tx: Tx<Audiences[A]>, input: ParsedInputOf<R>) => Promise<OutputOf<R>>,
 ): Operation<R> {
   const mode = route.method === "GET" || route.tool?.effect === "reads" ? "reads" : "writes";
-  return stagedOperation(route, audience, ({ services, actor }, input) =>
+  const staged = stagedOperation(route, audience, ({ services, actor }, input) =>
     transact(services, actor, mode, (tx) => run(tx, input)),
   );
+  return { ...staged, within: run };
 }
 
 /** An operation that opens its own transactions, because it waits on something between them. */

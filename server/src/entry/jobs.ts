@@ -12,11 +12,11 @@ export class Jobs implements JobQueue {
   readonly #started = Promise.withResolvers<PgBoss>();
   readonly #workerIds = new Map<string, string>();
 
-  async enqueue(worker: string, data: JobData): Promise<void> {
+  async enqueue(worker: string, data: JobData, notBefore?: string): Promise<void> {
     const boss = await this.#started.promise;
-    await boss.send(worker, data);
+    await boss.send(worker, data, notBefore ? { startAfter: notBefore } : {});
     const workerId = this.#workerIds.get(worker);
-    if (workerId) boss.notifyWorker(workerId);
+    if (workerId && !notBefore) boss.notifyWorker(workerId);
   }
 
   /** Starts in the background, so that the server answers its first request sooner. */

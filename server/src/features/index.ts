@@ -11,6 +11,7 @@ import { folders } from "./folders/index.ts";
 import { memories } from "./memories/index.ts";
 import { runs } from "./runs/index.ts";
 import { server } from "./server/index.ts";
+import { tasks } from "./tasks/index.ts";
 
 /** Agents see the tools in this order. */
 export const features: readonly Feature[] = [
@@ -21,6 +22,7 @@ export const features: readonly Feature[] = [
   brief,
   approvals,
   comments,
+  tasks,
   connections,
   dashboard,
   account,

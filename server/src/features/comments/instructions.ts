@@ -10,7 +10,11 @@ interface AnsweringRun {
 }
 
 /** The owner's open comments in a folder and below it, or on all that the actor may see. */
-export function openInstructions(tx: Tx, folderId: string | null): Promise<Instruction[]> {
+export function openInstructions(
+  tx: Tx,
+  folderId: string | null,
+  { unheld = false } = {},
+): Promise<Instruction[]> {
   const query = tx.db
     .selectFrom("comments")
     .innerJoin("documents", (join) =>
@@ -22,6 +26,7 @@ export function openInstructions(tx: Tx, folderId: string | null): Promise<Instr
     .where(reachableDocuments(tx))
     .where("comments.state", "=", "open")
     .where("comments.instructedAt", "is not", null)
+    .$if(unheld, (comments) => comments.where("comments.heldByRunId", "is", null))
     .orderBy("comments.id");
   return (folderId ? query.where("documents.folderId", "in", withinFolders(tx, [folderId])) : query)
     .execute()
@@ -69,4 +74,40 @@ export async function commentsLeftOpen(tx: Tx, { commentIds }: AnsweringRun): Pr
     .where("state", "=", "open")
     .execute();
   return open.map(({ id }) => id);
+}
+
+/** Keeps the comments from other tasks' runs until this one ends. */
+export async function holdComments(tx: Tx, runId: string, commentIds: string[]): Promise<void> {
+  if (commentIds.length === 0) return;
+  const held = await tx.db
+    .updateTable("comments")
+    .set({ heldByRunId: runId })
+    .where("ownerId", "=", tx.userId)
+    .where((eb) => eb("id", "=", eb.fn.any(eb.val(commentIds))))
+    .returning("documentId")
+    .execute();
+  for (const { documentId } of held) tx.hint("comments", documentId);
+}
+
+/** What a successful run still holds is handled, and labelled unanswered. A failed run's stay open. */
+export async function releaseComments(
+  tx: Tx,
+  run: AnsweringRun,
+  { failed }: { failed: boolean },
+): Promise<void> {
+  if (run.commentIds.length === 0) return;
+  const held = tx.db
+    .updateTable("comments")
+    .where("ownerId", "=", tx.userId)
+    .where((eb) => eb("id", "=", eb.fn.any(eb.val(run.commentIds))))
+    .where("heldByRunId", "=", run.id);
+  if (!failed) {
+    await held
+      .set({ state: "handled", handledByRunId: run.id, outcome: "unanswered", reply: null })
+      .where("state", "=", "open")
+      .where("instructedAt", "<=", run.startedAt)
+      .execute();
+  }
+  const released = await held.set({ heldByRunId: null }).returning("documentId").execute();
+  for (const { documentId } of released) tx.hint("comments", documentId);
 }

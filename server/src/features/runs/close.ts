@@ -1,4 +1,5 @@
 import type { Tx } from "../../core/transaction.ts";
+import { releaseComments } from "../comments/instructions.ts";
 import { insertDocument } from "../documents/write.ts";
 import { notifyOwner } from "../notifications/notify.ts";
 import { runLog } from "./log-page.ts";
@@ -17,6 +18,7 @@ export async function closeRun(tx: Tx, runId: string, ending: Ending): Promise<s
     .where("ownerId", "=", tx.userId)
     .where("id", "=", runId)
     .executeTakeFirstOrThrow();
+  await releaseComments(tx, run, ending);
   const log = await runLog(tx, run, ending);
   const logDocumentId = await insertDocument(tx, { ...log, kind: "runlog", folderId: null }, { run });
   await tx.db

@@ -6,6 +6,7 @@ import { AppError } from "../../core/errors.ts";
 import { type Operation, operation } from "../../core/operation.ts";
 import type { Tx } from "../../core/transaction.ts";
 import { currentBrief } from "../brief/current.ts";
+import { confinedInput } from "./mail-confinement.ts";
 import { type ActiveRun, openRun } from "./open.ts";
 
 /** An agent's write. It joins a run, and outside one it opens a run and hands over the brief. */
@@ -15,7 +16,7 @@ export function runOperation<R extends Route>(
 ): Operation<R> {
   return operation(route, "writingAgent", async (tx, input) => {
     const joined = await joinRun(tx, (input as { run_id?: string }).run_id);
-    if (joined) return write(tx, input, joined);
+    if (joined) return write(tx, joined.fromMail ? confinedInput(route, input, joined) : input, joined);
     const brief = await currentBrief(tx);
     const run = await openRun(tx, { folderId: null, implicit: true, briefVersion: brief.version });
     return Object.assign({ run_id: run.id, brief: briefText(brief) }, await write(tx, input, run));
@@ -30,7 +31,7 @@ export async function joinRun(tx: Tx<Agent>, runId: string | undefined): Promise
     .where("ownerId", "=", tx.userId)
     .where("connectionId", "=", tx.actor.connectionId)
     .where("status", "=", sql.lit("running"))
-    .returning(["id", "connectionId", "taskId", "folderId"]);
+    .returning(["id", "connectionId", "taskId", "folderId", "fromMail"]);
   const runs = await (runId ? open.where("id", "=", runId) : open).execute();
   if (runId && runs.length === 0) {
     throw new AppError(

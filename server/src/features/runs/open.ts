@@ -8,6 +8,7 @@ export interface ActiveRun {
   connectionId: string | null;
   taskId: string | null;
   folderId: string | null;
+  fromMail: boolean;
 }
 
 interface Opening {
@@ -20,7 +21,7 @@ interface Opening {
 
 export async function openRun(tx: Tx<Agent>, opening: Opening): Promise<ActiveRun> {
   const { connectionId } = tx.actor;
-  const run = { id: newId(), connectionId, taskId: null, folderId: opening.folderId };
+  const run = { id: newId(), connectionId, taskId: null, folderId: opening.folderId, fromMail: false };
   await tx.db
     .insertInto("runs")
     .values((eb) => ({
@@ -41,4 +42,17 @@ export async function openRun(tx: Tx<Agent>, opening: Opening): Promise<ActiveRu
     .execute();
   tx.hint("runs", run.id);
   return run;
+}
+
+/** Turns a task's queued run into this agent's running one. */
+export async function beginQueuedRun(tx: Tx<Agent>, id: string, opening: Opening): Promise<ActiveRun> {
+  tx.hint("runs", id);
+  const { connectionId } = tx.actor;
+  return tx.db
+    .updateTable("runs")
+    .set({ ...opening, connectionId, status: "running", startedAt: tx.now, lastActiveAt: tx.now })
+    .where("ownerId", "=", tx.userId)
+    .where("id", "=", id)
+    .returning(["id", "connectionId", "taskId", "folderId", "fromMail"])
+    .executeTakeFirstOrThrow();
 }

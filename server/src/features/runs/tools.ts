@@ -5,29 +5,47 @@ import { AppError } from "../../core/errors.ts";
 import { type Operation, operation } from "../../core/operation.ts";
 import type { Tx } from "../../core/transaction.ts";
 import { currentBrief } from "../brief/current.ts";
-import { answerComments, commentsLeftOpen, openInstructions } from "../comments/instructions.ts";
+import {
+  answerComments,
+  commentsLeftOpen,
+  holdComments,
+  openInstructions,
+} from "../comments/instructions.ts";
 import { documentUrl } from "../documents/read.ts";
 import { FolderTree } from "../folders/tree.ts";
 import { memoriesForRun } from "../memories/for-run.ts";
+import { claimTask, waitingTasks } from "../tasks/claim.ts";
 import { closeRun } from "./close.ts";
 import { joinRun } from "./join.ts";
-import { openRun } from "./open.ts";
+import { beginQueuedRun, openRun } from "./open.ts";
 
 export const runTools: Operation[] = [
-  operation(startRunTool, "agent", async (tx, { folder }) => {
-    const folderId = folder ? (await FolderTree.load(tx)).find(folder) : null;
+  operation(startRunTool, "agent", async (tx, { task_id: taskId, folder }) => {
+    const claim = taskId ? await claimTask(tx, taskId) : null;
+    const folderId = claim ? claim.folderId : folder ? (await FolderTree.load(tx)).find(folder) : null;
     await closeImplicitRuns(tx);
     const brief = await currentBrief(tx);
     const memories = await memoriesForRun(tx);
-    const comments = await openInstructions(tx, folderId);
-    const run = await openRun(tx, {
+    const comments = claim?.task.quoted_mail
+      ? []
+      : await openInstructions(tx, folderId, { unheld: claim !== null });
+    const opening = {
       folderId,
       implicit: false,
       briefVersion: brief.version,
       memoryIds: memories.map(({ id }) => id),
       commentIds: comments.map(({ id }) => id),
-    });
-    return { run_id: run.id, brief: briefText(brief), memories, comments };
+    };
+    const run = await (claim ? beginQueuedRun(tx, claim.runId, opening) : openRun(tx, opening));
+    if (claim) await holdComments(tx, run.id, opening.commentIds);
+    return {
+      run_id: run.id,
+      task: claim?.task ?? null,
+      waiting_tasks: await waitingTasks(tx),
+      brief: briefText(brief),
+      memories,
+      comments,
+    };
   }),
 
   operation(finishRunTool, "agent", async (tx, { run_id: id, summary, failed = false, answers = [] }) => {

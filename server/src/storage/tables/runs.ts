@@ -1,3 +1,4 @@
+import type { Usage } from "@wiki/contract/models";
 import type { RunStatus } from "@wiki/contract/runs";
 import type { Generated } from "kysely";
 import type { Sealed, SealedOrNull } from "./columns.ts";
@@ -12,6 +13,10 @@ export interface RunTables {
     label: Sealed<string>;
     status: RunStatus;
     implicit: Generated<boolean>;
+    fromMail: Generated<boolean>;
+    retryOf: string | null;
+    unclaimedAt: string | null;
+    usage: Usage | null;
     briefVersion: number | null;
     memoryIds: Generated<string[]>;
     commentIds: Generated<string[]>;
