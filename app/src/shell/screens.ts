@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { ApprovalsScreen } from "../features/approvals/ApprovalsScreen.tsx";
 import { ConnectionsScreen } from "../features/connections/ConnectionsScreen.tsx";
 import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
@@ -10,6 +11,7 @@ export type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> 
 export const publicScreens: Screens = { SignIn: SignInScreen, Mailbox: MailboxScreen };
 
 export const privateScreens: Screens = {
+  Approvals: ApprovalsScreen,
   Dashboard: DashboardScreen,
   Connections: ConnectionsScreen,
 };
