@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { ById, Id, listOf, Paged, Timestamp } from "./fields.ts";
+import { ById, Id, listOf, Nothing, Paged, Timestamp } from "./fields.ts";
 import { route } from "./route.ts";
 
 export const RunStatus = z.enum(["queued", "running", "succeeded", "failed"]);
@@ -37,4 +37,12 @@ export const listRuns = route({
   input: Paged.extend({ taskId: Id.optional(), connectionId: Id.optional(), status: RunStatus.optional() }),
   output: listOf(Run),
   staleOn: ["runs"],
+});
+
+export const deleteRun = route({
+  method: "DELETE",
+  path: "/api/runs/:id",
+  summary: "Delete a run that has ended, with its receipt. Its log goes to Trash; what it wrote stays.",
+  input: ById,
+  output: Nothing,
 });

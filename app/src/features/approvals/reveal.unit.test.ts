@@ -17,12 +17,12 @@ test("ordinary writing is left as it is", () => {
   expect(revealAsText(text)).toBe(text);
 });
 
-test("whatever the text, all of it is shown and nothing changes its direction", () => {
+test("whatever the text, all of it is shown and nothing changes its direction", async () => {
   const unit = fc.oneof(
     fc.string({ unit: "binary", maxLength: 1 }),
     fc.constantFrom("\u202E", "\u2067", "\u200D", "😀"),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string({ unit }), (text) => {
       const shown = revealAsText(text);
       expect(shown).not.toMatch(/\p{Bidi_Control}/u);

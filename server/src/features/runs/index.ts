@@ -3,11 +3,13 @@ import type { Feature } from "../../core/feature.ts";
 import { operation } from "../../core/operation.ts";
 import { newestFirst } from "../../core/paging.ts";
 import { readRun, selectRuns } from "./read.ts";
+import { receiptOperation } from "./receipt.ts";
 import { runTools } from "./tools.ts";
 
 export const runs: Feature = {
   operations: [
     ...runTools,
+    receiptOperation,
     operation(getRun, "owner", (tx, { id }) => readRun(tx, id)),
     operation(listRuns, "owner", (tx, { cursor, taskId, connectionId, status }) => {
       let query = selectRuns(tx);

@@ -6,6 +6,7 @@ import type { ConnectionTables } from "./connections.ts";
 import type { DocumentTables } from "./documents.ts";
 import type { MemoryTables } from "./memories.ts";
 import type { NotificationTables } from "./notifications.ts";
+import type { ReceiptTables } from "./receipts.ts";
 import type { RunTables } from "./runs.ts";
 import type { TaskTables } from "./tasks.ts";
 
@@ -18,5 +19,6 @@ export interface Tables
     DocumentTables,
     MemoryTables,
     NotificationTables,
+    ReceiptTables,
     RunTables,
     TaskTables {}

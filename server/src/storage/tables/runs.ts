@@ -28,5 +28,4 @@ export interface RunTables {
     endedAt: string | null;
     undoneAt: string | null;
   };
-  runPages: { ownerId: string; runId: string; documentId: string };
 }
