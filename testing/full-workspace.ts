@@ -13,8 +13,14 @@ export async function fillWorkspace(server, marker) {
   const { run_id } = await agent.call("start_run");
   await agent.call("create_document", { title: marker, text: marker, folder: `${marker}/${marker}` });
   const memory = await agent.call("propose_memory", { text: marker, kind: "fact" });
+  const denied = await agent.call("request_action", { action: marker, payload: { [marker]: marker } });
+  await owner.post(`/api/approvals/${denied.id}/deny`, { reason: marker });
+  const { id: done } = await agent.call("request_action", { action: marker, payload: {} });
+  await owner.post(`/api/approvals/${done}/approve`);
+  await agent.call("claim_action", { id: done });
+  await agent.call("report_action", { id: done, succeeded: true, detail: marker });
   const answers = [{ comment_id: comment.id, outcome: "done", reply: marker }];
   await agent.call("finish_run", { run_id, summary: marker, answers });
 
-  return { owner, agent, ids: [folder.id, page, comment.id, memory.id, run_id, agent.connectionId] };
+  return { owner, agent, ids: [folder.id, page, comment.id, memory.id, run_id, agent.connectionId, done] };
 }

@@ -18,6 +18,10 @@ export const Run = z.object({
   summary: z.string().nullable(),
   error: z.string().nullable(),
   undoneAt: Timestamp.nullable(),
+  /** A task's failed run can be retried once. */
+  canRetry: z.boolean(),
+  /** What the built-in runner's model used. */
+  usage: z.object({ model: z.string(), inputTokens: z.int(), outputTokens: z.int() }).nullable(),
 });
 export type Run = z.infer<typeof Run>;
 

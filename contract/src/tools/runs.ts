@@ -5,6 +5,7 @@ import { limits } from "../limits.ts";
 import { MemoryKind } from "../memories.ts";
 import { tool } from "../route.ts";
 import { QuotedMail } from "../tasks.ts";
+import { DecidedAction } from "./approvals.ts";
 import { FolderReference } from "./fields.ts";
 
 export const Instruction = z.object({
@@ -40,6 +41,7 @@ export const startRunTool = tool({
     brief: z.string(),
     memories: z.array(z.object({ id: Id, kind: MemoryKind, text: z.string() })),
     comments: z.array(Instruction),
+    decided_actions: z.array(DecidedAction),
     task: ClaimedTask.nullable(),
     waiting_tasks: z.array(z.object({ id: Id, title: z.string() })),
   }),

@@ -32,7 +32,7 @@ export function ApprovalsScreen(): ReactNode {
         itemHeight={waiting ? 320 : undefined}
         header={
           <Stack gap="m">
-            <Tabs label="Approvals" options={views} value={state} onChange={setState} />
+            <Tabs<typeof state> label="Approvals" options={views} value={state} onChange={setState} />
             {waiting && <NoticeSwitch />}
           </Stack>
         }

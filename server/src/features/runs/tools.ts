@@ -4,6 +4,7 @@ import type { Agent } from "../../core/actor.ts";
 import { AppError } from "../../core/errors.ts";
 import { type Operation, operation } from "../../core/operation.ts";
 import type { Tx } from "../../core/transaction.ts";
+import { decidedActions } from "../approvals/decided.ts";
 import { currentBrief } from "../brief/current.ts";
 import {
   answerComments,
@@ -42,6 +43,7 @@ export const runTools: Operation[] = [
       run_id: run.id,
       task: claim?.task ?? null,
       waiting_tasks: await waitingTasks(tx),
+      decided_actions: await decidedActions(tx),
       brief: briefText(brief),
       memories,
       comments,
