@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { ById, Id, listOf, Nothing, Paged, Timestamp } from "./fields.ts";
+import { Usage } from "./models.ts";
 import { route } from "./route.ts";
 
 export const RunStatus = z.enum(["queued", "running", "succeeded", "failed"]);
@@ -21,7 +22,7 @@ export const Run = z.object({
   /** A task's failed run can be retried once. */
   canRetry: z.boolean(),
   /** What the built-in runner's model used. */
-  usage: z.object({ model: z.string(), inputTokens: z.int(), outputTokens: z.int() }).nullable(),
+  usage: Usage.nullable(),
 });
 export type Run = z.infer<typeof Run>;
 

@@ -1,11 +1,9 @@
 import type { Run } from "@wiki/contract/runs";
-import { type SelectQueryBuilder, sql } from "kysely";
+import type { SelectQueryBuilder } from "kysely";
 import { found } from "../../core/errors.ts";
 import type { Tx } from "../../core/transaction.ts";
 import type { Tables } from "../../storage/tables/index.ts";
-
-const canRetry = sql<boolean>`status = 'failed' and task_id is not null and retry_of is null and not exists (
-  select from runs retry where retry.owner_id = runs.owner_id and retry.retry_of = runs.id)`;
+import { canRetry } from "../tasks/retryable.ts";
 
 export function selectRuns(tx: Tx): SelectQueryBuilder<Tables, "runs", Run> {
   return tx.db
