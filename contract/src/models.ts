@@ -9,8 +9,8 @@ export const Provider = z.enum([...OwnProvider.options, "openai-compatible"]);
 export type Provider = z.infer<typeof Provider>;
 
 export const providers: Record<Provider, { name: string; usualModel: string; searchesWeb: boolean }> = {
-  anthropic: { name: "Anthropic", usualModel: "claude-sonnet-4-6", searchesWeb: true },
-  openai: { name: "OpenAI", usualModel: "gpt-5.4", searchesWeb: true },
+  anthropic: { name: "Anthropic", usualModel: "claude-sonnet-5", searchesWeb: true },
+  openai: { name: "OpenAI", usualModel: "gpt-5.5", searchesWeb: true },
   mistral: { name: "Mistral", usualModel: "mistral-large-latest", searchesWeb: false },
   "openai-compatible": { name: "The model server", usualModel: "", searchesWeb: false },
 };

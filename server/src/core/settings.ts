@@ -2,6 +2,7 @@ import { resolve } from "node:path";
 import envPaths from "env-paths";
 import * as z from "zod";
 import { StartError } from "../storage/start-error.ts";
+import { ModelEnvironment, type ModelSettings } from "./model-settings.ts";
 
 const Environment = z
   .object({
@@ -49,13 +50,14 @@ const Environment = z
     rateLimits: env.RATE_LIMITS === "on",
   }));
 
-export type Settings = z.output<typeof Environment>;
+export type Settings = z.output<typeof Environment> & { models: ModelSettings };
 
 export function readSettings(env: Record<string, string | undefined>): Settings {
   // Compose files and shells pass a setting that was left out as an empty one.
   const given = Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : []));
   const result = Environment.safeParse(Object.fromEntries(given));
-  if (result.success) return result.data;
-  const [issue] = result.error.issues;
+  const models = ModelEnvironment.safeParse(Object.fromEntries(given));
+  if (result.success && models.success) return { ...result.data, models: models.data };
+  const issue = (result.error ?? models.error)?.issues[0];
   throw new StartError(`The setting ${String(issue?.path[0])} ${issue?.message}.`);
 }

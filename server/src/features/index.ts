@@ -9,6 +9,7 @@ import { dashboard } from "./dashboard/index.ts";
 import { documents } from "./documents/index.ts";
 import { folders } from "./folders/index.ts";
 import { memories } from "./memories/index.ts";
+import { models } from "./models/index.ts";
 import { runs } from "./runs/index.ts";
 import { server } from "./server/index.ts";
 import { tasks } from "./tasks/index.ts";
@@ -23,6 +24,7 @@ export const features: readonly Feature[] = [
   approvals,
   comments,
   tasks,
+  models,
   connections,
   dashboard,
   account,
