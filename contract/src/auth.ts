@@ -7,6 +7,7 @@ export const User = z.object({
   id: Id,
   email: z.string(),
   createdAt: Timestamp,
+  forwardAddress: z.string(),
   hasPassword: z.boolean(),
   /** A share's recipient whom the server does not otherwise admit: reads and comments only. */
   guest: z.boolean(),

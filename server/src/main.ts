@@ -5,7 +5,7 @@ import { getRequestListener } from "@hono/node-server";
 import { type Clock, systemClock } from "./core/clock.ts";
 import type { Log } from "./core/log.ts";
 import type { Services } from "./core/services.ts";
-import type { Settings } from "./core/settings.ts";
+import { inboundSecretOf, type Settings } from "./core/settings.ts";
 import { createHttpApp } from "./entry/http/app.ts";
 import { Jobs } from "./entry/jobs.ts";
 import { serveLiveUpdates } from "./entry/socket.ts";
@@ -47,7 +47,8 @@ export async function startServer(
     const mailer = settings.smtp ? await smtpMailer(settings.smtp) : new DevMailbox();
     const jobs = new Jobs();
     const publicUrl = settings.publicUrl ?? `http://localhost:${port}`;
-    const services: Services = { settings, publicUrl, database, clock, log, mailer, jobs };
+    const inboundSecret = inboundSecretOf(settings, masterKey);
+    const services: Services = { settings, publicUrl, inboundSecret, database, clock, log, mailer, jobs };
 
     const stopLiveUpdates = await serveLiveUpdates(http, services);
     ready.resolve(getRequestListener(createHttpApp(services).fetch));

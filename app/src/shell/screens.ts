@@ -3,6 +3,7 @@ import { ApprovalsScreen } from "../features/approvals/ApprovalsScreen.tsx";
 import { ConnectionsScreen } from "../features/connections/ConnectionsScreen.tsx";
 import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
+import { InboxScreen } from "../features/inbox/InboxScreen.tsx";
 import { MailboxScreen } from "../features/sign-in/MailboxScreen.tsx";
 import { SignInScreen } from "../features/sign-in/SignInScreen.tsx";
 
@@ -13,6 +14,7 @@ export const publicScreens: Screens = { SignIn: SignInScreen, Mailbox: MailboxSc
 export const privateScreens: Screens = {
   Approvals: ApprovalsScreen,
   Dashboard: DashboardScreen,
+  Inbox: InboxScreen,
   Connections: ConnectionsScreen,
 };
 

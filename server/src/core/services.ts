@@ -9,6 +9,7 @@ import type { Settings } from "./settings.ts";
 export interface Services {
   settings: Settings;
   publicUrl: string;
+  inboundSecret: string;
   database: Database;
   clock: Clock;
   log: Log;

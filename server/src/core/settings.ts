@@ -1,6 +1,7 @@
 import { resolve } from "node:path";
 import envPaths from "env-paths";
 import * as z from "zod";
+import { deriveKey } from "../storage/sealing.ts";
 import { StartError } from "../storage/start-error.ts";
 import { ModelEnvironment, type ModelSettings } from "./model-settings.ts";
 
@@ -26,6 +27,9 @@ const Environment = z
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp or smtps address" }).optional(),
     MAIL_FROM: z.string().includes("@", "must hold an e-mail address").optional(),
     SIGNUP: z.string().default(""),
+    INBOUND_DOMAIN: z.hostname("must be a domain name").toLowerCase().default("localhost"),
+    INBOUND_SECRET: z.string().optional(),
+    MAILGUN_SIGNING_KEY: z.string().optional(),
     RATE_LIMITS: z.enum(["on", "off"], "must be on or off").default("on"),
   })
   .refine((env) => !env.DATABASE_URL || env.MASTER_KEY, {
@@ -47,10 +51,18 @@ const Environment = z
     signup: env.SIGNUP.toLowerCase()
       .split(/[\s,;]+/)
       .filter(Boolean),
+    inboundDomain: env.INBOUND_DOMAIN,
+    inboundSecret: env.INBOUND_SECRET,
+    mailgunSigningKey: env.MAILGUN_SIGNING_KEY,
     rateLimits: env.RATE_LIMITS === "on",
   }));
 
 export type Settings = z.output<typeof Environment> & { models: ModelSettings };
+
+/** Derived from the master key, so that a command can know it without opening the database. */
+export function inboundSecretOf({ inboundSecret }: Settings, masterKey: Buffer): string {
+  return inboundSecret ?? deriveKey(masterKey, "inbound-secret").toString("base64url");
+}
 
 export function readSettings(env: Record<string, string | undefined>): Settings {
   // Compose files and shells pass a setting that was left out as an empty one.

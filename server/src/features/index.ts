@@ -8,6 +8,7 @@ import { connections } from "./connections/index.ts";
 import { dashboard } from "./dashboard/index.ts";
 import { documents } from "./documents/index.ts";
 import { folders } from "./folders/index.ts";
+import { inbox } from "./inbox/index.ts";
 import { memories } from "./memories/index.ts";
 import { models } from "./models/index.ts";
 import { runs } from "./runs/index.ts";
@@ -24,6 +25,7 @@ export const features: readonly Feature[] = [
   approvals,
   comments,
   tasks,
+  inbox,
   models,
   connections,
   dashboard,

@@ -6,6 +6,7 @@ import type { Services } from "../../core/services.ts";
 import { operations } from "../../features/index.ts";
 import { mountMcp } from "../mcp/endpoint.ts";
 import { mountApi } from "./api.ts";
+import { mountInboundMail } from "./inbound-mail.ts";
 import { openApiDocument } from "./openapi.ts";
 import { mountWebApp } from "./web-app.ts";
 
@@ -18,6 +19,7 @@ export function createHttpApp(services: Services): Hono {
     return next();
   });
   mountMcp(app, services);
+  mountInboundMail(app, services);
   mountApi(app, services, operations);
   app.get("/api/openapi.json", (c) => c.json(openApiDocument(services, operations)));
   mountWebApp(app);

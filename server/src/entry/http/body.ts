@@ -21,8 +21,8 @@ export async function readBytes(c: Context, maxBytes: number): Promise<Buffer> {
 }
 
 /** An empty body reads as an empty object. */
-export async function readJson(c: Context): Promise<object> {
-  const bytes = await readBytes(c, limits.requestBytes);
+export async function readJson(c: Context, maxBytes: number = limits.requestBytes): Promise<object> {
+  const bytes = await readBytes(c, maxBytes);
   const value = bytes.length === 0 ? {} : parse(bytes);
   if (typeof value === "object" && value !== null) return value;
   throw new AppError("invalid", "The request body must be a JSON object.");

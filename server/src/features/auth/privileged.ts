@@ -4,6 +4,7 @@ import { encodeHint } from "../../core/hints.ts";
 import { hashToken, newId } from "../../core/ids.ts";
 import type { Services } from "../../core/services.ts";
 import type { Db } from "../../storage/query-builder.ts";
+import { newForwardName } from "../inbox/address.ts";
 
 const LINK_LIFETIME = 10 * MINUTE;
 const CODE_TRIES = 5;
@@ -87,10 +88,20 @@ async function redeem(services: Services, db: Db, tokenHash: string): Promise<st
   const { keyring } = services.database;
   const id = newId();
   const wrappedKey = keyring.makeWrappedKey(id);
-  const email = keyring.unwrap(id, wrappedKey).seal(link.email);
+  const key = keyring.unwrap(id, wrappedKey);
+  const forward = newForwardName(services);
   const user = await db
     .insertInto("users")
-    .values({ id, wrappedKey, email, emailHash: link.emailHash, guest: link.guest, createdAt: now })
+    .values({
+      id,
+      wrappedKey,
+      email: key.seal(link.email),
+      forwardName: key.seal(forward.name),
+      forwardHash: forward.hash,
+      emailHash: link.emailHash,
+      guest: link.guest,
+      createdAt: now,
+    })
     // A guest whom the server has since admitted becomes an owner.
     .onConflict((conflict) =>
       conflict.column("emailHash").doUpdateSet({ guest: sql`users.guest and excluded.guest` }),

@@ -7,6 +7,8 @@ export interface AccountTables {
     wrappedKey: string;
     email: Sealed<string>;
     emailHash: string;
+    forwardName: Sealed<string>;
+    forwardHash: string;
     passwordHash: string | null;
     guest: boolean;
     createdAt: string;

@@ -4,6 +4,7 @@ import type { BriefTables } from "./brief.ts";
 import type { CommentTables } from "./comments.ts";
 import type { ConnectionTables } from "./connections.ts";
 import type { DocumentTables } from "./documents.ts";
+import type { InboxTables } from "./inbox.ts";
 import type { MemoryTables } from "./memories.ts";
 import type { NotificationTables } from "./notifications.ts";
 import type { ReceiptTables } from "./receipts.ts";
@@ -17,6 +18,7 @@ export interface Tables
     CommentTables,
     ConnectionTables,
     DocumentTables,
+    InboxTables,
     MemoryTables,
     NotificationTables,
     ReceiptTables,

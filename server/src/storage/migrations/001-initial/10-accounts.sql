@@ -12,13 +12,15 @@ create table users (
   wrapped_key text not null,
   email bytea not null,
   email_hash text not null unique,
+  forward_name bytea not null,
+  forward_hash text not null unique,
   password_hash text,
   guest boolean not null default false,
   created_at timestamptz not null
 );
 alter table users enable row level security;
 create policy own_row on users using (id = acting_user());
-grant select, update (password_hash) on users to wiki_person;
+grant select, update (forward_name, forward_hash, password_hash) on users to wiki_person;
 
 create table sessions (
   owner_id uuid not null references users on delete cascade,

@@ -1,0 +1,102 @@
+import { type MailContent, mailLimits } from "@wiki/contract/inbox";
+import { KB } from "@wiki/contract/limits";
+
+/** A mail as any source delivers it. */
+export interface Message {
+  from: string;
+  subject: string;
+  text?: string;
+  html?: string;
+  messageId?: string;
+  attachments?: MailContent["attachments"];
+  /** Its bytes, attachments included. */
+  size: number;
+}
+
+export interface ReadableMail extends MailContent {
+  from: string;
+  subject: string;
+}
+
+const LONGEST_HEADER = 1000;
+// A forward's separator comes early, and the parser's patterns are slow on long text.
+const SEARCHED_FOR_FORWARD = 8 * KB;
+const HIDING_STYLES = ["display:none", "display: none", "visibility:hidden", "visibility: hidden"];
+
+export async function parseMime(raw: Uint8Array): Promise<Message> {
+  const { default: PostalMime } = await import("postal-mime");
+  // Oversized mail is only listed, so its headers are enough.
+  const read = raw.length > mailLimits.bytes ? raw.subarray(0, mailLimits.headerBytes) : raw;
+  const mail = await PostalMime.parse(read, { attachmentEncoding: "arraybuffer" }).catch(() => null);
+  // What is nested past the parser's limits is still shown, as it came.
+  if (!mail) return { from: "", subject: "", text: Buffer.from(read).toString(), size: raw.length };
+  const { name = "", address = "" } = mail.from ?? {};
+  return {
+    from: name && address ? `${name} <${address}>` : name || address,
+    subject: mail.subject ?? "",
+    text: mail.text,
+    html: mail.html,
+    messageId: mail.messageId,
+    attachments: mail.attachments.map(({ filename, mimeType, content }) => ({
+      name: filename || mimeType,
+      size: Buffer.byteLength(content),
+    })),
+    size: raw.length,
+  };
+}
+
+export async function makeReadable(message: Message): Promise<ReadableMail> {
+  const { default: ForwardParser } = await import("email-forward-parser");
+  const parser = new ForwardParser();
+  const whole = message.size > mailLimits.bytes ? "" : clean(await textOf(message)).trim();
+  const subject = headerLine(message.subject);
+  const above = parser.read(whole.slice(0, SEARCHED_FOR_FORWARD)).message ?? "";
+  const note = startOf(whole, above);
+  return {
+    from: headerLine(message.from),
+    subject: parser.read("", subject).email.subject ?? subject,
+    note,
+    text: whole.slice(note.length).trimStart(),
+    attachments: (message.attachments ?? []).map(({ name, size }) => ({ name: headerLine(name), size })),
+  };
+}
+
+/** The start of `text` that reads as `words`. The parser respaces what it returns; the mail stays whole. */
+function startOf(text: string, words: string): string {
+  const wanted = words.replace(/\s/g, "");
+  let end = 0;
+  for (let seen = 0; seen < wanted.length && end < text.length; end++)
+    if (/\S/.test(text.charAt(end))) seen += 1;
+  return text.slice(0, end).replace(/\s/g, "") === wanted ? text.slice(0, end) : "";
+}
+
+async function textOf({ text, html }: Message): Promise<string> {
+  if (text?.trim() || !html) return text ?? "";
+  const { convert } = await import("html-to-text");
+  const hidden = ["[hidden]", ...HIDING_STYLES.map((style) => `[style*="${style}" i]`), "img"];
+  return convert(html, {
+    wordwrap: false,
+    limits: { maxDepth: 200 },
+    selectors: [
+      ...hidden.map((selector) => ({ selector, format: "skip" })),
+      ...["h1", "h2", "h3", "h4", "h5", "h6"].map((selector) => ({
+        selector,
+        options: { uppercase: false },
+      })),
+      ...["tr", "td", "th"].map((selector) => ({
+        selector,
+        format: "block",
+        options: { leadingLineBreaks: 1, trailingLineBreaks: 1 },
+      })),
+      { selector: "a", options: { hideLinkHrefIfSameAsText: true } },
+    ],
+  });
+}
+
+function headerLine(value: string): string {
+  return clean(value.slice(0, LONGEST_HEADER)).replace(/\s+/g, " ").trim();
+}
+
+function clean(text: string): string {
+  return text.toWellFormed().replaceAll("\0", "").replace(/\r\n?/g, "\n");
+}
