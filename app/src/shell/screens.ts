@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+import { AccountScreen } from "../features/account/AccountScreen.tsx";
 import { ApprovalsScreen } from "../features/approvals/ApprovalsScreen.tsx";
 import { ConnectionsScreen } from "../features/connections/ConnectionsScreen.tsx";
 import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
@@ -15,6 +16,7 @@ export const privateScreens: Screens = {
   Approvals: ApprovalsScreen,
   Dashboard: DashboardScreen,
   Inbox: InboxScreen,
+  Account: AccountScreen,
   Connections: ConnectionsScreen,
 };
 

@@ -9,10 +9,11 @@ export async function serve(settings: Settings): Promise<void> {
   const log = createLog((line) => process.stdout.write(`${line}\n`));
   const server = await startServer(settings, { log });
   // Ctrl+C reaches this process twice: from the terminal, and passed on by the launcher.
-  let stopping: Promise<void> | undefined;
+  let stopping = false;
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.on(signal, () => {
-      stopping ??= server.stop().then(() => process.exit());
+      if (!stopping) void server.stop().then(() => process.exit());
+      stopping = true;
     });
   }
   await greet(server.services);

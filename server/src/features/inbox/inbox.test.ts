@@ -142,7 +142,7 @@ test.skipIf(!hasOutsideData)(
     for (const file of files("mail-forwarded/*_subject*.txt")) {
       await send({ subject: readFileSync(file, "utf8"), messageId: file });
       const { subject } = await newest();
-      check(file, subject, !subject.includes(":"));
+      check(file, subject, /^(Re: )?[^:]+$/.test(subject));
     }
     for (const file of files("mail-mime-*/**/*.eml")) {
       const status = await sendRaw(readFileSync(file));

@@ -57,7 +57,10 @@ export async function makeReadable(message: Message): Promise<ReadableMail> {
     subject: parser.read("", subject).email.subject ?? subject,
     note,
     text: whole.slice(note.length).trimStart(),
-    attachments: (message.attachments ?? []).map(({ name, size }) => ({ name: headerLine(name), size })),
+    attachments: (message.attachments ?? []).map(({ name, size }) => ({
+      name: headerLine(name).replaceAll("\uFFFD", "_"),
+      size,
+    })),
   };
 }
 

@@ -1,0 +1,50 @@
+import { getMe } from "@wiki/contract/account";
+import Cpu from "lucide-react-native/icons/cpu";
+import KeyRound from "lucide-react-native/icons/key-round";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactNode, useState } from "react";
+import { useRead } from "../../data/queries.ts";
+import { useUser } from "../../data/session.ts";
+import { Row } from "../../ui/Row.tsx";
+import { Section } from "../../ui/Section.tsx";
+import { Page } from "../frame/Page.tsx";
+import { useGo } from "../frame/screens.ts";
+import { DeleteAccountSheet } from "./DeleteAccountSheet.tsx";
+import { Devices } from "./Devices.tsx";
+import { PasswordSheet } from "./PasswordSheet.tsx";
+import { SignOutRow } from "./SignOutRow.tsx";
+
+export function AccountScreen(): ReactNode {
+  const go = useGo();
+  const remembered = useUser();
+  const user = useRead(getMe, {}).data ?? remembered;
+  const [sheet, setSheet] = useState<"password" | "delete">();
+  const close = (): void => setSheet(undefined);
+  return (
+    <Page title="Account">
+      <Section title="Signing in" hint={user.email}>
+        <Row
+          icon={KeyRound}
+          title={user.hasPassword ? "Change password" : "Set a password"}
+          detail="An e-mailed link always works too"
+          onPress={() => setSheet("password")}
+        />
+        <SignOutRow />
+      </Section>
+      <Devices />
+      <Section title="Your workspace">
+        {!user.guest && (
+          <Row
+            icon={Cpu}
+            title="Model"
+            detail="Which AI does your scheduled tasks"
+            onPress={() => go.navigate("Model")}
+          />
+        )}
+        <Row icon={Trash} tone="danger" title="Delete account" onPress={() => setSheet("delete")} />
+      </Section>
+      {sheet === "password" && <PasswordSheet onClose={close} />}
+      {sheet === "delete" && <DeleteAccountSheet onClose={close} />}
+    </Page>
+  );
+}

@@ -1,0 +1,34 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { deleteAccount } from "@wiki/contract/account";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useAction } from "../../data/queries.ts";
+import { signOut } from "../../data/session.ts";
+import { Confirm } from "../../ui/Confirm.tsx";
+import { FormField } from "../../ui/TextField.tsx";
+
+export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(deleteAccount.input),
+    defaultValues: { confirm: "" },
+  });
+  const erase = useAction(deleteAccount, { onSuccess: signOut });
+  return (
+    <Confirm
+      title="Delete your account?"
+      message="Every page, memory, task and mail is erased at once, and every agent loses access. This cannot be undone."
+      verb="Delete account"
+      action={erase}
+      onConfirm={handleSubmit((values) => erase.mutate(values))}
+      onClose={onClose}
+    >
+      <FormField
+        control={control}
+        name="confirm"
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Confirm>
+  );
+}
