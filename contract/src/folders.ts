@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { Id, listOf, Nothing, name, Timestamp } from "./fields.ts";
+import { ById, Id, listOf, Nothing, name, Timestamp } from "./fields.ts";
 import { limits } from "./limits.ts";
 import { route } from "./route.ts";
 
@@ -29,4 +29,20 @@ export const createFolder = route({
   summary: "Make a folder.",
   input: z.object({ name: FolderName, parentId: Id.nullish() }),
   output: Folder,
+});
+
+export const changeFolder = route({
+  method: "PATCH",
+  path: "/api/folders/:id",
+  summary: "Rename a folder or move it. A null `parentId` is the top level.",
+  input: ById.extend({ name: FolderName.optional(), parentId: Id.nullish() }),
+  output: Folder,
+});
+
+export const deleteFolder = route({
+  method: "DELETE",
+  path: "/api/folders/:id",
+  summary: "Delete a folder. Its pages, subfolders and tasks go to `moveTo`, or else to the top level.",
+  input: ById.extend({ moveTo: Id.nullish() }),
+  output: Nothing,
 });

@@ -8,7 +8,9 @@ import { connections } from "./connections/index.ts";
 import { dashboard } from "./dashboard/index.ts";
 import { documents } from "./documents/index.ts";
 import { folders } from "./folders/index.ts";
+import { history } from "./history/index.ts";
 import { inbox } from "./inbox/index.ts";
+import { links } from "./links/index.ts";
 import { memories } from "./memories/index.ts";
 import { models } from "./models/index.ts";
 import { runs } from "./runs/index.ts";
@@ -20,6 +22,8 @@ export const features: readonly Feature[] = [
   runs,
   documents,
   folders,
+  history,
+  links,
   memories,
   brief,
   approvals,

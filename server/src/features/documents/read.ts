@@ -1,6 +1,6 @@
 import type { Document, DocumentKind, DocumentSummary } from "@wiki/contract/documents";
 import { comparable } from "@wiki/contract/fields";
-import type { Expression, SelectQueryBuilder, SqlBool } from "kysely";
+import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from "kysely";
 import { reachableDocuments } from "../../core/access.ts";
 import { found } from "../../core/errors.ts";
 import type { Tx } from "../../core/transaction.ts";
@@ -39,6 +39,12 @@ export async function loadDocument(tx: Tx, id: string): Promise<CurrentDocument>
   );
 }
 
+/** Fails unless the actor may reach the page. */
+export async function requireDocument(tx: Tx, id: string): Promise<void> {
+  const query = tx.db.selectFrom("documents").select("id").where(reachableDocuments(tx)).where("id", "=", id);
+  found(await query.executeTakeFirst(), "page");
+}
+
 /** The document as the app shows it. */
 export async function readDocument(tx: Tx, id: string): Promise<Document> {
   const row = await selectSummaries(tx, reachableDocuments(tx))
@@ -56,6 +62,7 @@ export function selectSummaries(
     .selectFrom("documents")
     .select(["id", "ownerId", "folderId", "title", "kind", "authorKind", "version"])
     .select(["createdAt", "updatedAt", "deletedAt", "updatedByKind", "updatedByRunId"])
+    .select(["seenVersion", sql<boolean>`agent_version > seen_version`.as("unseenAgentEdit")])
     .select((eb) =>
       eb
         .selectFrom("runs")

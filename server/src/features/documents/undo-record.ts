@@ -10,12 +10,7 @@ const WORTH_COMPRESSING = 200;
 export function recordUndo(later: string, earlier: string, snapshot: boolean): Uint8Array {
   const from = Buffer.from(snapshot ? "" : later);
   const to = Buffer.from(earlier);
-  const most = Math.min(from.length, to.length);
-  let head = from.compare(to, 0, most, 0, most) === 0 ? most : 0;
-  while (head < most && from[head] === to[head]) head += 1;
-  let tail = 0;
-  while (tail < most - head && from[from.length - 1 - tail] === to[to.length - 1 - tail]) tail += 1;
-
+  const { head, tail } = sharedEnds(from, to);
   const middle = to.subarray(head, to.length - tail);
   const compressed = middle.length > WORTH_COMPRESSING;
   const header = Buffer.alloc(HEADER_BYTES);
@@ -38,4 +33,14 @@ export function applyUndos(later: string, undos: readonly Uint8Array[]): string 
     ]);
   }
   return text.toString();
+}
+
+/** How many bytes two texts have in common at their start, and then at their end. */
+export function sharedEnds(one: Buffer, other: Buffer): { head: number; tail: number } {
+  const most = Math.min(one.length, other.length);
+  let head = one.compare(other, 0, most, 0, most) === 0 ? most : 0;
+  while (head < most && one[head] === other[head]) head += 1;
+  let tail = 0;
+  while (tail < most - head && one[one.length - 1 - tail] === other[other.length - 1 - tail]) tail += 1;
+  return { head, tail };
 }

@@ -4,6 +4,8 @@ import { sql } from "kysely";
 import { AppError, found } from "../../core/errors.ts";
 import { newId } from "../../core/ids.ts";
 import type { Tx } from "../../core/transaction.ts";
+import { rememberTitle } from "../links/record.ts";
+import { openUntil, takeOpenRevision } from "./collapse.ts";
 import { type Content, type CurrentDocument, hashTitle } from "./read.ts";
 import { recordUndo } from "./undo-record.ts";
 
@@ -12,7 +14,8 @@ const SNAPSHOT_EVERY = 100;
 /** Why a revision is written. A run makes it the AI's; without one it is the owner's. */
 export interface Cause {
   run?: { id: string; connectionId: string | null };
-  saveId?: string;
+  /** An auto-save, which may take the place of the same device's last one. */
+  auto?: boolean;
 }
 
 /** Every new document comes through here. Returns its id; its version is 1. */
@@ -43,6 +46,8 @@ export async function insertDocument(
       updatedByKind: authorKind,
       updatedByRunId: runId,
       updatedAt: tx.now,
+      seenVersion: cause.run ? 0 : 1,
+      agentVersion: cause.run ? 1 : 0,
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning("id")
@@ -57,7 +62,7 @@ export async function insertDocument(
       undoIsSnapshot: false,
       runId,
       sessionId,
-      saveId: cause.saveId ?? null,
+      openUntil: cause.auto ? openUntil(tx) : null,
     })
     .execute();
   tx.hint("documents", id);
@@ -76,12 +81,15 @@ export async function reviseDocument(
     return current.version;
   requireFit(body);
   const { authorKind, runId, sessionId } = authorship(tx, cause);
-  const snapshot = current.version % SNAPSHOT_EVERY === 0;
-  const undo = recordUndo(body, current.body, snapshot);
+  const absorbed = cause.auto ? await takeOpenRevision(tx, current, body, sessionId) : undefined;
+  const snapshot = absorbed?.undoIsSnapshot ?? current.version % SNAPSHOT_EVERY === 0;
+  const undo = recordUndo(body, absorbed?.textBefore ?? current.body, snapshot);
+  const open = absorbed?.openUntil ?? (cause.auto ? openUntil(tx) : null);
   const { rows } = await sql<{ version: number | null }>`select save_document(
     ${current.id}, ${current.version}, ${tx.seal(body)}, ${tx.seal(title)}, ${hashTitle(tx, title)},
     ${folderId}, ${tx.seal(undo)}, ${snapshot}, ${authorKind}, ${runId}, ${sessionId},
-    ${cause.saveId ?? null}, null, ${tx.now}) as version`.execute(tx.db);
+    ${open}, ${tx.now}) as version`.execute(tx.db);
+  if (title !== current.title) await rememberTitle(tx, current, { onlyIfLinked: Boolean(absorbed) });
   tx.hint("documents", current.id);
   return found(rows[0]?.version, "version of the page");
 }

@@ -17,3 +17,8 @@ export async function requireFolders(
     .execute();
   if (reached.length < wanted.length) throw notFound("folder");
 }
+
+export async function folderExists(tx: Tx, id: string): Promise<boolean> {
+  const query = tx.db.selectFrom("folders").select("id").where(reachableFolders(tx)).where("id", "=", id);
+  return Boolean(await query.executeTakeFirst());
+}

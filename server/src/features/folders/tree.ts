@@ -5,6 +5,7 @@ import { isLimitedToFolders, reachableFolders } from "../../core/access.ts";
 import { AppError, found, invalidInput, notFound } from "../../core/errors.ts";
 import { newId } from "../../core/ids.ts";
 import type { Tx } from "../../core/transaction.ts";
+import type { Cipher } from "../../storage/sealing.ts";
 
 const FIND_HINT = "Call list_documents to see the folders.";
 
@@ -29,6 +30,10 @@ export class FolderTree {
 
   all(): Folder[] {
     return [...this.#byId.values()];
+  }
+
+  get(id: string): Folder {
+    return found(this.#byId.get(id), "folder");
   }
 
   childrenOf(parentId: string | null): Folder[] {
@@ -73,26 +78,68 @@ export class FolderTree {
 
   async make(name: string, parentId: string | null): Promise<Folder> {
     const tx = this.#tx;
-    if (parentId) found(this.#byId.get(parentId), "folder");
-    if (this.#childNamed(parentId, name)) {
-      throw new AppError("conflict", "A folder with that name is already here. Choose another name.");
-    }
-    if (this.lineage(parentId).length >= limits.folderDepth) {
-      throw new AppError("invalid", `Folders nest at most ${limits.folderDepth} deep.`);
-    }
     const folder = { id: newId(), name, parentId, createdAt: tx.now, updatedAt: tx.now };
+    this.#requireRoomFor(folder, 1);
     await tx.db
       .insertInto("folders")
-      .values({
-        ...folder,
-        ownerId: tx.userId,
-        name: tx.seal(name),
-        nameHash: tx.hash("folder", comparable(name)),
-      })
+      .values({ ...folder, ownerId: tx.userId, ...this.#stored(name) })
       .execute();
     this.#byId.set(folder.id, folder);
     tx.hint("folders");
     return folder;
+  }
+
+  /** Renames a folder, moves it, or both. */
+  async change(id: string, change: { name?: string; parentId?: string | null }): Promise<Folder> {
+    const tx = this.#tx;
+    const before = this.get(id);
+    const { name = before.name, parentId = before.parentId } = change;
+    const folder = { ...before, name, parentId, updatedAt: tx.now };
+    this.#requireRoomFor(folder, parentId === before.parentId ? 1 : this.#heightOf(id));
+    await tx.db
+      .updateTable("folders")
+      .set({ parentId, updatedAt: tx.now, ...this.#stored(name) })
+      .where("ownerId", "=", tx.userId)
+      .where("id", "=", id)
+      .execute();
+    this.#byId.set(id, folder);
+    tx.hint("folders");
+    return folder;
+  }
+
+  /** The name itself, or else the first of "Name (2)", "Name (3)"… that no child of `parentId` has. */
+  freeName(name: string, parentId: string | null): string {
+    let free = name;
+    for (let number = 2; this.#childNamed(parentId, free); number++) {
+      const suffix = ` (${number})`;
+      free = [...name].slice(0, limits.folderName - suffix.length).join("") + suffix;
+    }
+    return free;
+  }
+
+  #requireRoomFor({ id, name, parentId }: Folder, height: number): void {
+    if (parentId) this.get(parentId);
+    const above = this.lineage(parentId);
+    if (above.some((folder) => folder.id === id)) {
+      throw new AppError("invalid", "A folder cannot move into itself. Choose another place.");
+    }
+    if ((this.#childNamed(parentId, name)?.id ?? id) !== id) {
+      throw new AppError("conflict", "A folder with that name is already here. Choose another name.");
+    }
+    if (above.length + height > limits.folderDepth) {
+      throw new AppError("invalid", `Folders nest at most ${limits.folderDepth} deep.`);
+    }
+  }
+
+  #heightOf(id: string): number {
+    return this.all().reduce((height, folder) => {
+      const fromBelow = this.lineage(folder.id).reverse();
+      return Math.max(height, 1 + fromBelow.findIndex((above) => above.id === id));
+    }, 1);
+  }
+
+  #stored(name: string): { name: Cipher<string>; nameHash: string } {
+    return { name: this.#tx.seal(name), nameHash: this.#tx.hash("folder", comparable(name)) };
   }
 
   #walk(reference: string): { parentId: string | null; missing: string[] } {
@@ -100,11 +147,15 @@ export class FolderTree {
     if (id) return { parentId: found(this.#byId.get(id), "folder", FIND_HINT).id, missing: [] };
     let parentId: string | null = null;
     const missing = reference.split("/").filter((segment) => segment.trim());
-    for (let next = missing[0]; next !== undefined; next = missing[0]) {
-      const child = this.#childNamed(parentId, next);
+    while (missing.length > 0) {
+      // A name such as "Q3/Q4" takes up several segments.
+      const span = ({ name }: Folder): number => name.split("/").length;
+      const child: Folder | undefined = this.childrenOf(parentId)
+        .filter((folder) => comparable(folder.name) === comparable(missing.slice(0, span(folder)).join("/")))
+        .sort((a, b) => span(b) - span(a))[0];
       if (!child) break;
       parentId = child.id;
-      missing.shift();
+      missing.splice(0, span(child));
     }
     return { parentId, missing };
   }

@@ -3,6 +3,11 @@ import type { DocumentKind } from "@wiki/contract/documents";
 import type { Generated } from "kysely";
 import type { OwnedRow, Sealed, SealedOrNull } from "./columns.ts";
 
+interface OfDocument {
+  ownerId: string;
+  documentId: string;
+}
+
 export interface DocumentTables {
   folders: OwnedRow & {
     parentId: string | null;
@@ -21,13 +26,13 @@ export interface DocumentTables {
     updatedByKind: AuthorKind;
     updatedByRunId: string | null;
     version: number;
+    seenVersion: Generated<number>;
+    agentVersion: Generated<number>;
     changeNumber: Generated<number>;
     updatedAt: string;
     deletedAt: string | null;
   };
-  revisions: {
-    ownerId: string;
-    documentId: string;
+  revisions: OfDocument & {
     version: number;
     title: Sealed<string>;
     folderId: string | null;
@@ -36,8 +41,17 @@ export interface DocumentTables {
     authorKind: AuthorKind;
     runId: string | null;
     sessionId: string | null;
-    saveId: string | null;
     openUntil: string | null;
     createdAt: string;
   };
+  saveAnswers: OfDocument & { saveId: string; version: number; createdAt: string };
+  setAsideDrafts: OwnedRow & {
+    documentId: string;
+    title: Sealed<string>;
+    body: Sealed<string>;
+    folderId: string | null;
+    contentHash: string;
+  };
+  links: OfDocument & { target: Sealed<string>; nameHash: string };
+  aliases: OfDocument & { titleHash: string; nameHash: string };
 }

@@ -1,0 +1,129 @@
+import { comparable } from "@wiki/contract/fields";
+import Check from "lucide-react-native/icons/check";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import FolderIcon from "lucide-react-native/icons/folder";
+import { type ReactNode, useState } from "react";
+import { Icon } from "../../ui/Icon.tsx";
+import { List } from "../../ui/List.tsx";
+import { Sheet } from "../../ui/Sheet.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { Empty } from "../../ui/States.tsx";
+import { Text } from "../../ui/Text.tsx";
+import { TextField } from "../../ui/TextField.tsx";
+import { Touchable } from "../../ui/Touchable.tsx";
+import { space, useColors, useLayout } from "../../ui/theme.ts";
+import { TOP_LEVEL, useFolders } from "./useFolders.ts";
+
+const FILTER_FROM = 10;
+const DEEPEST_INDENT = 6;
+
+interface FolderPickerProps {
+  label: string;
+  hideLabel?: boolean;
+  value: string | null;
+  onChange(folderId: string | null): void;
+  /** What having no folder is called. */
+  noneLabel?: string;
+  /** A folder that cannot be chosen, and neither can those below it. */
+  exclude?: string;
+}
+
+/** A form field for one folder. Its names follow changes made elsewhere. */
+export function FolderPicker(props: FolderPickerProps): ReactNode {
+  const { label, hideLabel, value, noneLabel = TOP_LEVEL } = props;
+  const colors = useColors();
+  const { target } = useLayout();
+  const folders = useFolders();
+  const [open, setOpen] = useState(false);
+  const shown =
+    value === null ? noneLabel : (folders.byId(value)?.path ?? (folders.data ? "Deleted folder" : "…"));
+  return (
+    <Stack gap="xs" style={{ flexShrink: 1 }}>
+      {!hideLabel && <Text variant="label">{label}</Text>}
+      <Touchable
+        aria-label={`${label}: ${shown}`}
+        aria-expanded={open}
+        onPress={() => setOpen(true)}
+        style={{
+          minHeight: target + space.xs,
+          paddingHorizontal: space.m,
+          borderWidth: 1,
+          borderColor: colors.border,
+          backgroundColor: colors.card,
+        }}
+      >
+        <Stack row gap="s">
+          <Icon glyph={FolderIcon} size={18} />
+          <Text numberOfLines={1} ellipsizeMode="head" style={{ flexGrow: 1, flexShrink: 1 }}>
+            {shown}
+          </Text>
+          <Icon glyph={ChevronDown} size={18} />
+        </Stack>
+      </Touchable>
+      {open && <Options {...props} onClose={() => setOpen(false)} />}
+    </Stack>
+  );
+}
+
+function Options({
+  label,
+  value,
+  onChange,
+  noneLabel = TOP_LEVEL,
+  exclude = "",
+  onClose,
+}: FolderPickerProps & { onClose(): void }): ReactNode {
+  const folders = useFolders();
+  const [filter, setFilter] = useState("");
+  const wanted = comparable(filter);
+  const options = [
+    { id: "", name: noneLabel, path: noneLabel, lineage: [] as string[] },
+    ...(folders.data ?? []),
+  ].filter(({ path, lineage }) => !lineage.includes(exclude) && comparable(path).includes(wanted));
+  return (
+    <Sheet title={label} onClose={onClose} fill width={440}>
+      {(folders.data?.length ?? 0) >= FILTER_FROM && (
+        <Stack style={{ paddingHorizontal: space.l, paddingVertical: space.xs }}>
+          <TextField
+            label="Find a folder"
+            hideLabel
+            placeholder="Find a folder"
+            value={filter}
+            onChangeText={setFilter}
+          />
+        </Stack>
+      )}
+      <List
+        query={{ ...folders, data: folders.data && options }}
+        gutter={space.s}
+        itemHeight={48}
+        extraData={`${value} ${wanted}`}
+        empty={<Empty text="No folder has that name." />}
+        renderItem={({ id, name, path, lineage }) => {
+          const chosen = (id || null) === value;
+          const indent = wanted ? 0 : Math.min(lineage.length, DEEPEST_INDENT) * space.l;
+          return (
+            <Touchable
+              role="radio"
+              aria-checked={chosen}
+              aria-label={path}
+              onPress={() => {
+                onChange(id || null);
+                onClose();
+              }}
+              style={{ paddingLeft: space.m + indent, paddingRight: space.m }}
+            >
+              <Stack row gap="s">
+                <Icon glyph={FolderIcon} size={18} tone={chosen ? "action" : undefined} />
+                <Text numberOfLines={2} tone={chosen ? "action" : "text"} style={{ flex: 1 }}>
+                  {wanted ? path : name}
+                </Text>
+                {chosen && <Icon glyph={Check} size={18} tone="action" />}
+              </Stack>
+            </Touchable>
+          );
+        }}
+      />
+    </Sheet>
+  );
+}
