@@ -36,12 +36,10 @@ export const history: Feature = {
         .limit(limits.pageSize + 1)
         .execute();
       return {
-        items: rows
-          .slice(0, limits.pageSize)
-          .map(({ authorKind: kind, runId, label, ...revision }) => ({
-            ...revision,
-            author: { kind, runId, label },
-          })),
+        items: rows.slice(0, limits.pageSize).map(({ authorKind: kind, runId, label, ...revision }) => ({
+          ...revision,
+          author: { kind, runId, label },
+        })),
         nextCursor: rows[limits.pageSize]?.version.toString() ?? null,
       };
     }),
