@@ -5,7 +5,7 @@ import { route } from "./route.ts";
 import { Run, RunStatus } from "./runs.ts";
 import { Schedule } from "./schedule.ts";
 
-const PROMPT_LIMIT = 4000;
+export const PROMPT_LIMIT = 4000;
 
 /** `agent`: each run waits until a connected agent claims it. */
 export const DoneBy = z.enum(["builtin", "agent"]);

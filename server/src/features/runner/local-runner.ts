@@ -1,0 +1,74 @@
+import { emptyResult, type ModelRunner, type RunInput } from "./model-runner.ts";
+
+const MOST_LISTED = 20;
+const MOST_ANSWERS = 500;
+const LONGEST_QUOTE = 20_000;
+
+/** What runs when no model is set up: a digest of what is there, which says so. It needs no network. */
+export function localRunner(publicUrl: string): ModelRunner {
+  const setUp = `[Set up a model](${publicUrl}/model)`;
+  return {
+    async run(input) {
+      const { task, comments } = input;
+      const note = `> [!note] No model was used\n> This page lists what is in your workspace. Nothing was researched. ${setUp} to have the task carried out.`;
+      const reply = `No model was used, so this was not carried out. ${setUp}, then reopen this comment.`;
+      const subject = task.quoted_mail ? "Research on forwarded mail" : `The task “${task.title}”`;
+      return {
+        ...emptyResult(),
+        summary: "No model was used. Wrote a digest of the folder, related pages and comments.",
+        documents: [
+          { title: task.title, text: `${[note, ...(await digest(input, publicUrl))].join("\n\n")}\n` },
+        ],
+        answers: comments
+          .slice(0, MOST_ANSWERS)
+          .map(({ id }) => ({ comment_id: id, outcome: "declined", reply })),
+        memories: [
+          {
+            kind: "fact",
+            text: `${subject} keeps its pages ${task.folder ? `in “${task.folder}”` : "at the top of the wiki"}.`,
+          },
+        ],
+      };
+    },
+  };
+}
+
+async function digest({ task, comments, wiki }: RunInput, publicUrl: string): Promise<string[]> {
+  const link = (id: string, title: string): string => `[${plain(title)}](${publicUrl}/documents/${id})`;
+  const mail = task.quoted_mail;
+  const listed = ((await wiki?.list({ folder: task.folder }))?.documents ?? []).slice(0, MOST_LISTED);
+  const mailLines =
+    mail &&
+    [...`From: ${mail.from}\n\n${mail.text}`]
+      .slice(0, LONGEST_QUOTE)
+      .join("")
+      .split(/\r\n?|\n/);
+  return [
+    ...section("The task", [plain(task.prompt)]),
+    ...section("The mail", mailLines?.map((line) => `> ${plain(line)}  `) ?? []),
+    ...section(
+      task.folder ? `Newest in ${plain(task.folder)}` : "Newest pages",
+      listed.map(({ id, title }) => `- ${link(id, title)}`),
+    ),
+    ...section(
+      "Your comments",
+      comments
+        .slice(0, MOST_LISTED)
+        .map(
+          (comment) => `- On ${link(comment.document_id, comment.document_title)}: ${plain(comment.body)}`,
+        ),
+    ),
+  ];
+}
+
+function section(title: string, lines: string[]): string[] {
+  return lines.length > 0 ? [`## ${title}`, lines.join("\n")] : [];
+}
+
+/** Text on one line, with nothing in it that Markdown would act on. */
+function plain(text: string): string {
+  return text
+    .replace(/\s+/g, " ")
+    .trim()
+    .replace(/[\\`*_[\]<>#|~&]/g, "\\$&");
+}
