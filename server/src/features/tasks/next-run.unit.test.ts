@@ -36,7 +36,7 @@ test("an hourly task runs every real hour while the clocks go back", () => {
   ]);
 });
 
-test("a repeating schedule always has a later run, on the minute asked for", () => {
+test("a repeating schedule always has a later run, on the minute asked for", async () => {
   const schedules = fc.record({
     type: fc.constantFrom("hourly", "daily", "weekly"),
     weekday: fc.integer({ min: 1, max: 7 }),
@@ -57,5 +57,5 @@ test("a repeating schedule always has a later run, on the minute asked for", () 
     expect(hours).toBeLessThanOrEqual({ hourly: 1, daily: 25, weekly: 169 }[schedule.type]);
     expect(localTime(next, schedule.timeZone).slice(-2)).toBe(schedule.time.slice(-2));
   });
-  fc.assert(holds, { seed: 5, numRuns: 300 });
+  await fc.assert(holds, { seed: 5, numRuns: 300 });
 });
