@@ -30,6 +30,8 @@ const Environment = z
     INBOUND_DOMAIN: z.hostname("must be a domain name").toLowerCase().default("localhost"),
     INBOUND_SECRET: z.string().optional(),
     MAILGUN_SIGNING_KEY: z.string().optional(),
+    MCP_ORIGINS: z.string().default(""),
+    OAUTH_PRIVATE_CLIENT_HOSTS: z.string().default(""),
     RATE_LIMITS: z.enum(["on", "off"], "must be on or off").default("on"),
   })
   .refine((env) => !env.DATABASE_URL || env.MASTER_KEY, {
@@ -48,14 +50,21 @@ const Environment = z
     databaseUrl: env.DATABASE_URL,
     masterKey: env.MASTER_KEY,
     smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
-    signup: env.SIGNUP.toLowerCase()
-      .split(/[\s,;]+/)
-      .filter(Boolean),
+    signup: listIn(env.SIGNUP),
+    mcpOrigins: listIn(env.MCP_ORIGINS).map((origin) => origin.replace(/\/$/, "")),
+    privateClientHosts: listIn(env.OAUTH_PRIVATE_CLIENT_HOSTS),
     inboundDomain: env.INBOUND_DOMAIN,
     inboundSecret: env.INBOUND_SECRET,
     mailgunSigningKey: env.MAILGUN_SIGNING_KEY,
     rateLimits: env.RATE_LIMITS === "on",
   }));
+
+function listIn(setting: string): string[] {
+  return setting
+    .toLowerCase()
+    .split(/[\s,;]+/)
+    .filter(Boolean);
+}
 
 export type Settings = z.output<typeof Environment> & { models: ModelSettings };
 

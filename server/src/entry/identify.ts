@@ -1,7 +1,7 @@
 import { getConnInfo } from "@hono/node-server/conninfo";
 import type { Context } from "hono";
 import type { Actor } from "../core/actor.ts";
-import type { Call } from "../core/operation.ts";
+import type { Call, Origin } from "../core/operation.ts";
 import type { Services } from "../core/services.ts";
 import { authenticatePerson } from "../features/auth/sessions.ts";
 import { authenticateAgent, TOKEN_PREFIX } from "../features/connections/privileged.ts";
@@ -12,8 +12,12 @@ export async function identify(services: Services, c: Context): Promise<Call> {
   return {
     services,
     actor: token ? await authenticate(services, token) : null,
-    origin: { address: getConnInfo(c).remote.address ?? "", userAgent: c.req.header("user-agent") ?? "" },
+    origin: originOf(c),
   };
+}
+
+export function originOf(c: Context): Origin {
+  return { address: getConnInfo(c).remote.address ?? "", userAgent: c.req.header("user-agent") ?? "" };
 }
 
 function authenticate(services: Services, token: string): Promise<Actor | null> {

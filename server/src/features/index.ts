@@ -13,6 +13,7 @@ import { inbox } from "./inbox/index.ts";
 import { links } from "./links/index.ts";
 import { memories } from "./memories/index.ts";
 import { models } from "./models/index.ts";
+import { oauth } from "./oauth/index.ts";
 import { runs } from "./runs/index.ts";
 import { server } from "./server/index.ts";
 import { tasks } from "./tasks/index.ts";
@@ -32,6 +33,7 @@ export const features: readonly Feature[] = [
   inbox,
   models,
   connections,
+  oauth,
   dashboard,
   account,
   auth,

@@ -5,6 +5,8 @@ import { AppError, toAppError } from "../../core/errors.ts";
 import type { Services } from "../../core/services.ts";
 import { operations } from "../../features/index.ts";
 import { mountMcp } from "../mcp/endpoint.ts";
+import { mountDiscovery } from "../oauth/discovery.ts";
+import { oauthEndpoints } from "../oauth/endpoints.ts";
 import { mountApi } from "./api.ts";
 import { mountInboundMail } from "./inbound-mail.ts";
 import { openApiDocument } from "./openapi.ts";
@@ -20,8 +22,16 @@ export function createHttpApp(services: Services): Hono {
   });
   mountMcp(app, services);
   mountInboundMail(app, services);
+  mountDiscovery(app, services);
+  app.route("/oauth", oauthEndpoints(services));
   mountApi(app, services, operations);
   app.get("/api/openapi.json", (c) => c.json(openApiDocument(services, operations)));
+  // Inside another site's frame, a press on Allow or Approve could be a trick.
+  app.get("*", async (c, next) => {
+    await next();
+    c.header("X-Frame-Options", "DENY");
+    c.header("Content-Security-Policy", "frame-ancestors 'none'", { append: true });
+  });
   mountWebApp(app);
   app.notFound((c) =>
     errorResponse(c, new AppError("not_found", "There is no such route. See /api/openapi.json.")),

@@ -1,71 +1,76 @@
-import { createConnection, listConnections, revokeConnection } from "@wiki/contract/connections";
+import {
+  type Connection,
+  createConnection,
+  listConnections,
+  mcpUrl,
+  revokeConnection,
+  updateConnection,
+} from "@wiki/contract/connections";
 import { found } from "../../core/errors.ts";
 import type { Feature } from "../../core/feature.ts";
-import { hashToken, newId, newToken } from "../../core/ids.ts";
+import { hashToken, newToken } from "../../core/ids.ts";
 import { operation } from "../../core/operation.ts";
 import { wholeList } from "../../core/paging.ts";
+import type { Tx } from "../../core/transaction.ts";
 import { requireFolders } from "../folders/require.ts";
 import { TOKEN_PREFIX } from "./privileged.ts";
+import { addConnection, endConnection } from "./write.ts";
 
 export const connections: Feature = {
   operations: [
-    operation(listConnections, "owner", async (tx) =>
-      wholeList(
-        await tx.db
-          .selectFrom("connections")
-          .select([
-            "id",
-            "label",
-            "level",
-            "folderIds",
-            "readsMemories",
-            "createdAt",
-            "lastUsedAt",
-            "revokedAt",
-          ])
-          .where("ownerId", "=", tx.userId)
-          .where("kind", "!=", "builtin")
-          .where("revokedAt", "is", null)
-          .orderBy("id", "desc")
-          .execute(),
-      ),
-    ),
+    operation(listConnections, "owner", async (tx) => wholeList(await liveConnections(tx))),
 
-    operation(createConnection, "owner", async (tx, { label, level, folderIds, readsMemories }) => {
-      await requireFolders(tx, folderIds ?? []);
-      const id = newId();
+    operation(createConnection, "owner", async (tx, terms) => {
+      await requireFolders(tx, terms.folderIds ?? []);
       const token = newToken(TOKEN_PREFIX);
+      return {
+        id: await addConnection(tx, terms, hashToken(token)),
+        token,
+        url: mcpUrl(tx.services.publicUrl),
+      };
+    }),
+
+    operation(updateConnection, "owner", async (tx, { id, ...change }) => {
+      const before = await liveConnection(tx, id);
+      // A folder that it already has may have been deleted since, which must not block other changes.
+      await requireFolders(
+        tx,
+        change.folderIds?.filter((folderId) => !before.folderIds?.includes(folderId)) ?? [],
+      );
+      const { label = before.label, level = before.level, folderIds = before.folderIds } = change;
+      const wasTicked = before.folderIds !== null && before.readsMemories;
+      const limits = { level, folderIds, readsMemories: !folderIds || (change.readsMemories ?? wasTicked) };
       await tx.db
-        .insertInto("connections")
-        .values({
-          ownerId: tx.userId,
-          id,
-          kind: "token",
-          label: tx.seal(label),
-          tokenHash: hashToken(token),
-          level,
-          folderIds,
-          readsMemories: !folderIds || readsMemories,
-          createdAt: tx.now,
-        })
+        .updateTable("connections")
+        .set({ ...limits, label: tx.seal(label) })
+        .where("ownerId", "=", tx.userId)
+        .where("id", "=", id)
         .execute();
       tx.hint("connections");
-      return { id, token, url: `${tx.services.publicUrl}/mcp` };
+      return { ...before, ...limits, label };
     }),
 
     operation(revokeConnection, "owner", async (tx, { id }) => {
-      const revoked = await tx.db
-        .updateTable("connections")
-        .set({ revokedAt: tx.now, tokenHash: null })
-        .where("ownerId", "=", tx.userId)
-        .where("id", "=", id)
-        .where("kind", "!=", "builtin")
-        .where("revokedAt", "is", null)
-        .returning("id")
-        .executeTakeFirst();
-      found(revoked, "connection");
-      tx.hint("connections");
+      await liveConnection(tx, id);
+      await endConnection(tx, id);
       return {};
     }),
   ],
 };
+
+async function liveConnection(tx: Tx, id: string): Promise<Connection> {
+  return found((await liveConnections(tx, id))[0], "connection");
+}
+
+function liveConnections(tx: Tx, id?: string): Promise<Connection[]> {
+  const all = tx.db
+    .selectFrom("connections")
+    .select(["id", "kind", "label", "level", "folderIds", "readsMemories", "briefVersion"])
+    .select(["createdAt", "lastUsedAt", "revokedAt"])
+    .where("ownerId", "=", tx.userId)
+    .where("kind", "!=", "builtin")
+    .where("revokedAt", "is", null)
+    .orderBy("id", "desc")
+    .$narrowType<{ kind: Connection["kind"] }>();
+  return (id ? all.where("id", "=", id) : all).execute();
+}

@@ -1,6 +1,7 @@
 import type { Agent } from "../../core/actor.ts";
 import { newId } from "../../core/ids.ts";
 import type { Tx } from "../../core/transaction.ts";
+import { noteBriefRead } from "../connections/write.ts";
 
 /** The run that a write belongs to. */
 export interface ActiveRun {
@@ -40,12 +41,14 @@ export async function openRun(tx: Tx<Agent>, opening: Opening): Promise<ActiveRu
       lastActiveAt: tx.now,
     }))
     .execute();
+  await noteBriefRead(tx, opening.briefVersion);
   tx.hint("runs", run.id);
   return run;
 }
 
 /** Turns a task's queued run into this agent's running one. */
 export async function beginQueuedRun(tx: Tx<Agent>, id: string, opening: Opening): Promise<ActiveRun> {
+  await noteBriefRead(tx, opening.briefVersion);
   tx.hint("runs", id);
   const { connectionId } = tx.actor;
   return tx.db

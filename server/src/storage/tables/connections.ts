@@ -9,6 +9,7 @@ export interface ConnectionTables {
     level: Level;
     folderIds: string[] | null;
     readsMemories: boolean;
+    briefVersion: number | null;
     lastUsedAt: string | null;
     revokedAt: string | null;
   };

@@ -7,6 +7,7 @@ import type { DocumentTables } from "./documents.ts";
 import type { InboxTables } from "./inbox.ts";
 import type { MemoryTables } from "./memories.ts";
 import type { NotificationTables } from "./notifications.ts";
+import type { OAuthTables } from "./oauth.ts";
 import type { ReceiptTables } from "./receipts.ts";
 import type { RunTables } from "./runs.ts";
 import type { TaskTables } from "./tasks.ts";
@@ -22,5 +23,6 @@ export interface Tables
     MemoryTables,
     NotificationTables,
     ReceiptTables,
+    OAuthTables,
     RunTables,
     TaskTables {}

@@ -8,9 +8,10 @@ create table connections (
   -- Null reaches every folder. The id of a deleted folder reaches nothing.
   folder_ids uuid[],
   reads_memories boolean not null,
+  brief_version integer,
   created_at timestamptz not null,
   last_used_at timestamptz,
   revoked_at timestamptz,
   primary key (owner_id, id)
 );
-call confine_to_owner('connections', 'select');
+call confine_to_owner('connections', 'select, update (brief_version)');
