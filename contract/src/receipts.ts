@@ -103,3 +103,15 @@ export const undoRun = route({
   input: ById,
   output: Run.extend(UndoPlan.shape),
 });
+
+const PageContent = z.object({ title: z.string(), body: z.string(), folderId: Id.nullable() });
+const VersionInQuery = z.coerce.number().pipe(Version);
+
+export const getSpan = route({
+  method: "GET",
+  path: "/api/documents/:id/span",
+  summary: "A page before and after a span of versions. `before` is null if no earlier version is kept.",
+  input: ById.extend({ firstVersion: VersionInQuery, lastVersion: VersionInQuery }),
+  output: z.object({ before: PageContent.nullable(), after: PageContent }),
+  staleOn: ["documents"],
+});

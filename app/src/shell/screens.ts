@@ -5,6 +5,7 @@ import { ConnectionsScreen } from "../features/connections/ConnectionsScreen.tsx
 import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
 import { InboxScreen } from "../features/inbox/InboxScreen.tsx";
+import { RunScreen } from "../features/runs/RunScreen.tsx";
 import { MailboxScreen } from "../features/sign-in/MailboxScreen.tsx";
 import { SignInScreen } from "../features/sign-in/SignInScreen.tsx";
 
@@ -14,6 +15,7 @@ export const publicScreens: Screens = { SignIn: SignInScreen, Mailbox: MailboxSc
 
 export const privateScreens: Screens = {
   Approvals: ApprovalsScreen,
+  Run: RunScreen,
   Dashboard: DashboardScreen,
   Inbox: InboxScreen,
   Account: AccountScreen,

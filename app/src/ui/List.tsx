@@ -55,6 +55,8 @@ export function List<Item extends { id: string }>({
       renderItem={({ item, index }) => (
         <View style={[column, gap && { paddingBottom: space[gap] }]}>{renderItem(item, index)}</View>
       )}
+      // On the web the header's wrapper is a block, in which `alignSelf` does not centre.
+      ListHeaderComponentStyle={{ display: "flex", flexDirection: "column" }}
       ListHeaderComponent={header && <View style={[column, { paddingBottom: space.m }]}>{header}</View>}
       ListEmptyComponent={
         <View style={column}>

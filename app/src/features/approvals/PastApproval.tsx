@@ -53,7 +53,7 @@ function Details({ approval }: { approval: Approval }): ReactNode {
   const { text, tint } = standingOf(approval);
   const unused = state === "approved" && !outcome;
   return (
-    <Card style={{ marginBottom: space.m }}>
+    <Card style={{ marginTop: space.xs, marginBottom: space.m }}>
       <AiByline
         label={approval.label}
         at={approval.createdAt}

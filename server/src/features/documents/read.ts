@@ -1,6 +1,6 @@
 import type { Document, DocumentKind, DocumentSummary } from "@wiki/contract/documents";
 import { comparable } from "@wiki/contract/fields";
-import { type Expression, type SelectQueryBuilder, type SqlBool, sql } from "kysely";
+import { type AliasedRawBuilder, type Expression, type SelectQueryBuilder, type SqlBool, sql } from "kysely";
 import { reachableDocuments } from "../../core/access.ts";
 import { found } from "../../core/errors.ts";
 import type { Tx } from "../../core/transaction.ts";
@@ -25,10 +25,15 @@ type SummaryRow = Omit<DocumentSummary, "updatedBy"> & {
   updatedByLabel: string | null;
 };
 
-export async function loadDocument(tx: Tx, id: string): Promise<CurrentDocument> {
+export async function loadDocument(
+  tx: Tx,
+  id: string,
+  ...alongside: AliasedRawBuilder<boolean, "noted">[]
+): Promise<CurrentDocument> {
   const document = await tx.db
     .selectFrom("documents")
     .select(["id", "title", "body", "folderId", "kind", "version"])
+    .select(alongside)
     .where(reachableDocuments(tx))
     .where("id", "=", id)
     .executeTakeFirst();

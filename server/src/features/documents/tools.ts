@@ -10,6 +10,7 @@ import { AppError } from "../../core/errors.ts";
 import { type Operation, operation } from "../../core/operation.ts";
 import { newestFirst } from "../../core/paging.ts";
 import { FolderTree } from "../folders/tree.ts";
+import { noteFetch } from "../runs/fetched.ts";
 import { runOperation } from "../runs/join.ts";
 import { appendText, replaceOnce } from "./edits.ts";
 import { documentUrl, findByTitle, loadDocument } from "./read.ts";
@@ -17,7 +18,7 @@ import { insertDocument, reviseDocument } from "./write.ts";
 
 export const documentTools: Operation[] = [
   operation(fetchTool, "agent", async (tx, { id }) => {
-    const { title, body, version } = await loadDocument(tx, id);
+    const { title, body, version } = await loadDocument(tx, id, noteFetch(tx));
     return { id, title, text: body, url: documentUrl(tx, id), version };
   }),
 
