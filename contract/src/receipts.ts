@@ -5,8 +5,7 @@ import { route } from "./route.ts";
 import { Run } from "./runs.ts";
 
 /** Versions of a page that one run wrote in a row, with nobody else's in between. */
-export const Span = z.object({ firstVersion: Version, lastVersion: Version });
-export type Span = z.infer<typeof Span>;
+const Span = z.object({ firstVersion: Version, lastVersion: Version });
 
 export const Output = z.object({ id: Id, title: z.string(), inTrash: z.boolean(), spans: z.array(Span) });
 export type Output = z.infer<typeof Output>;
@@ -102,16 +101,4 @@ export const undoRun = route({
   summary: "Undo a run, keeping later edits. An open run is ended first; undoing again changes nothing.",
   input: ById,
   output: Run.extend(UndoPlan.shape),
-});
-
-const PageContent = z.object({ title: z.string(), body: z.string(), folderId: Id.nullable() });
-const VersionInQuery = z.coerce.number().pipe(Version);
-
-export const getSpan = route({
-  method: "GET",
-  path: "/api/documents/:id/span",
-  summary: "A page before and after a span of versions. `before` is null if no earlier version is kept.",
-  input: ById.extend({ firstVersion: VersionInQuery, lastVersion: VersionInQuery }),
-  output: z.object({ before: PageContent.nullable(), after: PageContent }),
-  staleOn: ["documents"],
 });

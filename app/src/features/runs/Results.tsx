@@ -7,8 +7,8 @@ import { Section } from "../../ui/Section.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { useGo } from "../frame/screens.ts";
+import { Change } from "../history/Change.tsx";
 import { Some } from "./Some.tsx";
-import { SpanDiff } from "./SpanDiff.tsx";
 import { itemIcons, itemTitle, UndoItems } from "./UndoItems.tsx";
 
 const DIFFS_OPEN_AT_FIRST = 3;
@@ -95,7 +95,7 @@ function PageChange({
       />
       {open && (
         <Some items={spans} gap="s">
-          {(span) => <SpanDiff key={span.firstVersion} documentId={id} {...span} />}
+          {(span) => <Change key={span.firstVersion} documentId={id} {...span} />}
         </Some>
       )}
     </Stack>

@@ -3,6 +3,7 @@ import { isLimitedToFolders } from "../../core/access.ts";
 import { AppError } from "../../core/errors.ts";
 import type { Operation } from "../../core/operation.ts";
 import { runOperation } from "../runs/join.ts";
+import { noteRename } from "../runs/renames.ts";
 import { FolderTree } from "./tree.ts";
 
 export const folderTools: Operation[] = [
@@ -12,7 +13,7 @@ export const folderTools: Operation[] = [
     return { id, path: tree.pathOf(id) };
   }),
 
-  runOperation(renameFolderTool, async (tx, { folder, name }) => {
+  runOperation(renameFolderTool, async (tx, { folder, name }, run) => {
     const tree = await FolderTree.load(tx);
     const id = named(tree.find(folder));
     // Its siblings are out of reach, and a clash would give their names away.
@@ -23,6 +24,7 @@ export const folderTools: Operation[] = [
       );
     }
     if (name.includes("/")) throw new AppError("invalid", "name: Give the new name alone, not a path.");
+    await noteRename(tx, run.id, { id, formerName: tree.get(id).name, name });
     await tree.change(id, { name });
     return { id, path: tree.pathOf(id) };
   }),

@@ -1,10 +1,8 @@
-import { getSpan } from "@wiki/contract/receipts";
 import { getRun, listRuns } from "@wiki/contract/runs";
 import type { Feature } from "../../core/feature.ts";
 import { operation } from "../../core/operation.ts";
 import { newestFirst } from "../../core/paging.ts";
 import { deleteOperation } from "./delete.ts";
-import { readEdit, readRevision } from "./page-versions.ts";
 import { readRun, selectRuns } from "./read.ts";
 import { receiptOperation } from "./receipt.ts";
 import { runTools } from "./tools.ts";
@@ -16,15 +14,6 @@ export const runs: Feature = {
     ...undoOperations,
     receiptOperation,
     deleteOperation,
-    operation(
-      getSpan,
-      "owner",
-      async (tx, { id, ...span }) =>
-        (await readEdit(tx, id, span)) ?? {
-          before: null,
-          after: await readRevision(tx, id, span.lastVersion),
-        },
-    ),
     operation(getRun, "owner", (tx, { id }) => readRun(tx, id)),
     operation(listRuns, "owner", (tx, { cursor, taskId, connectionId, status }) => {
       let query = selectRuns(tx);

@@ -16,16 +16,11 @@ export async function* reverseRenames(tx: Tx, runId: string): AsyncGenerator<Rev
       .some((other) => other.id !== id && comparable(other.name) === comparable(formerName));
     if (folder.name !== name) yield { item, left: ["renamed_since"] };
     else if (taken) yield { item, left: ["name_taken"] };
-    else yield { item, left: [], step: { effect: "renamed_back", apply: () => rename(tx, id, formerName) } };
+    else
+      yield {
+        item,
+        left: [],
+        step: { effect: "renamed_back", apply: () => tree.change(id, { name: formerName }) },
+      };
   }
-}
-
-async function rename(tx: Tx, id: string, name: string): Promise<void> {
-  await tx.db
-    .updateTable("folders")
-    .set({ name: tx.seal(name), nameHash: tx.hash("folder", comparable(name)), updatedAt: tx.now })
-    .where("ownerId", "=", tx.userId)
-    .where("id", "=", id)
-    .execute();
-  tx.hint("folders");
 }

@@ -1,11 +1,13 @@
 import { fitsInDocument } from "@wiki/contract/documents";
+import { mergeText } from "@wiki/contract/merge";
 import type { LeftReason, Output } from "@wiki/contract/receipts";
 import { sql } from "kysely";
 import type { Tx } from "../../core/transaction.ts";
 import { type Content, loadDocument } from "../documents/read.ts";
+import { trashDocument } from "../documents/trash.ts";
 import { reviseDocument } from "../documents/write.ts";
+import { contentAt } from "../history/content.ts";
 import { wasCreated } from "./outputs.ts";
-import { type Edit, mergeText, readEdit, readRevision, trashDocument } from "./page-versions.ts";
 import type { Reversal } from "./reversal.ts";
 
 export async function reversePage(tx: Tx, output: Output): Promise<Reversal> {
@@ -21,9 +23,9 @@ export async function reversePage(tx: Tx, output: Output): Promise<Reversal> {
   const left = new Set<LeftReason>();
   let content: Content = current;
   for (const span of output.spans.toReversed()) {
-    const edit = await readEdit(tx, id, span);
-    if (edit) content = takeOut(content, edit, left);
-    else left.add("history_purged");
+    const before = await contentAt(tx, id, span.firstVersion - 1);
+    if (before.version === 0) left.add("history_purged");
+    else content = takeOut(content, before, await contentAt(tx, id, span.lastVersion), left);
   }
   if (!fitsInDocument(content.body)) left.add("too_large");
   // Half of a run's edits could leave a text that nobody wrote, so the text goes back whole or not at all.
@@ -40,7 +42,7 @@ export async function reversePage(tx: Tx, output: Output): Promise<Reversal> {
   };
 }
 
-function takeOut(now: Content, { before, after }: Edit, left: Set<LeftReason>): Content {
+function takeOut(now: Content, before: Content, after: Content, left: Set<LeftReason>): Content {
   const revert = <Field extends "title" | "folderId">(field: Field, reason: LeftReason): Content[Field] => {
     if (now[field] === after[field]) return before[field];
     if (before[field] !== after[field] && now[field] !== before[field]) left.add(reason);
@@ -67,7 +69,7 @@ async function isUsed(
     await sql`select 1 from comments ${ofPage} union all select 1 from shares ${ofPage} limit 1`.execute(
       tx.db,
     );
-  return rows.length > 0 || !isSame(current, await readRevision(tx, id, creation.lastVersion));
+  return rows.length > 0 || !isSame(current, await contentAt(tx, id, creation.lastVersion));
 }
 
 async function folderExists(tx: Tx, id: string | null): Promise<boolean> {

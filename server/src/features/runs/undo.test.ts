@@ -5,7 +5,6 @@ import { onBehalfOf } from "../../core/actor.ts";
 import { transact } from "../../core/transaction.ts";
 import { loadDocument } from "../documents/read.ts";
 import { reviseDocument } from "../documents/write.ts";
-import { noteRename } from "./renames.ts";
 
 const workspace = testWorkspace();
 
@@ -89,7 +88,7 @@ test("what cannot be reverted cleanly is left alone and stays listed", async () 
   });
   await edit(overlapped, () => "Price: 3\n");
   await edit(made.page.id, () => "Mine now");
-  await workspace.sql("delete from revisions where document_id = $1 and version = 1", [purged]);
+  await owner.delete(`/api/documents/${purged}/revisions`);
   await owner.post(`/api/memories/${made.memory.id}/keep`);
   expect(await owner.post(`/api/approvals/${made.mail.id}/approve`)).toMatchObject({ outcome: "mailbox" });
   await owner.post(`/api/approvals/${made.post.id}/approve`);
@@ -125,8 +124,8 @@ test("an open run is ended, and its titles, moves and folder names go back", asy
     const cause = { run: { id: run_id, connectionId: agent.connectionId } };
     await reviseDocument(tx, await loadDocument(tx, page), { title: "Scheme", folderId: away.id }, cause);
     await reviseDocument(tx, await loadDocument(tx, renamed), { title: "New" }, cause);
-    await noteRename(tx, run_id, { id: away.id, formerName: "Abroad", name: "Away" });
   });
+  for (const name of ["Hut", "House"]) await agent.call("rename_folder", { folder: home.id, name });
   await edit(renamed, (body) => body, { title: "Mine" });
 
   expect((await owner.request("DELETE", `/api/runs/${run_id}`)).status).toBe(409);
@@ -135,7 +134,7 @@ test("an open run is ended, and its titles, moves and folder names go back", asy
     left: [{ text: "Mine", reason: "renamed_since" }],
   });
   expect(await read(page)).toMatchObject({ title: "Plan", folderId: home.id });
-  expect((await owner.get("/api/folders")).items.map(({ name }) => name).sort()).toEqual(["Abroad", "Home"]);
+  expect((await owner.get("/api/folders")).items.map(({ name }) => name).sort()).toEqual(["Away", "Home"]);
   expect((await agent.refused("append_to_document", { id: page, text: "x", run_id })).code).toBe("not_found");
 });
 
@@ -221,10 +220,6 @@ test("the receipt and the log say what a run was given and did, without what is 
       },
     ],
   });
-  expect(await owner.get(`/api/documents/${twin}/span?firstVersion=2&lastVersion=3`)).toMatchObject({
-    before: { body: "B\n" },
-    after: { body: expect.stringMatching(/^B\s+C\s+D\s*$/) },
-  });
   const [{ logDocumentId }] = (
     await owner.get(`/api/runs?connectionId=${agent.connectionId}&status=succeeded`)
   ).items;
@@ -233,7 +228,7 @@ test("the receipt and the log say what a run was given and did, without what is 
   expect(log).toContain("## Proposed for review\n\n- 1 memory");
   expect(log).not.toContain("Unreviewed");
 
-  await workspace.sql("update documents set deleted_at = now() where id = $1", [source]);
+  await owner.delete(`/api/documents/${source}`);
   expect((await owner.get(`/api/runs/${id}/receipt`)).pages).toEqual([]);
   await owner.delete(`/api/runs/${id}`);
   expect((await owner.get("/api/runs")).items).toEqual([]);
