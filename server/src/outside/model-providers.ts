@@ -4,6 +4,9 @@ import type { LanguageModel, ToolSet } from "ai";
 const MOST_WEB_SEARCHES = 8;
 const LONGEST_DETAIL = 300;
 
+// The SDK would print its warnings past the log, with whatever an owner typed as the model's name.
+Object.assign(globalThis, { AI_SDK_LOG_WARNINGS: false });
+
 export interface ModelAccess {
   chosenBy: "owner" | "operator";
   provider: Provider;

@@ -9,7 +9,8 @@ import type { Services } from "../../core/services.ts";
 import { type Tx, transact } from "../../core/transaction.ts";
 import { closeRun } from "../runs/close.ts";
 import { joinRun } from "../runs/join.ts";
-import { activeRunOf, RUN_WORKER } from "../tasks/queue.ts";
+import { readRun } from "../runs/read.ts";
+import { RUN_WORKER } from "../tasks/queue.ts";
 import { AgentTools } from "./agent-tools.ts";
 import { applyResult } from "./apply.ts";
 import { beginRun } from "./begin.ts";
@@ -70,7 +71,7 @@ async function doRun(services: Services, tools: AgentTools, job: JobData): Promi
     else services.log.failure("run_failed", error, { id: job.id });
     await write(async (tx) => {
       // The scan may have closed it already.
-      if ((await activeRunOf(tx, run.task.id))?.id !== job.id) return;
+      if ((await readRun(tx, job.id)).status !== "running") return;
       await closeRun(tx, job.id, { failed: true, summary: `${reason.message} Nothing was changed.` });
     });
   } finally {
