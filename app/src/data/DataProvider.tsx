@@ -1,8 +1,11 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useLayoutEffect, useState } from "react";
+import { type SaveQueue, SaveQueueContext, startSaveQueue } from "./drafts/queue.ts";
 import { followLiveUpdates } from "./live.ts";
+import { useSession } from "./session.ts";
+import { clearStoredCache, storeCache } from "./stored-cache.ts";
 
-/** One cache for one account. Give it the account's id as its key. */
+/** One cache and one save queue for one account. Give it the account's id as its key. */
 export function DataProvider({
   userId,
   children,
@@ -19,6 +22,21 @@ export function DataProvider({
         },
       }),
   );
-  useEffect(() => (userId ? followLiveUpdates(client) : undefined), [client, userId]);
-  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+  const [queue, setQueue] = useState<SaveQueue>();
+  useLayoutEffect(() => {
+    if (!userId) return;
+    const started = startSaveQueue(userId);
+    const stops = [started.stop, storeCache(client, userId), followLiveUpdates(client)];
+    setQueue(started);
+    return () => {
+      for (const stop of stops) stop();
+      if (useSession.getState().user?.id !== userId) void clearStoredCache(userId);
+    };
+  }, [client, userId]);
+  if (userId && !queue) return null;
+  return (
+    <QueryClientProvider client={client}>
+      <SaveQueueContext value={queue}>{children}</SaveQueueContext>
+    </QueryClientProvider>
+  );
 }

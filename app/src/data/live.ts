@@ -1,6 +1,7 @@
 import type { QueryClient } from "@tanstack/react-query";
 import { getMe } from "@wiki/contract/account";
 import { LIVE_PATH, type LiveMessage, type Topic } from "@wiki/contract/live";
+import { AppState } from "react-native";
 import { api } from "./api.ts";
 import { serverUrl } from "./device";
 import { useNetwork } from "./network.ts";
@@ -17,13 +18,16 @@ export function followLiveUpdates(client: QueryClient): () => void {
   let retry: ReturnType<typeof setTimeout> | undefined;
   let retryMs = FIRST_RETRY_MS;
   let stopped = false;
+  let connects = 0;
   const onHint = gatherHints(client);
 
   async function connect(): Promise<void> {
+    const started = ++connects;
     // Also the probe that ends being offline, and that finds out about a revoked session.
     await api(getMe, {});
     const accessToken = await getAccessToken();
-    if (stopped) return;
+    if (stopped || started !== connects) return;
+    disconnect();
     const opened = new WebSocket(serverUrl().replace(/^http/, "ws") + LIVE_PATH);
     socket = opened;
     opened.onopen = () => opened.send(JSON.stringify({ accessToken }));
@@ -52,9 +56,14 @@ export function followLiveUpdates(client: QueryClient): () => void {
 
   // A socket can look open long after the network has gone.
   const unsubscribe = useNetwork.subscribe(({ online }) => !online && socket && reconnect());
+  // A phone cuts the sockets of an app in the background without telling it.
+  const foreground = AppState.addEventListener("change", (state) => {
+    if (state === "active") connect().catch(reconnect);
+  });
   connect().catch(reconnect);
   return () => {
     stopped = true;
+    foreground.remove();
     unsubscribe();
     disconnect();
   };
