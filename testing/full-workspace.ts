@@ -21,6 +21,16 @@ export async function fillWorkspace(server, marker) {
   await agent.call("report_action", { id: done, succeeded: true, detail: marker });
   const answers = [{ comment_id: comment.id, outcome: "done", reply: marker }];
   await agent.call("finish_run", { run_id, summary: marker, answers });
+  const task = await owner.post("/api/tasks", {
+    title: marker,
+    prompt: marker,
+    schedule: { type: "weekly", weekday: 1, time: "07:30" },
+    enabled: false,
+  });
 
-  return { owner, agent, ids: [folder.id, page, comment.id, memory.id, run_id, agent.connectionId, done] };
+  return {
+    owner,
+    agent,
+    ids: [folder.id, page, comment.id, memory.id, run_id, agent.connectionId, done, task.id],
+  };
 }
