@@ -96,11 +96,12 @@ test("what cannot be reverted cleanly is left alone and stays listed", async () 
   const { left } = await undo(id);
   expect(Object.fromEntries(left.map(({ text, reason }) => [text, reason]))).toEqual({
     Overlapped: "text_overlaps",
-    Purged: "history_purged",
     Used: "used_since",
     "Keep me": "accepted",
     "email.send": "acted_on",
   });
+  // Purging erases the run's part in a page, so undoing cannot bring the old text back.
+  expect((await read(purged)).body).toBe("Redacted\n");
   expect((await owner.get(`/api/runs/${id}/receipt`)).left).toEqual(left);
   expect([(await read(overlapped)).body, (await read(made.page.id)).body]).toEqual([
     "Price: 3\n",
