@@ -71,44 +71,46 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
   );
   return (
     <Stack gap="xl">
-      <Stack gap="l">
-        <FormField
-          control={control}
-          name="title"
-          label="Title"
-          placeholder="Morning digest"
-          limit={limits.title}
-          autoFocus={!task}
-        />
-        <FormField
-          control={control}
-          name="prompt"
-          label="Prompt"
-          placeholder="Sum up what changed in this folder since the last digest, and list what needs a decision."
-          lines={4}
-          limit={PROMPT_LIMIT}
-          onSubmit={submit}
-        />
-        <Stack gap="xs">
-          <Controller
+      <Section title="What to do">
+        <Stack gap="l">
+          <FormField
             control={control}
-            name="folderId"
-            render={({ field }) => (
-              <FolderPicker
-                label="Folder"
-                noneLabel="The whole wiki"
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
+            name="title"
+            label="Title"
+            placeholder="Morning digest"
+            limit={limits.title}
+            autoFocus={!task}
           />
-          <Text variant="detail" tone="secondary">
-            {task?.origin === "mail"
-              ? "Results go here. A mail's task cannot change existing pages."
-              : "Results go here, and each run acts on your open comments here and below."}
-          </Text>
+          <FormField
+            control={control}
+            name="prompt"
+            label="Prompt"
+            placeholder="Sum up what changed in this folder since the last digest, and list what needs a decision."
+            lines={4}
+            limit={PROMPT_LIMIT}
+            onSubmit={submit}
+          />
+          <Stack gap="xs">
+            <Controller
+              control={control}
+              name="folderId"
+              render={({ field }) => (
+                <FolderPicker
+                  label="Folder"
+                  noneLabel="The whole wiki"
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+            <Text variant="detail" tone="secondary">
+              {task?.origin === "mail"
+                ? "Results go here. A mail's task cannot change existing pages."
+                : "Results go here, and each run acts on your open comments here and below."}
+            </Text>
+          </Stack>
         </Stack>
-      </Stack>
+      </Section>
       {task?.origin !== "mail" && (
         <Section title="Schedule">
           <Controller
