@@ -6,6 +6,7 @@ import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
 import { InboxScreen } from "../features/inbox/InboxScreen.tsx";
 import { RunScreen } from "../features/runs/RunScreen.tsx";
+import { SharingScreen } from "../features/sharing/SharingScreen.tsx";
 import { MailboxScreen } from "../features/sign-in/MailboxScreen.tsx";
 import { SignInScreen } from "../features/sign-in/SignInScreen.tsx";
 
@@ -18,6 +19,7 @@ export const privateScreens: Screens = {
   Run: RunScreen,
   Dashboard: DashboardScreen,
   Inbox: InboxScreen,
+  Sharing: SharingScreen,
   Account: AccountScreen,
   Connections: ConnectionsScreen,
 };

@@ -1,6 +1,7 @@
 import type { Feature } from "../core/feature.ts";
 import { account } from "./account/index.ts";
 import { approvals } from "./approvals/index.ts";
+import { attachments } from "./attachments/index.ts";
 import { auth } from "./auth/index.ts";
 import { brief } from "./brief/index.ts";
 import { comments } from "./comments/index.ts";
@@ -16,6 +17,7 @@ import { models } from "./models/index.ts";
 import { oauth } from "./oauth/index.ts";
 import { runs } from "./runs/index.ts";
 import { server } from "./server/index.ts";
+import { shares } from "./shares/index.ts";
 import { tasks } from "./tasks/index.ts";
 
 /** Agents see the tools in this order. */
@@ -31,6 +33,8 @@ export const features: readonly Feature[] = [
   comments,
   tasks,
   inbox,
+  shares,
+  attachments,
   models,
   connections,
   oauth,

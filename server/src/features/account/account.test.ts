@@ -14,7 +14,7 @@ test("a revoked device is signed out at once", async () => {
 });
 
 test("deleting the account leaves no trace in any table, the job queue's included", async () => {
-  const { owner, agent } = await fillWorkspace(workspace, "Leaver");
+  const { owner, agent } = await fillWorkspace(workspace, "SomebodyLeaving");
   await owner.post("/api/inbox/sample");
   const traces = async () => {
     const tables = await workspace.sql(

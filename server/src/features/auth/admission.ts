@@ -1,6 +1,7 @@
 import { sameSecret } from "../../core/ids.ts";
 import type { Services } from "../../core/services.ts";
-import { findAccount, hasAccounts } from "./privileged.ts";
+import { isRecipient } from "../shares/privileged.ts";
+import { findAccount, hasAccounts, hashEmail } from "./privileged.ts";
 
 /** Whether an address may sign in, and if so whether only to read and comment on shared pages. */
 export async function admissionOf(
@@ -14,7 +15,8 @@ export async function admissionOf(
   const account = await findAccount(services, email);
   if (account) return account.guest ? "guest" : "owner";
   const isFirst = firstAccountKey && sameSecret(firstAccountKey, keyForFirstAccount(services));
-  return isFirst && !(await hasAccounts(services)) ? "owner" : null;
+  if (isFirst && !(await hasAccounts(services))) return "owner";
+  return (await isRecipient(services, hashEmail(services, email))) ? "guest" : null;
 }
 
 /** The link that admits the first account of a server whose sign-up is closed. */

@@ -10,6 +10,7 @@ import type { NotificationTables } from "./notifications.ts";
 import type { OAuthTables } from "./oauth.ts";
 import type { ReceiptTables } from "./receipts.ts";
 import type { RunTables } from "./runs.ts";
+import type { ShareTables } from "./shares.ts";
 import type { TaskTables } from "./tasks.ts";
 
 export interface Tables
@@ -20,6 +21,7 @@ export interface Tables
     ConnectionTables,
     DocumentTables,
     InboxTables,
+    ShareTables,
     MemoryTables,
     NotificationTables,
     ReceiptTables,
