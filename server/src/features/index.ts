@@ -19,6 +19,7 @@ import { runs } from "./runs/index.ts";
 import { server } from "./server/index.ts";
 import { shares } from "./shares/index.ts";
 import { tasks } from "./tasks/index.ts";
+import { transfer } from "./transfer/index.ts";
 
 /** Agents see the tools in this order. */
 export const features: readonly Feature[] = [
@@ -33,6 +34,7 @@ export const features: readonly Feature[] = [
   comments,
   tasks,
   inbox,
+  transfer,
   shares,
   attachments,
   models,

@@ -2,6 +2,7 @@ import { getMe } from "@wiki/contract/account";
 import Cpu from "lucide-react-native/icons/cpu";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Trash from "lucide-react-native/icons/trash";
+import Upload from "lucide-react-native/icons/upload";
 import { type ReactNode, useState } from "react";
 import { useRead } from "../../data/queries.ts";
 import { useUser } from "../../data/session.ts";
@@ -11,6 +12,8 @@ import { Page } from "../frame/Page.tsx";
 import { useGo } from "../frame/screens.ts";
 import { DeleteAccountSheet } from "./DeleteAccountSheet.tsx";
 import { Devices } from "./Devices.tsx";
+import { ExportRow } from "./ExportRow.tsx";
+import { ImportSheet } from "./ImportSheet.tsx";
 import { PasswordSheet } from "./PasswordSheet.tsx";
 import { SignOutRow } from "./SignOutRow.tsx";
 
@@ -18,7 +21,7 @@ export function AccountScreen(): ReactNode {
   const go = useGo();
   const remembered = useUser();
   const user = useRead(getMe, {}).data ?? remembered;
-  const [sheet, setSheet] = useState<"password" | "delete">();
+  const [sheet, setSheet] = useState<"password" | "import" | "delete">();
   const close = (): void => setSheet(undefined);
   return (
     <Page title="Account">
@@ -41,9 +44,19 @@ export function AccountScreen(): ReactNode {
             onPress={() => go.navigate("Model")}
           />
         )}
+        {!user.guest && (
+          <Row
+            icon={Upload}
+            title="Import"
+            detail="From Obsidian, Notion, Outline or Markdown files"
+            onPress={() => setSheet("import")}
+          />
+        )}
+        {!user.guest && <ExportRow />}
         <Row icon={Trash} tone="danger" title="Delete account" onPress={() => setSheet("delete")} />
       </Section>
       {sheet === "password" && <PasswordSheet onClose={close} />}
+      {sheet === "import" && <ImportSheet onClose={close} />}
       {sheet === "delete" && <DeleteAccountSheet onClose={close} />}
     </Page>
   );

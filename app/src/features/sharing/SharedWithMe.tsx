@@ -28,7 +28,7 @@ export function SharedWithMe(): ReactNode {
       query={useList(listSharedWithMe, { hidden })}
       header={
         <Stack gap="s">
-          <Tabs label="Shared with me" options={tabs} value={hidden} onChange={setHidden} />
+          <Tabs<typeof hidden> label="Shared with me" options={tabs} value={hidden} onChange={setHidden} />
           <Problem error={hide.error} />
         </Stack>
       }

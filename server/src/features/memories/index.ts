@@ -50,7 +50,7 @@ export const memories: Feature = {
   ],
 };
 
-function hashText(tx: Tx, text: string): string {
+export function hashText(tx: Tx, text: string): string {
   return tx.hash("memory", comparable(text).replace(/\s+/g, " "));
 }
 

@@ -1,0 +1,155 @@
+import { posix } from "node:path";
+import { sql } from "kysely";
+import type { Person } from "../../core/actor.ts";
+import type { Call } from "../../core/operation.ts";
+import { type Tx, transact } from "../../core/transaction.ts";
+import { readUser } from "../account/user.ts";
+import { FolderTree } from "../folders/tree.ts";
+import { FileNames } from "./file-names.ts";
+import { MANIFEST, type Manifest, RECORDS } from "./manifest.ts";
+
+const PAGES_AT_A_TIME = 50;
+const ROWS_AT_A_TIME = 1000;
+const SECRET_COLUMN = /Hash$|^sessionId$/;
+
+/** Each table of records, with the columns that order it. */
+const RECORD_TABLES = {
+  revisions: "document_id, version",
+  set_aside_drafts: "id",
+  comments: "id",
+  brief_versions: "version",
+  suggestions: "id",
+  memories: "id",
+  tasks: "id",
+  runs: "id",
+  run_pages: "run_id, document_id",
+  connections: "id",
+  inbound_emails: "id",
+  outbound_requests: "id",
+  shares: "id",
+  notifications: "id",
+  sessions: "id",
+};
+
+type Read = <Result>(work: (tx: Tx<Person>) => Promise<Result>) => Promise<Result>;
+export type ExportedFile = [path: string, content?: Uint8Array | AsyncIterable<Uint8Array>];
+
+/** Reads in short transactions, so that a slow download holds no connection. */
+export async function* exportedFiles({ services, actor }: Call<Person>): AsyncGenerator<ExportedFile> {
+  const read: Read = (work) => transact(services, actor, "reads", work);
+  const names = new FileNames();
+  const manifest: Manifest = { format: 1, folders: [], pages: [] };
+  const tree = await read(FolderTree.load);
+  const paths = new Map<string | null, string>();
+  const lineages = tree.all().map(({ id }) => ({ id, lineage: tree.lineage(id) }));
+  for (const { id, lineage } of lineages.sort(
+    (a, b) => a.lineage.length - b.lineage.length || (a.id < b.id ? -1 : 1),
+  )) {
+    const { parentId, name } = tree.get(id);
+    paths.set(id, names.claim(paths.get(parentId) ?? "", name));
+    manifest.folders.push({ id, names: lineage.map((folder) => folder.name) });
+    yield [`${paths.get(id)}/`];
+  }
+
+  const logs = names.claim("", "Run logs");
+  for await (const { body, files, ...page } of pages(read)) {
+    const folder = page.deletedAt
+      ? ".trash"
+      : page.kind === "runlog"
+        ? logs
+        : (paths.get(page.folderId) ?? "");
+    const entry: Manifest["pages"][number] = {
+      ...page,
+      path: names.claim(folder, page.title, ".md"),
+      files: [],
+    };
+    yield [entry.path, Buffer.from(body)];
+    const filesFolder = files.length > 0 ? names.claim(folder, `${page.title} files`) : "";
+    for (const { id, name } of files) {
+      const stored = await read(({ db, userId }) =>
+        db
+          .selectFrom("attachments")
+          .select("content")
+          .where("ownerId", "=", userId)
+          .where("id", "=", id)
+          .executeTakeFirst(),
+      );
+      if (!stored) continue;
+      const extension = /\.\w{1,10}$/.exec(name)?.[0] ?? "";
+      const path = names.claim(filesFolder, posix.basename(name, extension), extension);
+      entry.files.push({ path, name });
+      yield [path, stored.content];
+    }
+    manifest.pages.push(entry);
+  }
+
+  yield [MANIFEST, Buffer.from(JSON.stringify(manifest))];
+  const { forwardAddress: _, ...account } = await read(readUser);
+  yield [`${RECORDS}/account.json`, Buffer.from(JSON.stringify(account))];
+  for (const [table, order] of Object.entries(RECORD_TABLES))
+    yield [`${RECORDS}/${table}.json`, records(read, table, order)];
+}
+
+type PageRow = Omit<Manifest["pages"][number], "path" | "files"> & {
+  body: string;
+  files: { id: string; name: string }[];
+};
+
+async function* pages(read: Read): AsyncGenerator<PageRow> {
+  for (let after: string | undefined = ""; after !== undefined; ) {
+    const from: string = after;
+    const batch: PageRow[] = await read(async ({ db, userId }) => {
+      const rows = await db
+        .selectFrom("documents")
+        .select([
+          "id",
+          "title",
+          "body",
+          "folderId",
+          "kind",
+          "authorKind",
+          "createdAt",
+          "updatedAt",
+          "deletedAt",
+        ])
+        .where("ownerId", "=", userId)
+        .$if(from !== "", (query) => query.where("id", ">", from))
+        .orderBy("id")
+        .limit(sql.lit(PAGES_AT_A_TIME))
+        .execute();
+      const files = await db
+        .selectFrom("attachments")
+        .select(["id", "name", "documentId"])
+        .where("ownerId", "=", userId)
+        .where((eb) => eb("documentId", "=", eb.fn.any(eb.val(rows.map(({ id }) => id)))))
+        .orderBy("id")
+        .execute();
+      return rows.map((row) => ({ ...row, files: files.filter((file) => file.documentId === row.id) }));
+    });
+    yield* batch;
+    after = batch.at(-1)?.id;
+  }
+}
+
+async function* records(read: Read, table: string, order: string): AsyncGenerator<Uint8Array> {
+  yield Buffer.from("[");
+  for (let offset = 0; ; offset += ROWS_AT_A_TIME) {
+    const { rows } = await read(({ db, userId }) =>
+      sql<object>`select * from ${sql.table(table)} where owner_id = ${userId} order by ${sql.raw(order)}
+        limit ${ROWS_AT_A_TIME} offset ${offset}`.execute(db),
+    );
+    if (rows.length > 0)
+      yield Buffer.from(`${offset > 0 ? "," : ""}\n${rows.map(withoutSecrets).join(",\n")}`);
+    if (rows.length < ROWS_AT_A_TIME) break;
+  }
+  yield Buffer.from("\n]\n");
+}
+
+function withoutSecrets(row: object): string {
+  const fields = Object.entries(row).filter(([column]) => !SECRET_COLUMN.test(column));
+  return JSON.stringify(
+    Object.fromEntries(
+      fields.map(([column, value]) => [column, Buffer.isBuffer(value) ? value.toString("base64") : value]),
+    ),
+  );
+}

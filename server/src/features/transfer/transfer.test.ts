@@ -1,0 +1,173 @@
+import { globSync, readFileSync, statSync } from "node:fs";
+import { join } from "node:path";
+import { expect, test } from "vitest";
+import { fillWorkspace } from "../../../../testing/full-workspace.ts";
+import { hasOutsideData, outsideData } from "../../../../testing/outside-data.ts";
+import { testWorkspace } from "../../../../testing/workspace.ts";
+import { transfer, unzip, zipOf } from "../../../../testing/zips.ts";
+
+const workspace = testWorkspace();
+const upload = async (person, bytes, query = "") =>
+  (await transfer(workspace, person, `/api/import${query}`, bytes)).json();
+const download = async (person) => (await transfer(workspace, person, "/api/export")).bytes();
+const visible = (files) =>
+  Object.fromEntries(Object.entries(files).filter(([path]) => !path.startsWith(".workspace-wiki")));
+const pagesOf = (files) => JSON.parse(files[".workspace-wiki/manifest.json"]).pages;
+
+test("files as Windows and macOS save them give the same pages as clean ones", async () => {
+  const ada = await workspace.signIn();
+  const text = "# Café\n\nLine\n";
+  const zip = await zipOf({
+    "V/bom.md": `\uFEFF${text}`,
+    "V\\crlf.MD": text.replaceAll("\n", "\r\n"),
+    "V/utf16.md": Buffer.from(`\uFEFF${text}`, "utf16le"),
+    ["V/Café.md".normalize("NFD")]: text,
+    "__MACOSX/V/._bom.md": "junk",
+    "V/latin1.md": Buffer.from(text, "latin1"),
+    "V/huge.md": "a".repeat(600_000),
+  });
+  expect(await upload(ada, zip)).toEqual({
+    imported: 4,
+    skipped: [
+      { path: "V/huge.md", reason: expect.stringContaining("too large") },
+      { path: "V/latin1.md", reason: expect.stringContaining("UTF-8") },
+    ],
+  });
+  expect((await upload(ada, zip)).imported).toBe(0);
+  await upload(ada, Buffer.from(text), "?name=One.md");
+  expect(visible(await unzip(await download(ada)))).toEqual({
+    "V/": "",
+    "V/bom.md": text,
+    "V/crlf.md": text,
+    "V/utf16.md": text,
+    "V/Café.md": text,
+    "One.md": text,
+  });
+});
+
+test("two images of one name both arrive, and a Notion link loses its id", async () => {
+  const ada = await workspace.signIn();
+  const id = "0123456789abcdef0123456789abcdef";
+  await upload(
+    ada,
+    await zipOf({
+      "Page.md": `![](a/x.png) ![](b/x.png) [o](Other%20${id}.md)`,
+      "a/x.png": "A",
+      "b/x.png": "B",
+      [`Other ${id}.md`]: "",
+    }),
+  );
+  expect(visible(await unzip(await download(ada)))).toEqual({
+    "Other.md": "",
+    "Page.md": "![](a/x.png) ![](2%20x.png) [o](Other.md)",
+    "Page files/x.png": "A",
+    "Page files/2 x.png": "B",
+  });
+});
+
+test("unsafe paths, bombs and what is no zip are refused, and a file that lies about its size is skipped", async () => {
+  const ada = await workspace.signIn();
+  const claiming = async (size) => {
+    const zip = Buffer.from(await zipOf({ "a.md": "a".repeat(100_000) }));
+    zip.writeUInt32LE(size, zip.indexOf("PK\x01\x02") + 24);
+    return zip;
+  };
+  const unsafe = Buffer.from(
+    Buffer.from(await zipOf({ "ok.md": "", "zz/up.md": "" }))
+      .toString("latin1")
+      .replaceAll("zz/", "../"),
+    "latin1",
+  );
+  expect((await upload(ada, unsafe)).error.code).toBe("invalid");
+  expect((await upload(ada, await claiming(2_000_000_000))).error.code).toBe("too_large");
+  expect((await upload(ada, Buffer.from("text"))).error.code).toBe("invalid");
+  expect(await upload(ada, await claiming(10))).toMatchObject({ imported: 0, skipped: [{ path: "a.md" }] });
+});
+
+test("export, import into an empty account and export again give the same workspace", async () => {
+  const { owner: ada, agent } = await fillWorkspace(workspace, "RoundTripper");
+  const folder = await ada.post("/api/folders", { name: "Q3/Q4: plans?" });
+  await ada.post("/api/folders", { name: "Empty", parentId: folder.id });
+  for (const title of ["Same", "same", "Same", "CON", "a/b\\c", "..", "😀".repeat(200)])
+    await ada.writePage(title, `\uFEFF${title}\r\n`, folder.id);
+  await ada.delete(`/api/documents/${await ada.writePage("Binned")}`);
+  await transfer(
+    workspace,
+    ada,
+    `/api/documents/${await ada.writePage("Pictured", "![[a.png]]")}/attachments?name=a.png`,
+    "PNG",
+  );
+  await ada.post("/api/tasks", {
+    title: "Digest",
+    prompt: "Sum up",
+    schedule: { type: "hourly", timeZone: "UTC" },
+    folderId: folder.id,
+  });
+
+  const zip = await download(ada);
+  const bo = await workspace.signIn();
+  expect((await upload(bo, zip)).skipped).toEqual([]);
+  expect((await upload(bo, zip)).imported).toBe(0);
+  const [first, second] = [await unzip(zip), await unzip(await download(bo))];
+
+  expect(visible(second)).toEqual(visible(first));
+  const paths = Object.keys(first);
+  expect(new Set(paths.map((path) => path.toLowerCase())).size).toBe(paths.length);
+  expect(paths.filter((path) => /[:?\\]|\/CON\.md|\.\//.test(path))).toEqual([]);
+  const fields = (files, table, names) =>
+    JSON.parse(files[`.workspace-wiki/${table}.json`]).map((row) => names.map((name) => row[name]));
+  for (const [table, names] of Object.entries({
+    memories: ["text", "state", "pinned"],
+    brief_versions: ["snapshot"],
+    comments: ["body", "state", "reply"],
+  })) {
+    expect(fields(second, table, names)).toEqual(fields(first, table, names));
+  }
+  expect(pagesOf(second).map(({ title, authorKind }) => [title, authorKind])).toEqual(
+    pagesOf(first).map(({ title, authorKind }) => [title, authorKind]),
+  );
+  expect(fields(second, "tasks", ["title", "enabled"])).toContainEqual(["Digest", false]);
+  expect(fields(second, "shares", ["id"])).toEqual([]);
+  expect(Object.values(first).join()).not.toMatch(new RegExp(`${agent.token}|Hash"`));
+});
+
+test.skipIf(!hasOutsideData)(
+  "real vaults and exports import with their links and images",
+  async () => {
+    const vault = (name) => {
+      const cwd = join(outsideData, name);
+      const paths = globSync("**", { cwd }).filter((path) => statSync(join(cwd, path)).isFile());
+      return zipOf(Object.fromEntries(paths.map((path) => [path, readFileSync(join(cwd, path))])));
+    };
+    const file = (path) => readFileSync(join(outsideData, path));
+    const imported = async (zip, count) => {
+      const person = await workspace.signIn();
+      expect((await upload(person, zip)).imported).toBe(count);
+      const files = await unzip(await download(person));
+      const follows = async (target) =>
+        (await person.get(`/api/links/resolve?target=${encodeURIComponent(target)}`)).id !== null;
+      return {
+        files,
+        follows,
+        images: pagesOf(files).flatMap((page) => page.files.filter(({ name }) => /\.(png|jpg)$/.test(name))),
+      };
+    };
+
+    const foam = await imported(await vault("vault-foam"), 86);
+    expect([await foam.follows("wikilinks"), foam.images.length > 5]).toEqual([true, true]);
+    expect(await (await imported(await vault("vault-kepano"), 103)).follows("Kevin Kelly")).toBe(true);
+    const outline = await imported(file("export-outline/outline.zip"), 15);
+    expect(outline.images.length).toBeGreaterThanOrEqual(3);
+    expect(Object.keys(outline.files).join()).toContain("000 - 毕业");
+
+    const notion = await imported(file("export-notion/Notion.Test.Export.zip"), 278);
+    const targets = Object.values(visible(notion.files)).flatMap((text) =>
+      [...text.matchAll(/\]\(([^):]+\.md)\)/g)].map((match) => decodeURIComponent(match[1])),
+    );
+    expect(targets.length).toBeGreaterThan(0);
+    for (const target of targets) expect(await notion.follows(target), target).toBe(true);
+    const refusal = await upload(await workspace.signIn(), file("export-notion/notion-testspace.zip"));
+    expect(refusal.error.message).toContain("Markdown & CSV");
+  },
+  180_000,
+);

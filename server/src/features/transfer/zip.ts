@@ -1,0 +1,113 @@
+import { posix } from "node:path";
+import { MB } from "@wiki/contract/limits";
+import { type ImportReport, importLimits } from "@wiki/contract/transfer";
+import {
+  configure,
+  type FileEntry,
+  Uint8ArrayReader,
+  Uint8ArrayWriter,
+  ZipReader,
+  ZipWriter,
+} from "@zip.js/zip.js";
+import { AppError } from "../../core/errors.ts";
+import type { ExportedFile } from "./export.ts";
+
+configure({ useWebWorkers: false });
+
+const SYSTEM_FILE = /(^|\/)(__MACOSX\/|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/i;
+const UNSAFE_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)|\0/i;
+
+export interface ArchiveFile {
+  size: number;
+  /** Null if it is damaged, or larger than it claims. */
+  read(): Promise<Uint8Array | null>;
+}
+
+export interface Archive {
+  files: Map<string, ArchiveFile>;
+  folders: string[];
+  skipped: ImportReport["skipped"];
+}
+
+export function zipStream(files: AsyncIterable<ExportedFile>): ReadableStream<Uint8Array> {
+  let fail: (error: unknown) => void;
+  const { readable, writable } = new TransformStream<Uint8Array, Uint8Array>({
+    start(controller) {
+      fail = (error) => controller.error(error);
+    },
+  });
+  const write = async (): Promise<void> => {
+    const zip = new ZipWriter(writable, { extendedTimestamp: false });
+    for await (const [path, content] of files) {
+      if (!content) await zip.add(path, undefined, { directory: true });
+      else
+        await zip.add(
+          path,
+          content instanceof Uint8Array ? new Uint8ArrayReader(content) : ReadableStream.from(content),
+        );
+    }
+    await zip.close();
+  };
+  // Breaks the download off, so that half an export is never taken for a whole one.
+  write().catch((error) => fail(error));
+  return readable;
+}
+
+/** Lists a zip without unpacking it. Notion's zip of zips is opened one level down. */
+export async function openArchive(bytes: Uint8Array): Promise<Archive> {
+  const outer = await list([bytes]);
+  const parts = [...outer.files].filter(([path]) => /\.zip$/i.test(path)).map(([, file]) => file);
+  if (parts.length === 0 || parts.length < outer.files.size) return outer;
+  if (parts.reduce((sum, { size }) => sum + size, 0) > importLimits.uploadBytes) throw tooLarge();
+  const inner: Uint8Array[] = [];
+  for (const part of parts) inner.push((await part.read()) ?? new Uint8Array());
+  return list(inner);
+}
+
+async function list(zips: Uint8Array[]): Promise<Archive> {
+  const archive: Archive = { files: new Map(), folders: [], skipped: [] };
+  let [count, unpacked] = [0, 0];
+  try {
+    for (const zip of zips) {
+      for await (const entry of new ZipReader(new Uint8ArrayReader(zip)).getEntriesGenerator()) {
+        count += 1;
+        unpacked += entry.uncompressedSize;
+        if (count > importLimits.files || unpacked > importLimits.unpackedBytes) throw tooLarge();
+        // Some Windows tools write backslashes, and macOS decomposes accents.
+        const written = entry.filename.replaceAll("\\", "/").toWellFormed().normalize("NFC");
+        if (UNSAFE_PATH.test(written))
+          throw new AppError(
+            "invalid",
+            "This zip has a path that leads outside it, so nothing was imported.",
+          );
+        const path = posix.normalize(written);
+        if (SYSTEM_FILE.test(path)) continue;
+        if (entry.directory || path.endsWith("/")) archive.folders.push(path.replace(/\/$/, ""));
+        else if (entry.encrypted) archive.skipped.push({ path, reason: "It is protected by a password." });
+        else archive.files.set(path, fileOf(entry));
+      }
+    }
+  } catch (error) {
+    if (error instanceof AppError) throw error;
+    throw new AppError(
+      "invalid",
+      "This is not a zip that can be read safely. Choose a zip or a Markdown file.",
+    );
+  }
+  return archive;
+}
+
+function fileOf(entry: FileEntry): ArchiveFile {
+  return {
+    size: entry.uncompressedSize,
+    read: () => entry.getData(new Uint8ArrayWriter(), { checkSignature: true }).catch(() => null),
+  };
+}
+
+function tooLarge(): AppError {
+  const { files, unpackedBytes } = importLimits;
+  return new AppError(
+    "too_large",
+    `An import holds at most ${files.toLocaleString("en")} files and ${unpackedBytes / MB} MB unpacked. Split it.`,
+  );
+}
