@@ -5,10 +5,13 @@ import { ConnectionsScreen } from "../features/connections/ConnectionsScreen.tsx
 import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
 import { InboxScreen } from "../features/inbox/InboxScreen.tsx";
+import { ModelScreen } from "../features/model/ModelScreen.tsx";
 import { RunScreen } from "../features/runs/RunScreen.tsx";
 import { SharingScreen } from "../features/sharing/SharingScreen.tsx";
 import { MailboxScreen } from "../features/sign-in/MailboxScreen.tsx";
 import { SignInScreen } from "../features/sign-in/SignInScreen.tsx";
+import { TaskScreen } from "../features/tasks/TaskScreen.tsx";
+import { TasksScreen } from "../features/tasks/TasksScreen.tsx";
 
 export type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
 
@@ -18,6 +21,9 @@ export const privateScreens: Screens = {
   Approvals: ApprovalsScreen,
   Run: RunScreen,
   Dashboard: DashboardScreen,
+  Tasks: TasksScreen,
+  Task: TaskScreen,
+  Model: ModelScreen,
   Inbox: InboxScreen,
   Sharing: SharingScreen,
   Account: AccountScreen,

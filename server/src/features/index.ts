@@ -15,6 +15,7 @@ import { links } from "./links/index.ts";
 import { memories } from "./memories/index.ts";
 import { models } from "./models/index.ts";
 import { oauth } from "./oauth/index.ts";
+import { builtinRunner } from "./runner/index.ts";
 import { runs } from "./runs/index.ts";
 import { server } from "./server/index.ts";
 import { shares } from "./shares/index.ts";
@@ -38,6 +39,7 @@ export const features: readonly Feature[] = [
   shares,
   attachments,
   models,
+  builtinRunner(() => operations),
   connections,
   oauth,
   dashboard,
