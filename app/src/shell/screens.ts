@@ -17,10 +17,11 @@ export type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> 
 
 export const publicScreens: Screens = { SignIn: SignInScreen, Mailbox: MailboxScreen };
 
+/** Signing in leads to the first. */
 export const privateScreens: Screens = {
+  Dashboard: DashboardScreen,
   Approvals: ApprovalsScreen,
   Run: RunScreen,
-  Dashboard: DashboardScreen,
   Tasks: TasksScreen,
   Task: TaskScreen,
   Model: ModelScreen,

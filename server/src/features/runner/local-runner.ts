@@ -15,7 +15,7 @@ export function localRunner(publicUrl: string): ModelRunner {
       const subject = task.quoted_mail ? "Research on forwarded mail" : `The task “${task.title}”`;
       return {
         ...emptyResult(),
-        summary: "No model was used. Wrote a digest of the folder, related pages and comments.",
+        summary: "No model was used. Wrote a digest of what is in the workspace.",
         documents: [
           { title: task.title, text: `${[note, ...(await digest(input, publicUrl))].join("\n\n")}\n` },
         ],
