@@ -4,7 +4,7 @@ import { afterAll, expect } from "vitest";
 
 /** A local server that speaks all four providers' wire formats. `env` points every provider at it. */
 export function testModelServer() {
-  const mock = new LLMock({ port: 0 });
+  const mock = new LLMock({ port: 0, enableMisbehavior: true });
   afterAll(() => mock.stop());
   return {
     async env() {
