@@ -70,7 +70,7 @@ describe.each(["anthropic", "openai", "mistral", "openai-compatible"])("%s", (pr
     const options = provider === "mistral" ? {} : { misbehavior: "refusal" };
     await expectFailure(
       await ownerWith(provider, () => [{ content: "I cannot help with that." }], options),
-      ["anthropic", "openai"].includes(provider) ? /refused this task/ : /did not do the task/,
+      provider !== "mistral" ? /refused this task/ : /did not do the task/,
     );
   });
 
