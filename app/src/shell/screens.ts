@@ -4,6 +4,7 @@ import { ApprovalsScreen } from "../features/approvals/ApprovalsScreen.tsx";
 import { ConnectionsScreen } from "../features/connections/ConnectionsScreen.tsx";
 import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
+import { HistoryScreen } from "../features/history/HistoryScreen.tsx";
 import { InboxScreen } from "../features/inbox/InboxScreen.tsx";
 import { ModelScreen } from "../features/model/ModelScreen.tsx";
 import { RunScreen } from "../features/runs/RunScreen.tsx";
@@ -12,6 +13,8 @@ import { MailboxScreen } from "../features/sign-in/MailboxScreen.tsx";
 import { SignInScreen } from "../features/sign-in/SignInScreen.tsx";
 import { TaskScreen } from "../features/tasks/TaskScreen.tsx";
 import { TasksScreen } from "../features/tasks/TasksScreen.tsx";
+import { TrashScreen } from "../features/wiki/TrashScreen.tsx";
+import { WikiScreen } from "../features/wiki/WikiScreen.tsx";
 
 export type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
 
@@ -20,6 +23,9 @@ export const publicScreens: Screens = { SignIn: SignInScreen, Mailbox: MailboxSc
 /** Signing in leads to the first. */
 export const privateScreens: Screens = {
   Dashboard: DashboardScreen,
+  Wiki: WikiScreen,
+  Trash: TrashScreen,
+  History: HistoryScreen,
   Approvals: ApprovalsScreen,
   Run: RunScreen,
   Tasks: TasksScreen,
