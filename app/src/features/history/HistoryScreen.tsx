@@ -61,8 +61,12 @@ function Timeline({
     () =>
       revisions.data &&
       [
-        ...revisions.data.map((revision) => ({ ...revision, id: String(revision.version) })),
-        ...(drafts ?? []),
+        ...revisions.data.map((revision) => ({
+          revision,
+          id: String(revision.version),
+          createdAt: revision.createdAt,
+        })),
+        ...(drafts ?? []).map((draft) => ({ ...draft, revision: undefined })),
       ].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
     [revisions.data, drafts],
   );
@@ -90,8 +94,8 @@ function Timeline({
       renderItem={(entry) => {
         const open = entry.id === openId;
         const toggle = { open, onToggle: () => setOpenId(open ? undefined : entry.id) };
-        return "version" in entry ? (
-          <RevisionEntry page={page} revision={entry} {...toggle} />
+        return entry.revision ? (
+          <RevisionEntry page={page} revision={entry.revision} {...toggle} />
         ) : (
           <Entry
             title="Draft set aside"

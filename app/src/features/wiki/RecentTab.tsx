@@ -17,19 +17,20 @@ const authors = [
   { value: "agent", label: "AI" },
   { value: "all", label: "All" },
 ] as const;
+type Creator = (typeof authors)[number]["value"];
 
 export function RecentTab(): ReactNode {
   const go = useGo();
   const newPage = useNewPage();
   const folders = useFolders();
-  const [author, setAuthor] = useState<(typeof authors)[number]["value"]>("all");
+  const [author, setAuthor] = useState<Creator>("all");
   const [menuOf, setMenuOf] = useState<DocumentSummary>();
   return (
     <>
       <List
         query={useList(listDocuments, author === "all" ? {} : { authorKind: author })}
         extraData={folders}
-        header={<Choice label="Created by" options={authors} value={author} onChange={setAuthor} />}
+        header={<Choice<Creator> label="Created by" options={authors} value={author} onChange={setAuthor} />}
         empty={
           author === "agent" ? (
             <Empty icon={Clock} text="No agent has written a page yet.">
