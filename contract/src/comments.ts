@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { ById, Id, listOf, Paged, requiredText, Timestamp, text, Version } from "./fields.ts";
+import { ById, Id, listOf, Nothing, Paged, requiredText, Timestamp, text, Version } from "./fields.ts";
 import { limits } from "./limits.ts";
 import { route } from "./route.ts";
 
@@ -12,6 +12,10 @@ export const Comment = z.object({
   id: Id,
   documentId: Id,
   authorId: Id,
+  /** Known for a recipient while their share lasts and, to recipients, for the owner. */
+  authorEmail: z.string().nullable(),
+  /** Runs receive it while it is open. A recipient's comment needs Send to AI first. */
+  instructs: z.boolean(),
   body: z.string(),
   quote: z.string().nullable(),
   state: z.enum(["open", "handled"]),
@@ -40,4 +44,44 @@ export const createComment = route({
   summary: "Comment on a document. The owner's comment instructs the next run.",
   input: ById.extend({ body: CommentBody, quote: text(limits.quote).nullish() }),
   output: Comment,
+});
+
+export const editComment = route({
+  method: "PATCH",
+  path: "/api/comments/:id",
+  summary: "Change one's own comment. It then waits for the next run.",
+  input: ById.extend({ body: CommentBody }),
+  output: Nothing,
+});
+
+export const deleteComment = route({
+  method: "DELETE",
+  path: "/api/comments/:id",
+  summary: "Delete a comment.",
+  input: ById,
+  output: Nothing,
+});
+
+export const resolveComment = route({
+  method: "POST",
+  path: "/api/comments/:id/resolve",
+  summary: "Mark a comment as handled, without a run.",
+  input: ById,
+  output: Nothing,
+});
+
+export const reopenComment = route({
+  method: "POST",
+  path: "/api/comments/:id/reopen",
+  summary: "Open a comment again.",
+  input: ById,
+  output: Nothing,
+});
+
+export const sendCommentToAi = route({
+  method: "POST",
+  path: "/api/comments/:id/send-to-ai",
+  summary: "Make a recipient's comment an instruction.",
+  input: ById,
+  output: Nothing,
 });

@@ -14,6 +14,7 @@ import {
 } from "./fields.ts";
 import { limits, TOO_LARGE_MESSAGE } from "./limits.ts";
 import { route } from "./route.ts";
+import { Role } from "./shares.ts";
 
 export const UNTITLED = "Untitled";
 
@@ -51,7 +52,11 @@ export const DocumentSummary = z.object({
 });
 export type DocumentSummary = z.infer<typeof DocumentSummary>;
 
-export const Document = DocumentSummary.extend({ body: z.string() });
+export const Document = DocumentSummary.extend({
+  body: z.string(),
+  /** Present when the page is somebody else's. */
+  shared: z.object({ by: z.string(), role: Role }).optional(),
+});
 export type Document = z.infer<typeof Document>;
 
 export const listDocuments = route({

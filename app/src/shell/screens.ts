@@ -3,6 +3,7 @@ import { AccountScreen } from "../features/account/AccountScreen.tsx";
 import { ApprovalsScreen } from "../features/approvals/ApprovalsScreen.tsx";
 import { ConnectionsScreen } from "../features/connections/ConnectionsScreen.tsx";
 import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
+import { DocumentScreen } from "../features/document/DocumentScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
 import { HistoryScreen } from "../features/history/HistoryScreen.tsx";
 import { InboxScreen } from "../features/inbox/InboxScreen.tsx";
@@ -32,6 +33,7 @@ export const privateScreens: Screens = {
   Task: TaskScreen,
   Model: ModelScreen,
   Inbox: InboxScreen,
+  Document: DocumentScreen,
   Sharing: SharingScreen,
   Account: AccountScreen,
   Connections: ConnectionsScreen,

@@ -11,10 +11,18 @@ const change = sql<Comment["change"]>`(
     and revisions.run_id = comments.handled_by_run_id
   having count(*) > 0)`;
 
+const authorEmail = sql<string | null>`(select email from shares where shares.owner_id = comments.owner_id
+  and shares.document_id = comments.document_id and shares.recipient_id = comments.author_id)`;
+
 export function selectComments(tx: Tx): SelectQueryBuilder<Tables, "comments", Comment> {
   return tx.db
     .selectFrom("comments")
     .select(["id", "documentId", "authorId", "body", "quote", "state", "handledByRunId", "outcome", "reply"])
-    .select(["createdAt", change.as("change")])
+    .select([
+      "createdAt",
+      change.as("change"),
+      authorEmail.as("authorEmail"),
+      sql<boolean>`instructed_at is not null`.as("instructs"),
+    ])
     .where("ownerId", "=", tx.userId);
 }

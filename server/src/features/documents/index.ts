@@ -4,6 +4,7 @@ import type { Feature } from "../../core/feature.ts";
 import { operation } from "../../core/operation.ts";
 import { newestFirst } from "../../core/paging.ts";
 import { requireFolders } from "../folders/require.ts";
+import { readSharedPage } from "../shares/recipient-view.ts";
 import { sweepTrash } from "./privileged.ts";
 import { loadDocument, readDocument, requireDocument, selectSummaries, withAuthor } from "./read.ts";
 import { saveOperation } from "./save.ts";
@@ -17,7 +18,11 @@ export const documents: Feature = {
     ...documentTools,
     ...trashOperations,
     saveOperation,
-    operation(getDocument, "owner", (tx, { id }) => readDocument(tx, id)),
+    operation(
+      getDocument,
+      "person",
+      async (tx, { id }) => (await readSharedPage(tx, id)) ?? readDocument(tx, id),
+    ),
 
     operation(listDocuments, "owner", async (tx, { folderId, authorKind, cursor }) => {
       let query = selectSummaries(tx, reachableDocuments(tx));

@@ -32,6 +32,7 @@ export interface ShareTables {
     id: string;
     documentId: string;
     authorId: string;
+    authorEmail: string | null;
     body: string;
     quote: string | null;
     createdAt: string;

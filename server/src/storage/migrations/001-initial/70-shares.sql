@@ -44,6 +44,7 @@ where s.recipient_id = acting_user() and d.deleted_at is null;
 
 create view shared_comments with (security_barrier) as
 select c.id, c.document_id, c.author_id, c.body, c.created_at,
+  case when c.author_id = c.owner_id then p.shared_by end as author_email,
   -- The owner may be quoting text that has not been released.
   case when c.author_id != c.owner_id or p.held_since is null then c.quote end as quote
 from comments c

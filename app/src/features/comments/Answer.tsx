@@ -1,0 +1,104 @@
+import type { Comment } from "@wiki/contract/comments";
+import { getRun } from "@wiki/contract/runs";
+import { listTasks, type Task } from "@wiki/contract/tasks";
+import { type ReactNode, useState } from "react";
+import { useList, useRead } from "../../data/queries.ts";
+import { Button } from "../../ui/Button.tsx";
+import { AiByline } from "../../ui/Byline.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { Text } from "../../ui/Text.tsx";
+import { radius, space, useColors } from "../../ui/theme.ts";
+import { formatMoment } from "../../ui/time.ts";
+import { useFolders } from "../folders/useFolders.ts";
+import { useGo } from "../frame/screens.ts";
+import { Change } from "../history/Change.tsx";
+import { useRunNow } from "../tasks/useRunNow.ts";
+
+const inLine = { alignSelf: "flex-start", marginLeft: -space.m } as const;
+
+/** What a run said, and what it really changed. */
+export function Answer({
+  comment: { documentId, handledByRunId: runId, outcome, reply, change },
+}: {
+  comment: Comment;
+}): ReactNode {
+  const go = useGo();
+  const colors = useColors();
+  const run = useRead(getRun, { id: runId ?? "" }, { enabled: runId !== null }).data;
+  const [showsChange, setShowsChange] = useState(false);
+  const verdict =
+    outcome === "declined"
+      ? "Declined"
+      : outcome === "unanswered"
+        ? "The run did not answer this"
+        : change
+          ? "Done"
+          : "Done, with no change to this page";
+  return (
+    <Stack
+      gap="xs"
+      style={{
+        backgroundColor: colors.aiTint,
+        borderRadius: radius,
+        paddingHorizontal: space.m,
+        paddingVertical: space.s,
+      }}
+    >
+      <AiByline
+        label={run?.label}
+        at={run?.endedAt ?? undefined}
+        onPress={runId ? () => go.navigate("Run", { id: runId }) : undefined}
+      />
+      <Text variant="label">{verdict}</Text>
+      {reply ? <Text selectable>{reply}</Text> : null}
+      {change && (
+        <Button
+          kind="quiet"
+          label={showsChange ? "Hide the change" : "Show the change"}
+          onPress={() => setShowsChange(!showsChange)}
+          style={inLine}
+        />
+      )}
+      {change && showsChange && <Change documentId={documentId} {...change} />}
+    </Stack>
+  );
+}
+
+/** Says when an open comment will be picked up. */
+export function Pickup({ folderId }: { folderId: string | null }): ReactNode {
+  const go = useGo();
+  const lineage = useFolders().byId(folderId)?.lineage ?? [];
+  const tasks = useList(listTasks, {}).data;
+  if (!tasks) return null;
+  const due = ({ nextRunAt }: Task): string => nextRunAt ?? "never";
+  const [task] = tasks
+    .filter(({ origin, folderId }) => origin === "owner" && (!folderId || lineage.includes(folderId)))
+    .sort((a, b) => due(a).localeCompare(due(b)));
+  if (task) return <PickedUpBy task={task} />;
+  return (
+    <Stack>
+      <Text variant="detail" tone="secondary">
+        No task covers this folder. A connected agent gets this comment when it next starts a run.
+      </Text>
+      <Button
+        kind="quiet"
+        label="Schedule a task"
+        onPress={() => go.navigate("Task", { id: "new" })}
+        style={inLine}
+      />
+    </Stack>
+  );
+}
+
+function PickedUpBy({ task }: { task: Task }): ReactNode {
+  return (
+    <Stack row gap="xs">
+      <Text variant="detail" tone="secondary" style={{ flex: 1 }}>
+        {task.nextRunAt
+          ? `“${task.title}” picks this up at ${formatMoment(task.nextRunAt)}.`
+          : `“${task.title}” covers this, but has no run scheduled.`}
+      </Text>
+      <Button kind="quiet" label="Run now" onPress={useRunNow(task)} />
+    </Stack>
+  );
+}

@@ -1,0 +1,98 @@
+import { type Document, markRead } from "@wiki/contract/documents";
+import { listBacklinks } from "@wiki/contract/links";
+import FileText from "lucide-react-native/icons/file-text";
+import { type ReactNode, useEffect, useState } from "react";
+import { api } from "../../data/api.ts";
+import { useList } from "../../data/queries.ts";
+import { Button } from "../../ui/Button.tsx";
+import { AiByline, PersonByline } from "../../ui/Byline.tsx";
+import { Notice } from "../../ui/Notice.tsx";
+import { Row } from "../../ui/Row.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { Text } from "../../ui/Text.tsx";
+import { typography } from "../../ui/theme.ts";
+import { useFolders } from "../folders/useFolders.ts";
+import { useGo } from "../frame/screens.ts";
+import { zoomed } from "../markdown/reading.ts";
+import { ReleaseNotice } from "../sharing/Release.tsx";
+
+export function PageHeader({ page, zoom }: { page: Document; zoom: number }): ReactNode {
+  const go = useGo();
+  const { kind, label, runId } = page.updatedBy;
+  const stored = !page.shared && page.version > 0;
+  return (
+    <Stack gap="s">
+      {!page.shared && page.folderId && <FolderPath id={page.folderId} />}
+      <Text variant="heading1" heading={1} style={zoomed(typography.heading1, zoom)}>
+        {page.title}
+      </Text>
+      {kind === "agent" ? (
+        <AiByline
+          label={label}
+          at={page.updatedAt}
+          onPress={runId ? () => go.navigate("Run", { id: runId }) : undefined}
+        />
+      ) : (
+        <PersonByline name={page.shared?.by ?? "You"} at={page.updatedAt} />
+      )}
+      {stored && <UnseenChanges page={page} />}
+      {stored && <ReleaseNotice id={page.id} />}
+    </Stack>
+  );
+}
+
+function FolderPath({ id }: { id: string }): ReactNode {
+  return (
+    <Text variant="detail" tone="secondary" numberOfLines={1}>
+      {useFolders().byId(id)?.path ?? " "}
+    </Text>
+  );
+}
+
+/** Reading marks the page as seen, so the offer remembers where the unseen changes began. */
+function UnseenChanges({
+  page: { id, version, seenVersion, unseenAgentEdit },
+}: {
+  page: Document;
+}): ReactNode {
+  const go = useGo();
+  const [since, setSince] = useState<number>();
+  if (unseenAgentEdit && seenVersion > 0 && since === undefined) setSince(seenVersion);
+  useEffect(() => {
+    // Offline it simply stays unread.
+    if (seenVersion < version) api(markRead, { id, version }).catch(() => undefined);
+  }, [id, version, seenVersion]);
+  if (since === undefined) return null;
+  return (
+    <Notice tint="ai" text="AI edited this since you last read it.">
+      <Button
+        kind="quiet"
+        label="See what changed"
+        onPress={() => go.navigate("History", { id, from: String(since), to: String(version) })}
+      />
+    </Notice>
+  );
+}
+
+export function Backlinks({ id }: { id: string }): ReactNode {
+  const go = useGo();
+  const { data } = useList(listBacklinks, { id });
+  const [shown, setShown] = useState(20);
+  if (!data?.length) return null;
+  return (
+    <Stack>
+      <Text variant="label" tone="secondary" heading={2}>
+        Linked from
+      </Text>
+      {data.slice(0, shown).map((page) => (
+        <Row
+          key={page.id}
+          icon={FileText}
+          title={page.title}
+          onPress={() => go.push("Document", { id: page.id })}
+        />
+      ))}
+      {data.length > shown && <Button kind="quiet" label="Show more" onPress={() => setShown(shown + 100)} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,81 @@
+import { type Document, deleteDocument, restoreDocument } from "@wiki/contract/documents";
+import type { Heading } from "@wiki/contract/markdown/outline";
+import History from "lucide-react-native/icons/clock";
+import ListTree from "lucide-react-native/icons/list-tree";
+import Paperclip from "lucide-react-native/icons/paperclip";
+import Trash from "lucide-react-native/icons/trash";
+import Users from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+import { api } from "../../data/api.ts";
+import { useAction } from "../../data/queries.ts";
+import { List } from "../../ui/List.tsx";
+import { Menu, type MenuItem } from "../../ui/Menu.tsx";
+import { Row } from "../../ui/Row.tsx";
+import { Sheet } from "../../ui/Sheet.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { showToast } from "../../ui/Toasts.tsx";
+import { space } from "../../ui/theme.ts";
+import { FilesSheet } from "../attachments/FilesSheet.tsx";
+import { useGo } from "../frame/screens.ts";
+import { ShareSheet } from "../sharing/ShareSheet.tsx";
+
+export type PageSheet = "menu" | "outline" | "share" | "files" | "comments";
+
+interface PageSheetsProps {
+  page: Document;
+  outline: Heading[];
+  sheet: PageSheet | undefined;
+  onSheet(sheet: PageSheet | undefined): void;
+  onHeading(heading: Heading): void;
+}
+
+export function PageSheets({ page, outline, sheet, onSheet, onHeading }: PageSheetsProps): ReactNode {
+  const go = useGo();
+  const { id } = page;
+  const close = (): void => onSheet(undefined);
+  const trash = useAction(deleteDocument, {
+    onError: (error) => showToast(error.message),
+    onSuccess() {
+      if (go.canGoBack()) go.goBack();
+      else go.replace("Wiki");
+      showToast("Moved to Trash", {
+        label: "Undo",
+        onPress: () => void api(restoreDocument, { id }).catch((error) => showToast(error.message)),
+      });
+    },
+  });
+  if (sheet === "share") return <ShareSheet id={id} onClose={close} />;
+  if (sheet === "files") return <FilesSheet id={id} onClose={close} />;
+  if (sheet === "outline") {
+    const data = outline.map((heading) => ({ ...heading, id: String(heading.lines[0]) }));
+    return (
+      <Sheet title="Outline" fill onClose={close}>
+        <List
+          gutter={space.xl}
+          query={{ data, error: null, refetch: () => data }}
+          renderItem={(heading) => (
+            <Stack style={{ paddingLeft: (heading.level - 1) * space.l }}>
+              <Row
+                title={heading.text}
+                onPress={() => {
+                  close();
+                  onHeading(heading);
+                }}
+              />
+            </Stack>
+          )}
+        />
+      </Sheet>
+    );
+  }
+  if (sheet !== "menu") return null;
+  const own = !page.shared && page.version > 0;
+  const items: (MenuItem | false)[] = [
+    outline.length > 1 && { label: "Outline", icon: ListTree, onPress: () => onSheet("outline") },
+    own && page.kind === "page" && { label: "Share", icon: Users, onPress: () => onSheet("share") },
+    own && { label: "History", icon: History, onPress: () => go.navigate("History", { id }) },
+    own && { label: "Images and files", icon: Paperclip, onPress: () => onSheet("files") },
+    own && { label: "Move to Trash", icon: Trash, danger: true, onPress: () => trash.mutate({ id }) },
+  ];
+  return <Menu title={page.title} items={items.filter((item) => item !== false)} onClose={close} />;
+}

@@ -1,0 +1,71 @@
+import markdownIt, { type Env, type StateInline, type Token } from "markdown-it";
+
+export interface Wikilink {
+  target: string;
+  heading: string | undefined;
+  label: string;
+  embeds: boolean;
+}
+
+const WIKILINK = /(!?)\[\[([^[\]\n]{1,1000})\]\]/y;
+const FRONT_MATTER = /^---[ \t]*\n((?:["']?[\p{L}\p{N}_][^\n]*:|#)[\s\S]*?\n|)(?:---|\.\.\.)[ \t]*(?:\n|$)/u;
+
+// Raw HTML is not parsed, so it stays text. Which links may open is decided when one is pressed.
+const parser = markdownIt({ html: false, linkify: true });
+parser.validateLink = () => true;
+parser.inline.ruler.before("link", "wikilink", wikilink);
+
+export interface Blocks {
+  /** The lines between the two `---`. */
+  frontMatter: string[];
+  /** Block tokens, whose `map` counts the page's lines from 0. Their inline text is not parsed yet. */
+  tokens: Token[];
+  /** Link definitions, which inline text needs. */
+  env: Env;
+}
+
+export function parseBlocks(body: string): Blocks {
+  const source = body.replace(/^\uFEFF/, "").replace(/\r\n?/g, "\n");
+  const [whole = "", properties = ""] = FRONT_MATTER.exec(source) ?? [];
+  const blocks: Blocks = { frontMatter: properties.split("\n").slice(0, -1), tokens: [], env: {} };
+  // Blank lines stand in for the front matter, so that line numbers stay true.
+  parser.block.parse(
+    whole.replace(/[^\n]/g, "") + source.slice(whole.length),
+    parser,
+    blocks.env,
+    blocks.tokens,
+  );
+  return blocks;
+}
+
+export function parseInline(text: string, env: Env): Token[] {
+  return parser.parseInline(text, env)[0]?.children ?? [];
+}
+
+export function wikilinkOf(token: Token): Wikilink {
+  const [address = "", ...label] = token.content.split(/\\?\|/);
+  const [target = "", ...heading] = address.split("#");
+  return {
+    target: target.trim(),
+    heading: heading.at(-1),
+    label: label.join("|") || address,
+    embeds: token.markup === "!",
+  };
+}
+
+export function plainText(tokens: readonly Token[]): string {
+  const textOf = (token: Token): string => {
+    if (token.type === "wikilink") return wikilinkOf(token).label;
+    return token.type.endsWith("break") ? " " : token.content;
+  };
+  return tokens.map(textOf).join("");
+}
+
+function wikilink(state: StateInline, silent: boolean): boolean {
+  WIKILINK.lastIndex = state.pos;
+  const match = WIKILINK.exec(state.src);
+  if (!match || WIKILINK.lastIndex > state.posMax) return false;
+  if (!silent) Object.assign(state.push("wikilink", "", 0), { markup: match[1], content: match[2] });
+  state.pos = WIKILINK.lastIndex;
+  return true;
+}
