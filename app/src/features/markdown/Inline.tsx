@@ -124,16 +124,14 @@ function stretchesOf(tokens: Token[], reading: Reading): Stretch[] {
     const lines = Array.isArray(last) ? last : [];
     if (lines !== last) stretches.push(lines);
     if (lines.at(-1)?.offset !== offset) lines.push({ offset, pieces: [] });
-    lines
-      .at(-1)
-      ?.pieces.push({
-        text,
-        bold: depth.strong > 0,
-        italic: depth.em > 0,
-        struck: depth.s > 0,
-        open,
-        ...more,
-      });
+    lines.at(-1)?.pieces.push({
+      text,
+      bold: depth.strong > 0,
+      italic: depth.em > 0,
+      struck: depth.s > 0,
+      open,
+      ...more,
+    });
   }
 
   for (const token of tokens) {
