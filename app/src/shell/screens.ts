@@ -1,7 +1,9 @@
 import type { ComponentType } from "react";
 import { AccountScreen } from "../features/account/AccountScreen.tsx";
 import { ApprovalsScreen } from "../features/approvals/ApprovalsScreen.tsx";
+import { ConnectionScreen } from "../features/connections/ConnectionScreen.tsx";
 import { ConnectionsScreen } from "../features/connections/ConnectionsScreen.tsx";
+import { ConsentScreen } from "../features/consent/ConsentScreen.tsx";
 import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
 import { DocumentScreen } from "../features/document/DocumentScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
@@ -37,10 +39,12 @@ export const privateScreens: Screens = {
   Sharing: SharingScreen,
   Account: AccountScreen,
   Connections: ConnectionsScreen,
+  Connection: ConnectionScreen,
+  Consent: ConsentScreen,
 };
 
 /** These fill the window, with no tabs or sidebar. */
-export const standaloneScreens: readonly ScreenName[] = ["SignIn", "Mailbox"];
+export const standaloneScreens: readonly ScreenName[] = ["SignIn", "Mailbox", "Consent"];
 
 /** On phones these hide the tabs. */
 export const immersiveScreens: readonly ScreenName[] = ["Document", "Editor", "History"];

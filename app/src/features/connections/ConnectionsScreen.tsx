@@ -1,109 +1,97 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  type Connection,
-  createConnection,
-  listConnections,
-  revokeConnection,
-} from "@wiki/contract/connections";
-import { limits } from "@wiki/contract/limits";
+import { listConnections } from "@wiki/contract/connections";
+import Code from "lucide-react-native/icons/code";
+import Globe from "lucide-react-native/icons/globe";
+import Plug from "lucide-react-native/icons/plug";
 import Plus from "lucide-react-native/icons/plus";
+import Terminal from "lucide-react-native/icons/terminal";
 import { type ReactNode, useState } from "react";
-import { useForm } from "react-hook-form";
-import { useAction, useList } from "../../data/queries.ts";
+import { useList } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
-import { Confirm } from "../../ui/Confirm.tsx";
-import { CopyField } from "../../ui/CopyField.tsx";
-import { List } from "../../ui/List.tsx";
-import { Problem } from "../../ui/Notice.tsx";
-import { Row } from "../../ui/Row.tsx";
-import { Sheet } from "../../ui/Sheet.tsx";
-import { Empty } from "../../ui/States.tsx";
+import { Icon } from "../../ui/Icon.tsx";
+import { Section } from "../../ui/Section.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { Loaded } from "../../ui/States.tsx";
 import { Text } from "../../ui/Text.tsx";
-import { FormField } from "../../ui/TextField.tsx";
-import { formatMoment } from "../../ui/time.ts";
+import { Touchable } from "../../ui/Touchable.tsx";
+import { space, useColors, useLayout } from "../../ui/theme.ts";
 import { Page } from "../frame/Page.tsx";
-import { placeIcons } from "../frame/places.ts";
+import { type Assistant, assistants } from "./assistants.ts";
+import { ConnectionRow } from "./ConnectionRow.tsx";
+import { NewTokenSheet } from "./NewTokenSheet.tsx";
+import { SetupSheet } from "./SetupSheet.tsx";
+
+const kinds = {
+  hosted: { icon: Globe, name: "Web and apps" },
+  terminal: { icon: Terminal, name: "Terminal" },
+  editor: { icon: Code, name: "Editor" },
+  elsewhere: { icon: Plug, name: "Any MCP client" },
+};
 
 export function ConnectionsScreen(): ReactNode {
-  const [adding, setAdding] = useState(false);
-  const [revoking, setRevoking] = useState<Connection>();
-  const revoke = useAction(revokeConnection, { onSuccess: () => setRevoking(undefined) });
+  const [adding, setAdding] = useState<Assistant | "token">();
+  const query = useList(listConnections, {});
+  const close = (): void => setAdding(undefined);
   return (
     <Page
       title="Connections"
-      fill
-      actions={<Button kind="quiet" icon={Plus} label="New token" onPress={() => setAdding(true)} />}
+      actions={<Button kind="quiet" icon={Plus} label="New token" onPress={() => setAdding("token")} />}
     >
-      <List
-        query={useList(listConnections, {})}
-        empty={
-          <Empty
-            icon={placeIcons.Connections}
-            text="No agent is connected yet. Make a token and paste it into one."
-          />
-        }
-        renderItem={(connection) => (
-          <Row
-            title={connection.label}
-            detail={
-              connection.lastUsedAt ? `Last used ${formatMoment(connection.lastUsedAt)}` : "Not used yet"
-            }
-            trailing={<Button kind="quiet" danger label="Revoke" onPress={() => setRevoking(connection)} />}
-          />
+      <Loaded query={query}>
+        {(connections) => (
+          <>
+            {connections.length > 0 && (
+              <Stack>
+                {connections.map((connection) => (
+                  <ConnectionRow key={connection.id} connection={connection} />
+                ))}
+              </Stack>
+            )}
+            <Section
+              title={connections.length > 0 ? "Connect another" : "Which assistant do you use?"}
+              hint="Each one that you connect works from the same wiki, brief and memory."
+            >
+              <Stack row wrap gap="s" align="stretch" style={{ paddingTop: space.s }}>
+                {assistants.map((assistant) => (
+                  <Tile key={assistant.name} assistant={assistant} onPress={() => setAdding(assistant)} />
+                ))}
+              </Stack>
+            </Section>
+          </>
         )}
-      />
-      {adding && <NewTokenSheet onClose={() => setAdding(false)} />}
-      {revoking && (
-        <Confirm
-          title={`Revoke ${revoking.label}?`}
-          message="It loses access at once. What it wrote stays."
-          verb="Revoke"
-          action={revoke}
-          onConfirm={() => revoke.mutate({ id: revoking.id })}
-          onClose={() => setRevoking(undefined)}
-        />
+      </Loaded>
+      {adding === "token" && <NewTokenSheet connections={query.data ?? []} onClose={close} />}
+      {typeof adding === "object" && (
+        <SetupSheet assistant={adding} connections={query.data ?? []} onClose={close} />
       )}
     </Page>
   );
 }
 
-function NewTokenSheet({ onClose }: { onClose(): void }): ReactNode {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createConnection.input),
-    defaultValues: { label: "" },
-  });
-  const create = useAction(createConnection);
-  const submit = handleSubmit((values) => create.mutate(values));
-  if (create.data) {
-    return (
-      <Sheet
-        title="New token"
-        onClose={onClose}
-        footer={<Button kind="filled" label="Done" onPress={onClose} />}
-      >
-        <Text>Paste these into your agent. The token is shown only this once.</Text>
-        <CopyField label="Server URL" value={create.data.url} />
-        <CopyField label="Token" value={create.data.token} />
-      </Sheet>
-    );
-  }
+function Tile({ assistant, onPress }: { assistant: Assistant; onPress(): void }): ReactNode {
+  const colors = useColors();
+  const { wide } = useLayout();
+  const kind = kinds[assistant.runs];
   return (
-    <Sheet
-      title="New token"
-      onClose={onClose}
-      footer={<Button kind="filled" label="Make token" busy={create.isPending} onPress={submit} />}
+    <Touchable
+      aria-label={`Connect ${assistant.name}`}
+      onPress={onPress}
+      style={{
+        flexGrow: 1,
+        flexBasis: wide ? "30%" : "45%",
+        padding: space.m,
+        borderWidth: 1,
+        borderColor: colors.divider,
+      }}
     >
-      <FormField
-        control={control}
-        name="label"
-        label="Label"
-        placeholder="Claude Code on my laptop"
-        limit={limits.label}
-        autoFocus
-        onSubmit={submit}
-      />
-      <Text tone="secondary">A connected agent can pass on whatever it reads.</Text>
-      <Problem error={create.error} />
-    </Sheet>
+      <Stack row gap="m">
+        <Icon glyph={kind.icon} />
+        <Stack grow>
+          <Text variant="strong">{assistant.name}</Text>
+          <Text variant="detail" tone="secondary">
+            {kind.name}
+          </Text>
+        </Stack>
+      </Stack>
+    </Touchable>
   );
 }

@@ -52,6 +52,7 @@ const parents: Partial<Record<ScreenName, Place>> = {
   History: "Wiki",
   Task: "Tasks",
   Run: "Tasks",
+  Connection: "Connections",
   Model: "Account",
 };
 

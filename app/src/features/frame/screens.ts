@@ -14,6 +14,8 @@ export type ScreenParams = {
   Instructions: { tab?: string } | undefined;
   Memory: { tab?: string } | undefined;
   Connections: undefined;
+  Connection: { id: string };
+  Consent: { id: string };
   Tasks: { tab?: string } | undefined;
   Task: { id: string };
   Run: { id: string };
@@ -40,6 +42,8 @@ export const screenPaths: Record<ScreenName, string> = {
   Instructions: "instructions",
   Memory: "memory",
   Connections: "connections",
+  Connection: "connections/:id",
+  Consent: "consent/:id",
   Tasks: "tasks",
   Task: "tasks/:id",
   Run: "runs/:id",
