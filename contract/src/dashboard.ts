@@ -1,6 +1,10 @@
 import * as z from "zod";
-import { Nothing, Timestamp } from "./fields.ts";
+import { Id, listOf, Nothing, Paged, Timestamp } from "./fields.ts";
 import { route } from "./route.ts";
+
+/** Each notice is named after the count that it is about. */
+export const NoticeKey = z.enum(["pendingApprovals", "pendingMemories", "pendingSuggestions"]);
+export type NoticeKey = z.infer<typeof NoticeKey>;
 
 export const Dashboard = z.object({
   pendingMemories: z.int(),
@@ -10,6 +14,8 @@ export const Dashboard = z.object({
   nextRunAt: Timestamp.nullable(),
   hasConnection: z.boolean(),
   hasBrief: z.boolean(),
+  hasRun: z.boolean(),
+  notices: z.array(NoticeKey),
 });
 export type Dashboard = z.infer<typeof Dashboard>;
 
@@ -19,5 +25,49 @@ export const getDashboard = route({
   summary: "What waits for the owner.",
   input: Nothing,
   output: Dashboard,
-  staleOn: ["memories", "suggestions", "comments", "approvals", "tasks", "connections", "brief"],
+  staleOn: [
+    "memories",
+    "suggestions",
+    "comments",
+    "approvals",
+    "tasks",
+    "connections",
+    "brief",
+    "runs",
+    "notifications",
+  ],
+});
+
+export const dismissNotice = route({
+  method: "POST",
+  path: "/api/notices/:key/dismiss",
+  summary: "Hide a notice for six hours.",
+  input: z.object({ key: NoticeKey }),
+  output: Nothing,
+});
+
+export const noteVisit = route({
+  method: "POST",
+  path: "/api/dashboard/visit",
+  summary: "Note that the owner is here. Half an hour away starts a new visit.",
+  input: Nothing,
+  output: z.object({ previousVisitAt: Timestamp.nullable() }),
+});
+
+export const listWaitingComments = route({
+  method: "GET",
+  path: "/api/comments",
+  summary: "Open comments, and those that a task's run left unanswered in the last two weeks.",
+  input: Paged,
+  output: listOf(
+    z.object({
+      id: Id,
+      documentId: Id,
+      title: z.string(),
+      body: z.string(),
+      unanswered: z.boolean(),
+      createdAt: Timestamp,
+    }),
+  ),
+  staleOn: ["comments", "documents"],
 });

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { ById, Id, listOf, Paged, requiredText, Timestamp } from "./fields.ts";
+import { ById, Id, listOf, Nothing, Paged, requiredText, Timestamp, text } from "./fields.ts";
 import { limits } from "./limits.ts";
 import { route } from "./route.ts";
 
@@ -13,7 +13,12 @@ export const MemoryContent = z.object({ text: requiredText(limits.memory), kind:
 export const Memory = MemoryContent.extend({
   id: Id,
   state: MemoryState,
+  pinned: z.boolean(),
   sourceRunId: Id.nullable(),
+  sourceLabel: z.string().nullable(),
+  replacesId: Id.nullable(),
+  /** For a proposal: the kept memory that it replaces, or else one that reads much alike. */
+  similar: z.object({ id: Id, text: z.string() }).nullable(),
   createdAt: Timestamp,
 });
 export type Memory = z.infer<typeof Memory>;
@@ -22,7 +27,7 @@ export const listMemories = route({
   method: "GET",
   path: "/api/memories",
   summary: "Memories, newest first.",
-  input: Paged.extend({ state: MemoryState.optional() }),
+  input: Paged.extend({ state: MemoryState.optional(), query: text(limits.memory).optional() }),
   output: listOf(Memory),
   staleOn: ["memories"],
 });
@@ -49,4 +54,37 @@ export const discardMemory = route({
   summary: "Discard a memory.",
   input: ById,
   output: Memory,
+});
+
+export const reviewMemories = route({
+  method: "POST",
+  path: "/api/memories/review",
+  summary: "Keep or discard several memories at once. The state `pending` undoes either.",
+  input: z.object({ ids: z.array(Id).min(1).max(500), state: MemoryState }),
+  output: Nothing,
+});
+
+export const editMemory = route({
+  method: "PATCH",
+  path: "/api/memories/:id",
+  summary: "Reword or pin a memory.",
+  input: ById.extend(MemoryContent.extend({ pinned: z.boolean() }).partial().shape),
+  output: Memory,
+});
+
+export const deleteMemory = route({
+  method: "DELETE",
+  path: "/api/memories/:id",
+  summary: "Erase a memory. Unlike a discarded one, it can be proposed again.",
+  input: ById,
+  output: Nothing,
+});
+
+export const listMemoryRuns = route({
+  method: "GET",
+  path: "/api/memories/:id/runs",
+  summary: "The runs that received a memory, newest first.",
+  input: ById.extend(Paged.shape),
+  output: listOf(z.object({ id: Id, label: z.string(), startedAt: Timestamp })),
+  staleOn: ["memories", "runs"],
 });

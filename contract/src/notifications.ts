@@ -1,5 +1,6 @@
 import * as z from "zod";
-import { Id } from "./fields.ts";
+import { Id, listOf, Nothing, Paged, Timestamp } from "./fields.ts";
+import { route } from "./route.ts";
 
 export const NotificationEvent = z.enum([
   "run_finished",
@@ -15,3 +16,27 @@ export const NotificationPayload = z.object({
   data: z.object({ screen: z.enum(["Run", "Memory", "Approvals", "Tasks"]), id: Id.nullable() }),
 });
 export type NotificationPayload = z.infer<typeof NotificationPayload>;
+
+export const Notification = NotificationPayload.extend({
+  id: Id,
+  event: NotificationEvent,
+  createdAt: Timestamp,
+});
+export type Notification = z.infer<typeof Notification>;
+
+export const listNotifications = route({
+  method: "GET",
+  path: "/api/notifications",
+  summary: "Unread notifications, newest first.",
+  input: Paged,
+  output: listOf(Notification),
+  staleOn: ["notifications"],
+});
+
+export const markNotificationsRead = route({
+  method: "POST",
+  path: "/api/notifications/read",
+  summary: "Mark a notification and all before it as read.",
+  input: z.object({ upTo: Id }),
+  output: Nothing,
+});

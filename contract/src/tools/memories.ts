@@ -8,8 +8,8 @@ export const proposeMemoryTool = tool({
   name: "propose_memory",
   title: "Propose a memory",
   description:
-    "Propose one lasting fact, decision or learning. Later runs receive it only if the owner keeps it.",
+    "Propose one lasting fact, decision or learning. Later runs receive it only if the owner keeps it. replaces: an outdated memory's id.",
   effect: "adds",
-  input: z.object({ ...MemoryContent.shape, ...InRun.shape }),
+  input: z.object({ ...MemoryContent.shape, replaces: Id.optional(), ...InRun.shape }),
   output: OpenedRun.extend({ id: Id, state: MemoryState }),
 });

@@ -40,6 +40,8 @@ export const startRunTool = tool({
     run_id: Id,
     brief: z.string(),
     memories: z.array(z.object({ id: Id, kind: MemoryKind, text: z.string() })),
+    /** How many did not fit. `search` finds them. */
+    memories_left_out: z.int(),
     comments: z.array(Instruction),
     decided_actions: z.array(DecidedAction),
     task: ClaimedTask.nullable(),
@@ -58,5 +60,5 @@ export const finishRunTool = tool({
     failed: z.boolean().optional(),
     answers: z.array(Answer).max(500).optional(),
   }),
-  output: z.object({ url: z.string(), open_comments: z.array(Id) }),
+  output: z.object({ url: z.string(), open_comments: z.array(Id), next: z.string().optional() }),
 });

@@ -14,9 +14,11 @@ import { inbox } from "./inbox/index.ts";
 import { links } from "./links/index.ts";
 import { memories } from "./memories/index.ts";
 import { models } from "./models/index.ts";
+import { notifications } from "./notifications/index.ts";
 import { oauth } from "./oauth/index.ts";
 import { builtinRunner } from "./runner/index.ts";
 import { runs } from "./runs/index.ts";
+import { search } from "./search/index.ts";
 import { server } from "./server/index.ts";
 import { shares } from "./shares/index.ts";
 import { tasks } from "./tasks/index.ts";
@@ -25,6 +27,7 @@ import { transfer } from "./transfer/index.ts";
 /** Agents see the tools in this order. */
 export const features: readonly Feature[] = [
   runs,
+  search,
   documents,
   folders,
   history,
@@ -43,6 +46,7 @@ export const features: readonly Feature[] = [
   connections,
   oauth,
   dashboard,
+  notifications,
   account,
   auth,
   server,

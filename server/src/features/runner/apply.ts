@@ -1,6 +1,7 @@
 import { limits } from "@wiki/contract/limits";
 import type { InputOf, Route } from "@wiki/contract/route";
 import { requestActionTool } from "@wiki/contract/tools/approvals";
+import { suggestBriefChangeTool } from "@wiki/contract/tools/brief";
 import { appendToDocumentTool, createDocumentTool, editDocumentTool } from "@wiki/contract/tools/documents";
 import { proposeMemoryTool } from "@wiki/contract/tools/memories";
 import { finishRunTool } from "@wiki/contract/tools/runs";
@@ -56,6 +57,8 @@ export async function applyResult(
     });
   };
   for (const memory of result.memories) await propose(proposeMemoryTool, { ...memory, run_id });
+  for (const suggestion of result.suggestions)
+    await propose(suggestBriefChangeTool, { ...suggestion, run_id });
   for (const request of result.outbound) await propose(requestActionTool, { ...request, run_id });
 
   const summary = [...notes.join("\n\n").toWellFormed()].slice(0, limits.summary).join("");

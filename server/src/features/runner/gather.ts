@@ -1,4 +1,5 @@
 import { fetchTool, listDocumentsTool } from "@wiki/contract/tools/documents";
+import { searchTool } from "@wiki/contract/tools/search";
 import { reachableDocuments } from "../../core/access.ts";
 import type { Services } from "../../core/services.ts";
 import { type Tx, transact } from "../../core/transaction.ts";
@@ -22,6 +23,7 @@ export async function gatherInput(
   if (!run.readsWiki) return { ...basics, commentedPages: [], lastOutput: null, wiki: null };
 
   const wiki: ReadOnlyWiki = {
+    search: (input) => tools.call(services, agent, searchTool, input),
     fetch: (input) => tools.call(services, agent, fetchTool, input),
     list: (input) => tools.call(services, agent, listDocumentsTool, input),
     textOf: async (id) => (await transact(services, agent, "reads", (tx) => loadDocument(tx, id))).body,

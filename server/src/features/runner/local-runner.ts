@@ -1,18 +1,22 @@
 import { emptyResult, type ModelRunner, type RunInput } from "./model-runner.ts";
 
 const MOST_LISTED = 20;
+const MOST_RELATED = 5;
 const MOST_ANSWERS = 500;
 const LONGEST_QUOTE = 20_000;
+const RULE = "Name the source of each claim, and link related wiki pages.";
 
 /** What runs when no model is set up: a digest of what is there, which says so. It needs no network. */
 export function localRunner(publicUrl: string): ModelRunner {
   const setUp = `[Set up a model](${publicUrl}/model)`;
   return {
     async run(input) {
-      const { task, comments } = input;
+      const { task, brief, comments } = input;
       const note = `> [!note] No model was used\n> This page lists what is in your workspace. Nothing was researched. ${setUp} to have the task carried out.`;
       const reply = `No model was used, so this was not carried out. ${setUp}, then reopen this comment.`;
       const subject = task.quoted_mail ? "Research on forwarded mail" : `The task “${task.title}”`;
+      const reason =
+        "A starter rule from the built-in runner; no model was used. Sources make a result quick to check.";
       return {
         ...emptyResult(),
         summary: "No model was used. Wrote a digest of what is in the workspace.",
@@ -28,6 +32,7 @@ export function localRunner(publicUrl: string): ModelRunner {
             text: `${subject} keeps its pages ${task.folder ? `in “${task.folder}”` : "at the top of the wiki"}.`,
           },
         ],
+        suggestions: brief.includes(RULE) ? [] : [{ reason, add_rule: RULE }],
       };
     },
   };
@@ -37,6 +42,12 @@ async function digest({ task, comments, wiki }: RunInput, publicUrl: string): Pr
   const link = (id: string, title: string): string => `[${plain(title)}](${publicUrl}/documents/${id})`;
   const mail = task.quoted_mail;
   const listed = ((await wiki?.list({ folder: task.folder }))?.documents ?? []).slice(0, MOST_LISTED);
+  const query = [...`${task.title} ${mail ? "" : task.prompt}`].slice(0, 200).join("");
+  const related = ((await wiki?.search({ query }))?.results ?? [])
+    .filter(
+      ({ id, title }) => !listed.some((page) => page.id === id) && !title.startsWith(`${task.title} · `),
+    )
+    .slice(0, MOST_RELATED);
   const mailLines =
     mail &&
     [...`From: ${mail.from}\n\n${mail.text}`]
@@ -49,6 +60,10 @@ async function digest({ task, comments, wiki }: RunInput, publicUrl: string): Pr
     ...section(
       task.folder ? `Newest in ${plain(task.folder)}` : "Newest pages",
       listed.map(({ id, title }) => `- ${link(id, title)}`),
+    ),
+    ...section(
+      "Related pages",
+      related.map(({ id, title, snippet }) => `- ${link(id, title)}: ${plain(snippet)}`),
     ),
     ...section(
       "Your comments",

@@ -1,8 +1,10 @@
 import type { InputOf, OutputOf } from "@wiki/contract/route";
 import type { ActionRequest } from "@wiki/contract/tools/approvals";
+import type { suggestBriefChangeTool } from "@wiki/contract/tools/brief";
 import type { fetchTool, listDocumentsTool } from "@wiki/contract/tools/documents";
 import type { proposeMemoryTool } from "@wiki/contract/tools/memories";
 import type { Answer, ClaimedTask, startRunTool } from "@wiki/contract/tools/runs";
+import type { searchTool } from "@wiki/contract/tools/search";
 
 /** Does a task's thinking. It changes nothing itself, and fails by throwing an `AppError`. */
 export interface ModelRunner {
@@ -23,6 +25,7 @@ export interface RunInput extends Pick<OutputOf<typeof startRunTool>, "brief" | 
 }
 
 export interface ReadOnlyWiki {
+  search(input: InputOf<typeof searchTool>): Promise<OutputOf<typeof searchTool>>;
   fetch(input: InputOf<typeof fetchTool>): Promise<Page>;
   list(input: InputOf<typeof listDocumentsTool>): Promise<OutputOf<typeof listDocumentsTool>>;
   /** A page's whole text, against which an edit is tried before it is accepted. */
@@ -37,9 +40,10 @@ export interface RunResult {
   edits: Edit[];
   answers: Answer[];
   memories: InputOf<typeof proposeMemoryTool>[];
+  suggestions: InputOf<typeof suggestBriefChangeTool>[];
   outbound: ActionRequest[];
 }
 
 export function emptyResult(): RunResult {
-  return { summary: "", documents: [], edits: [], answers: [], memories: [], outbound: [] };
+  return { summary: "", documents: [], edits: [], answers: [], memories: [], suggestions: [], outbound: [] };
 }

@@ -3,9 +3,11 @@ import { ById } from "@wiki/contract/fields";
 import { TOO_LARGE_MESSAGE } from "@wiki/contract/limits";
 import type { Route } from "@wiki/contract/route";
 import { requestActionTool } from "@wiki/contract/tools/approvals";
+import { suggestBriefChangeTool } from "@wiki/contract/tools/brief";
 import { fetchTool, listDocumentsTool } from "@wiki/contract/tools/documents";
 import { proposeMemoryTool } from "@wiki/contract/tools/memories";
 import { finishRunTool } from "@wiki/contract/tools/runs";
+import { searchTool } from "@wiki/contract/tools/search";
 import type { Tool, ToolSet } from "ai";
 import * as z from "zod";
 import { AppError } from "../../core/errors.ts";
@@ -24,6 +26,7 @@ export function modelTools({ task, comments, wiki }: RunInput, draft: Draft): To
   const { result } = draft;
   return {
     ...(wiki && {
+      search: fromRoute(searchTool, wiki.search),
       fetch: fromRoute(fetchTool, wiki.fetch),
       list_documents: fromRoute(listDocumentsTool, wiki.list),
     }),
@@ -34,6 +37,7 @@ export function modelTools({ task, comments, wiki }: RunInput, draft: Draft): To
       addTo(result.documents),
     ),
     propose_memory: fromRoute(proposeMemoryTool, addTo(result.memories)),
+    suggest_brief_change: fromRoute(suggestBriefChangeTool, addTo(result.suggestions)),
     request_action: fromRoute(requestActionTool, addTo(result.outbound)),
     finish_run: fromRoute(finishRunTool, ({ summary, failed, answers = [] }) => {
       const stranger = answers.find((answer) => !comments.some(({ id }) => id === answer.comment_id));

@@ -41,7 +41,7 @@ async function expectFailure({ ada, run, readComment }, reason) {
 describe.each(["anthropic", "openai", "mistral", "openai-compatible"])("%s", (provider) => {
   test("completes a tool loop", async () => {
     const { ada, page, run, requests, readComment } = await ownerWith(provider, ({ page, comment }) => [
-      calls(["list_documents", {}], ["edit_document", { id: page, find: "absent", replace: "" }]),
+      calls(["search", { query: "costs" }], ["edit_document", { id: page, find: "absent", replace: "" }]),
       calls(
         ["edit_document", { id: page, find: "rose.", replace: "rose [1]." }],
         ["edit_document", { id: page, find: "[1]", replace: "[2]" }],
@@ -63,7 +63,7 @@ describe.each(["anthropic", "openai", "mistral", "openai-compatible"])("%s", (pr
     expect(results).toEqual([expect.stringContaining(page), expect.stringContaining("not on the page")]);
     expect((await ada.get(`/api/documents/${page}`)).body).toContain("Sales rose [2].");
     expect(await readComment()).toMatchObject({ outcome: "done", change: { firstVersion: 2 } });
-    expect(await ada.get("/api/dashboard")).toMatchObject({ pendingMemories: 1 });
+    expect(await ada.get("/api/dashboard")).toMatchObject({ pendingMemories: 1, pendingSuggestions: 1 });
   });
 
   test("fails on a refusal", async () => {
@@ -198,6 +198,7 @@ test.each([false, true])(
     expect((await ada.get("/api/memories?state=kept")).items).toHaveLength(1);
     expect(await ada.get("/api/dashboard")).toMatchObject({
       pendingMemories: 1,
+      pendingSuggestions: 1,
       pendingApprovals: 1,
     });
     expect(await workspace.lastMailTo("sender@example.com")).toBeUndefined();

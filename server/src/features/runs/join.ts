@@ -13,14 +13,28 @@ import { type ActiveRun, openRun } from "./open.ts";
 export function runOperation<R extends Route>(
   route: R,
   write: (tx: Tx<Agent>, input: ParsedInputOf<R>, run: ActiveRun) => Promise<OutputOf<R>>,
+  { afterFinishing = false } = {},
 ): Operation<R> {
   return operation(route, "writingAgent", async (tx, input) => {
-    const joined = await joinRun(tx, (input as { run_id?: string }).run_id);
+    const { run_id: runId } = input as { run_id?: string };
+    const joined = (afterFinishing && runId && (await finishedRun(tx, runId))) || (await joinRun(tx, runId));
     if (joined) return write(tx, joined.fromMail ? confinedInput(route, input, joined) : input, joined);
     const brief = await currentBrief(tx);
     const run = await openRun(tx, { folderId: null, implicit: true, briefVersion: brief.version });
     return Object.assign({ run_id: run.id, brief: briefText(brief) }, await write(tx, input, run));
   });
+}
+
+/** `finish_run` invites a suggestion, which then belongs to the run that just ended. */
+function finishedRun(tx: Tx<Agent>, runId: string): Promise<ActiveRun | undefined> {
+  return tx.db
+    .selectFrom("runs")
+    .select(["id", "connectionId", "taskId", "folderId", "fromMail"])
+    .where("ownerId", "=", tx.userId)
+    .where("connectionId", "=", tx.actor.connectionId)
+    .where("id", "=", runId)
+    .where("endedAt", "is not", null)
+    .executeTakeFirst();
 }
 
 /** The named run, or else the connection's one open run. */

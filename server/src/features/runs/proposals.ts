@@ -29,7 +29,7 @@ export async function proposalsOf(tx: Tx, runId: string): Promise<(Proposal & { 
     ...memories.map((memory) => ({ ...memory, kind: "memory" as const })),
     ...suggestions.map(({ patch, ...suggestion }) => ({
       ...suggestion,
-      text: (patch as { reason: string }).reason,
+      text: patch.reason,
       kind: "suggestion" as const,
     })),
     ...actions.map(({ outcome, ...action }) => ({

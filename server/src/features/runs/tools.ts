@@ -20,16 +20,25 @@ import { closeRun } from "./close.ts";
 import { joinRun } from "./join.ts";
 import { beginQueuedRun, openRun } from "./open.ts";
 
+const INVITATION =
+  "If this run showed that the brief could be better, call suggest_brief_change with this run_id.";
+
 export const runTools: Operation[] = [
   operation(startRunTool, "agent", async (tx, { task_id: taskId, folder }) => {
     const claim = taskId ? await claimTask(tx, taskId) : null;
     const folderId = claim ? claim.folderId : folder ? (await FolderTree.load(tx)).find(folder) : null;
     await closeImplicitRuns(tx);
     const brief = await currentBrief(tx);
-    const memories = await memoriesForRun(tx);
     const comments = claim?.task.quoted_mail
       ? []
       : await openInstructions(tx, folderId, { unheld: claim !== null });
+    const { memories, leftOut } = await memoriesForRun(tx, async () =>
+      [
+        folderId ? (await FolderTree.load(tx)).pathOf(folderId) : "",
+        claim ? `${claim.task.title} ${claim.task.prompt}` : "",
+        ...comments.map(({ document_title, body }) => `${document_title} ${body}`),
+      ].join("\n"),
+    );
     const opening = {
       folderId,
       implicit: false,
@@ -46,6 +55,7 @@ export const runTools: Operation[] = [
       decided_actions: await decidedActions(tx),
       brief: briefText(brief),
       memories,
+      memories_left_out: leftOut,
       comments,
     };
   }),
@@ -66,7 +76,11 @@ export const runTools: Operation[] = [
       .executeTakeFirstOrThrow();
     if (!failed) await answerComments(tx, run, answers);
     const logId = await closeRun(tx, id, { summary, failed });
-    return { url: documentUrl(tx, logId), open_comments: await commentsLeftOpen(tx, run) };
+    return {
+      url: documentUrl(tx, logId),
+      open_comments: await commentsLeftOpen(tx, run),
+      next: tx.actor.level === "write" ? INVITATION : undefined,
+    };
   }),
 ];
 

@@ -60,7 +60,7 @@ test("with no model, a run says so and repeats no proposal", async () => {
   expect((await ada.get(`/api/documents/${pages.at(-1).id}`)).body).toMatch(
     /No model was used.*\/model\).*\[Report\].*add sources/s,
   );
-  expect(await ada.get("/api/dashboard")).toMatchObject({ pendingMemories: 1 });
+  expect(await ada.get("/api/dashboard")).toMatchObject({ pendingMemories: 1, pendingSuggestions: 1 });
 });
 
 test("one agent claims a waiting task, within its own limits", async () => {

@@ -10,7 +10,7 @@ import { AppError, invalidInput } from "../../core/errors.ts";
 import { newId } from "../../core/ids.ts";
 import type { Tx } from "../../core/transaction.ts";
 import { currentBrief } from "../brief/current.ts";
-import { hashText } from "../memories/index.ts";
+import { hashText } from "../memories/write.ts";
 import { MANIFEST, Manifest, RECORDS } from "./manifest.ts";
 import type { Plan } from "./plan.ts";
 import type { Archive } from "./zip.ts";
@@ -24,7 +24,7 @@ type Write = <Result>(work: (tx: Tx<Person>) => Promise<Result>) => Promise<Resu
 
 const createdAt = Timestamp;
 const BriefVersion = z.object({ snapshot: BriefContent, source: z.enum(["user", "suggestion"]), createdAt });
-const Memory = MemoryContent.extend({ state: MemoryState, pinned: z.boolean().optional(), createdAt });
+const Memory = MemoryContent.extend({ state: MemoryState, pinned: z.boolean(), createdAt });
 const Task = TaskFields.extend({ origin: z.string(), createdAt });
 const Comment = CommentRecord.pick({ state: true, outcome: true }).extend({
   ownerId: Id,

@@ -1,4 +1,5 @@
 import type { BriefContent } from "@wiki/contract/brief";
+import type { BriefPatch } from "@wiki/contract/suggestions";
 import type { Generated } from "kysely";
 import type { OwnedRow, Sealed } from "./columns.ts";
 
@@ -10,7 +11,8 @@ export interface BriefTables {
   };
   suggestions: OwnedRow & {
     runId: string | null;
-    patch: Sealed<object>;
+    patch: Sealed<BriefPatch>;
+    patchHash: string;
     state: Generated<"pending" | "accepted" | "rejected">;
   };
 }

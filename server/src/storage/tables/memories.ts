@@ -1,4 +1,5 @@
 import type { MemoryKind, MemoryState } from "@wiki/contract/memories";
+import type { Generated } from "kysely";
 import type { OwnedRow, Sealed } from "./columns.ts";
 
 export interface MemoryTables {
@@ -7,6 +8,10 @@ export interface MemoryTables {
     textHash: string;
     kind: MemoryKind;
     state: MemoryState;
+    pinned: Generated<boolean>;
+    replacesId: string | null;
     sourceRunId: string | null;
   };
+  memoryStamps: { ownerId: string; stamp: string };
+  searchSnapshots: { ownerId: string; format: number; changeNumber: number; content: Sealed<Uint8Array> };
 }

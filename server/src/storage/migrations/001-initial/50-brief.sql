@@ -15,6 +15,7 @@ create table suggestions (
   id uuid not null,
   run_id uuid,
   patch bytea not null,
+  patch_hash text not null,
   state text not null default 'pending' check (state in ('pending', 'accepted', 'rejected')),
   created_at timestamptz not null,
   primary key (owner_id, id),

@@ -5,10 +5,13 @@ create table memories (
   text_hash text not null,
   kind text not null check (kind in ('fact', 'decision', 'learning')),
   state text not null check (state in ('pending', 'kept', 'discarded')),
+  pinned boolean not null default false,
+  replaces_id uuid,
   source_run_id uuid,
   created_at timestamptz not null,
   primary key (owner_id, id),
   unique (owner_id, text_hash),
+  foreign key (owner_id, replaces_id) references memories (owner_id, id) on delete set null (replaces_id),
   foreign key (owner_id, source_run_id) references runs (owner_id, id)
     on delete set null (source_run_id)
 );
@@ -24,4 +27,11 @@ create function find_repeated_memory(hash text) returns table (id uuid, state te
 language sql stable security definer
 begin atomic
   select m.id, m.state from memories m where m.owner_id = acting_user() and m.text_hash = hash;
+end;
+
+create function count_pending_memories(run uuid) returns table (pending bigint, from_run bigint)
+language sql stable security definer
+begin atomic
+  select count(*), count(*) filter (where m.source_run_id = run)
+  from memories m where m.owner_id = acting_user() and m.state = 'pending';
 end;

@@ -1,0 +1,44 @@
+import { proposeMemoryTool } from "@wiki/contract/tools/memories";
+import { sql } from "kysely";
+import { AppError, found } from "../../core/errors.ts";
+import { notifyOwner } from "../notifications/notify.ts";
+import { runOperation } from "../runs/join.ts";
+import { keptMemories } from "./kept.ts";
+import { findRepeated, insertMemory } from "./write.ts";
+
+const MOST_PENDING = 200;
+
+export const proposeOperation = runOperation(proposeMemoryTool, async (tx, { text, kind, replaces }, run) => {
+  const repeated = await findRepeated(tx, text);
+  // A connection that gets no memories must not learn what the owner has kept.
+  if (repeated) return tx.actor.readsMemories ? repeated : { id: repeated.id, state: "pending" as const };
+  if (replaces) {
+    const kept = tx.actor.readsMemories ? (await keptMemories(tx)).byId.get(replaces) : undefined;
+    found(kept, "memory", "Give the id of a memory from start_run, or leave out replaces.");
+  }
+  const { rows } = await sql<{
+    pending: number;
+    fromRun: number;
+  }>`select * from count_pending_memories(${run.id})`.execute(tx.db);
+  if ((rows[0]?.pending ?? 0) >= MOST_PENDING) {
+    throw new AppError(
+      "rate_limited",
+      `${MOST_PENDING} memories already wait for review. Propose this again after the owner has reviewed them.`,
+    );
+  }
+  const id = await insertMemory(tx, {
+    text,
+    kind,
+    state: "pending",
+    sourceRunId: run.id,
+    replacesId: replaces,
+  });
+  if (rows[0]?.fromRun === 0) {
+    await notifyOwner(tx, "memories_pending", {
+      title: "Memories wait for you",
+      body: "Keep or discard what your AI proposed.",
+      data: { screen: "Memory", id },
+    });
+  }
+  return { id, state: "pending" as const };
+});
