@@ -1,18 +1,29 @@
 import * as z from "zod";
 import { Body, Title } from "../documents.ts";
-import { ById, Id, Paged, Timestamp, Version } from "../fields.ts";
+import { ById, Id, Paged, requiredText, Timestamp, Version } from "../fields.ts";
 import { tool } from "../route.ts";
 import { FolderReference, InRun, OpenedRun } from "./fields.ts";
+
+/** A heading's text. `Plan > Risks` or `## Risks` tells apart two of one name. */
+const Section = requiredText(1000).optional();
 
 const Written = OpenedRun.extend({ version: Version });
 
 export const fetchTool = tool({
   name: "fetch",
   title: "Read a page",
-  description: "Read a wiki page's Markdown by id.",
+  description:
+    "Read a page's Markdown, or the section under a heading. Long text comes in parts: pass next_cursor as cursor.",
   effect: "reads",
-  input: ById,
-  output: z.object({ id: Id, title: z.string(), text: z.string(), url: z.string(), version: Version }),
+  input: ById.extend({ section: Section, ...Paged.shape }),
+  output: z.object({
+    id: Id,
+    title: z.string(),
+    text: z.string(),
+    url: z.string(),
+    version: Version,
+    next_cursor: z.string().optional(),
+  }),
 });
 
 export const listDocumentsTool = tool({
@@ -41,17 +52,34 @@ export const createDocumentTool = tool({
 export const appendToDocumentTool = tool({
   name: "append_to_document",
   title: "Add to a page",
-  description: "Add text at the end of a page. Safe while others write to it.",
+  description:
+    "Add text at the end of a page, or of the section under a heading. Safe while others write to it.",
   effect: "adds",
-  input: ById.extend({ text: Body.min(1), ...InRun.shape }),
+  input: ById.extend({ text: Body.min(1), section: Section, ...InRun.shape }),
   output: Written,
 });
 
 export const editDocumentTool = tool({
   name: "edit_document",
   title: "Edit a page",
-  description: "Replace the one place where the exact text `find` occurs.",
+  description:
+    "Replace the one place where the exact text `find` occurs, or all below the heading `section`.",
   effect: "changes",
-  input: ById.extend({ find: Body.min(1), replace: Body, ...InRun.shape }),
+  input: ById.extend({ find: Body.min(1).optional(), section: Section, replace: Body, ...InRun.shape }),
+  output: Written,
+});
+
+export const updateDocumentTool = tool({
+  name: "update_document",
+  title: "Rewrite, rename or move a page",
+  description: "Replace a page's whole text, title or folder. Needs the version that you fetched.",
+  effect: "changes",
+  input: ById.extend({
+    version: Version,
+    text: Body.optional(),
+    title: Title.optional(),
+    folder: FolderReference.optional(),
+    ...InRun.shape,
+  }),
   output: Written,
 });

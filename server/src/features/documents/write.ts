@@ -4,7 +4,7 @@ import { sql } from "kysely";
 import { AppError, found } from "../../core/errors.ts";
 import { newId } from "../../core/ids.ts";
 import type { Tx } from "../../core/transaction.ts";
-import { rememberTitle } from "../links/record.ts";
+import { recordLinks, rememberTitle } from "../links/record.ts";
 import { openUntil, takeOpenRevision } from "./collapse.ts";
 import { type Content, type CurrentDocument, hashTitle } from "./read.ts";
 import { recordUndo } from "./undo-record.ts";
@@ -65,6 +65,7 @@ export async function insertDocument(
       openUntil: cause.auto ? openUntil(tx) : null,
     })
     .execute();
+  await recordLinks(tx, id, "", body);
   tx.hint("documents", id);
   return id;
 }
@@ -90,6 +91,7 @@ export async function reviseDocument(
     ${folderId}, ${tx.seal(undo)}, ${snapshot}, ${authorKind}, ${runId}, ${sessionId},
     ${open}, ${tx.now}) as version`.execute(tx.db);
   if (title !== current.title) await rememberTitle(tx, current, { onlyIfLinked: Boolean(absorbed) });
+  await recordLinks(tx, current.id, current.body, body);
   tx.hint("documents", current.id);
   return found(rows[0]?.version, "version of the page");
 }

@@ -2,7 +2,46 @@ import { UNTITLED } from "@wiki/contract/documents";
 import { sql } from "kysely";
 import type { Tx } from "../../core/transaction.ts";
 import { hashTitle } from "../documents/read.ts";
+import { sharedEnds } from "../documents/undo-record.ts";
 import { hashName } from "./resolve.ts";
+
+const LINE_FEED = 10;
+/** A link, or a fence that turns the links below it into code. */
+const AFFECTS_LINKS = /\[\[|```|~~~/;
+
+/** Brings a page's rows of `links` up to date. An edit that is nowhere near a link costs no parsing and no query. */
+export async function recordLinks(tx: Tx, documentId: string, before: string, after: string): Promise<void> {
+  if (!before.includes("[[") && !after.includes("[[")) return;
+  if (!changedLines(before, after).some((lines) => AFFECTS_LINKS.test(lines))) return;
+  if (before.includes("[[")) {
+    await tx.db
+      .deleteFrom("links")
+      .where("ownerId", "=", tx.userId)
+      .where("documentId", "=", documentId)
+      .execute();
+  }
+  const { wikilinkTargets } = await import("@wiki/contract/markdown/outline");
+  const targets = wikilinkTargets(after);
+  if (targets.length === 0) return;
+  const sealed = targets.map((target) => tx.seal(target));
+  const hashes = targets.map((target) => hashName(tx, target));
+  await sql`insert into links (owner_id, document_id, target, name_hash)
+    select ${tx.userId}::uuid, ${documentId}::uuid, * from unnest(${sealed}::bytea[], ${hashes}::text[])`.execute(
+    tx.db,
+  );
+}
+
+/** Of each text, the whole lines in which the two differ. */
+function changedLines(before: string, after: string): string[] {
+  const texts = [Buffer.from(before), Buffer.from(after)] as const;
+  const { head, tail } = sharedEnds(...texts);
+  const addsLinesAtEnd = head === texts[0].length && texts[1][head] === LINE_FEED;
+  const start = addsLinesAtEnd ? head : texts[0].subarray(0, head).lastIndexOf(LINE_FEED) + 1;
+  return texts.map((text) => {
+    const end = text.indexOf(LINE_FEED, text.length - tail);
+    return text.toString("utf8", start, end === -1 ? text.length : end);
+  });
+}
 
 /** Keeps a former title as an alias. One that was typed in passing is kept only if a link uses it. */
 export async function rememberTitle(
