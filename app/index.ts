@@ -1,4 +1,6 @@
 import { registerRootComponent } from "expo";
 import { App } from "./src/shell/App.tsx";
+import { keepAppForOffline } from "./src/shell/offline-app";
 
+keepAppForOffline();
 registerRootComponent(App);

@@ -5,13 +5,14 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { root, run } from "./commands.ts";
+import { buildServiceWorker } from "./service-worker.ts";
 
 const SOURCES = [
   "package-lock.json",
   "app/*.*",
   "app/{src,public,assets}/**",
   "contract/src/**",
-  "scripts/build-web.ts",
+  "scripts/{build-web,service-worker}.ts",
 ];
 const output = join(root, "app", "dist");
 
@@ -22,6 +23,7 @@ export async function buildWeb(): Promise<void> {
   if (existsSync(stamp) && readFileSync(stamp, "utf8") === sources) return;
   console.log("Building the web app (about a minute the first time)…");
   await run("expo", ["export", "--platform", "web"], { cwd: join(root, "app") });
+  await buildServiceWorker(output);
   await Promise.all(globSync(join(output, "**/*.{js,css,ttf}")).map(precompress));
   writeFileSync(stamp, sources);
 }

@@ -5,7 +5,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { DataProvider } from "../data/DataProvider.tsx";
 import { restoreSession, useSession } from "../data/session.ts";
 import { useFontsReady } from "../ui/load-fonts";
-import { Toasts } from "../ui/Toasts.tsx";
+import { showToast, Toasts } from "../ui/Toasts.tsx";
 import { Navigation } from "./Navigation.tsx";
 
 export function App(): ReactNode {
@@ -17,7 +17,7 @@ export function App(): ReactNode {
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
         <StatusBar />
-        <DataProvider key={user?.id} userId={user?.id}>
+        <DataProvider key={user?.id} userId={user?.id} onMessage={showToast}>
           <Navigation signedIn={user !== null} />
         </DataProvider>
         <Toasts />

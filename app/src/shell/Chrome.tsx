@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOnline } from "../data/network.ts";
+import { DraftsBanner } from "../features/editor/DraftsBanner.tsx";
 import { type Place, placeOf } from "../features/frame/places.ts";
 import type { ScreenName } from "../features/frame/screens.ts";
 import { Stack } from "../ui/Stack.tsx";
@@ -34,6 +35,7 @@ export function Chrome({ screen, onOpen, children }: ChromeProps): ReactNode {
       {navigable && wide && <Sidebar current={placeOf(screen)} onOpen={onOpen} />}
       <Stack grow style={{ paddingBottom: hasTabs ? 0 : bottom }}>
         <OfflineBanner />
+        {navigable && screen !== "Editor" && <DraftsBanner />}
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
           {children}
         </KeyboardAvoidingView>

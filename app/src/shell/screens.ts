@@ -6,6 +6,7 @@ import { ConnectionsScreen } from "../features/connections/ConnectionsScreen.tsx
 import { ConsentScreen } from "../features/consent/ConsentScreen.tsx";
 import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
 import { DocumentScreen } from "../features/document/DocumentScreen.tsx";
+import { EditorScreen } from "../features/editor/EditorScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
 import { HistoryScreen } from "../features/history/HistoryScreen.tsx";
 import { InboxScreen } from "../features/inbox/InboxScreen.tsx";
@@ -25,6 +26,7 @@ export const publicScreens: Screens = { SignIn: SignInScreen, Mailbox: MailboxSc
 
 /** Signing in leads to the first. */
 export const privateScreens: Screens = {
+  Editor: EditorScreen,
   Dashboard: DashboardScreen,
   Wiki: WikiScreen,
   Trash: TrashScreen,

@@ -2,7 +2,6 @@ import { saveDocument } from "@wiki/contract/documents";
 import { randomUUID } from "expo-crypto";
 import { createContext, use } from "react";
 import { AppState } from "react-native";
-import { showToast } from "../../ui/Toasts.tsx";
 import { api } from "../api.ts";
 import { useNetwork } from "../network.ts";
 import { useSession } from "../session.ts";
@@ -23,7 +22,7 @@ export function useSaveQueue(): SaveQueue {
 }
 
 /** Sends one account's drafts as they fall due, until it is stopped. */
-export function startSaveQueue(userId: string): SaveQueue {
+export function startSaveQueue(userId: string, tell: (message: string) => void): SaveQueue {
   const store = openDraftStore(userId);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let sending = false;
@@ -36,7 +35,7 @@ export function startSaveQueue(userId: string): SaveQueue {
       if (useSession.getState().user?.id !== userId) throw new Error("Another account is signed in.");
       return api(saveDocument, { id, ...attempt });
     },
-    tell: showToast,
+    tell,
     now: Date.now,
     newId: randomUUID,
   });

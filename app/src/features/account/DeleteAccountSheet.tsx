@@ -3,7 +3,7 @@ import { deleteAccount } from "@wiki/contract/account";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useAction } from "../../data/queries.ts";
-import { signOut } from "../../data/session.ts";
+import { signOutAndClearDevice } from "../../data/sign-out.ts";
 import { Confirm } from "../../ui/Confirm.tsx";
 import { FormField } from "../../ui/TextField.tsx";
 
@@ -12,7 +12,7 @@ export function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode 
     resolver: zodResolver(deleteAccount.input),
     defaultValues: { confirm: "" },
   });
-  const erase = useAction(deleteAccount, { onSuccess: signOut });
+  const erase = useAction(deleteAccount, { onSuccess: signOutAndClearDevice });
   return (
     <Confirm
       title="Delete your account?"

@@ -1,0 +1,75 @@
+import { UNTITLED } from "@wiki/contract/documents";
+import { setAside } from "@wiki/contract/history";
+import { type ReactNode, useMemo } from "react";
+import { type Content, contentOf, type Entry, mergeContent, type Snapshot } from "../../data/drafts/entry.ts";
+import { useOnline } from "../../data/network.ts";
+import { useAction } from "../../data/queries.ts";
+import { Button } from "../../ui/Button.tsx";
+import { Diff } from "../../ui/Diff.tsx";
+import { Problem } from "../../ui/Notice.tsx";
+import { Sheet } from "../../ui/Sheet.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { Text } from "../../ui/Text.tsx";
+import { useLayout } from "../../ui/theme.ts";
+import { TOP_LEVEL, useFolders } from "../folders/useFolders.ts";
+import type { OpenPage } from "./useWriting.ts";
+
+interface ConflictProps {
+  page: OpenPage;
+  entry: Entry;
+  theirs: Snapshot;
+  onClose(): void;
+}
+
+export function ConflictSheet({ page, entry: { id, base }, theirs, onClose }: ConflictProps): ReactNode {
+  const { wide } = useLayout();
+  const online = useOnline();
+  const mine = page.content;
+  const merged = useMemo(() => mergeContent(base, mine, theirs), [base, mine, theirs]);
+  const keep = (content: Content): Promise<void> => page.dispatch({ type: "resolved", content });
+  // The draft leaves this device only once history has it.
+  const keepTheirs = useAction(setAside, { onSuccess: () => keep(contentOf(theirs)) });
+  const footer = (
+    <>
+      <Button
+        label="Keep theirs"
+        disabled={!online}
+        busy={keepTheirs.isPending}
+        onPress={() => keepTheirs.mutate({ id, ...mine })}
+      />
+      <Button label="Keep mine" onPress={() => keep(mine)} />
+      {merged && <Button label="Merge" kind="filled" onPress={() => keep(merged)} />}
+    </>
+  );
+  return (
+    <Sheet title="This page was changed elsewhere" onClose={onClose} footer={footer} width={960}>
+      <Text tone="secondary">
+        {merged ? "The changes do not overlap, so Merge keeps both." : "The changes overlap, so choose one."}{" "}
+        A version that you do not keep stays in History.
+        {!online && " Keep theirs needs a connection."}
+      </Text>
+      <Stack row={wide} gap="l" align="stretch">
+        <Side name="Mine" base={base} content={mine} />
+        <Side name="Theirs" base={base} content={theirs} />
+      </Stack>
+      <Problem error={keepTheirs.error} />
+    </Sheet>
+  );
+}
+
+function Side({ name, base, content }: { name: string; base: Content; content: Content }): ReactNode {
+  const { wide } = useLayout();
+  const folders = useFolders();
+  const { title, body, folderId } = content;
+  const folder = folderId ? (folders.byId(folderId)?.path ?? "a deleted folder") : TOP_LEVEL;
+  return (
+    <Stack grow={wide} gap="s" role="group" aria-label={name}>
+      <Text variant="strong" heading={3}>
+        {name}
+      </Text>
+      {title.trim() !== base.title.trim() && <Text>Renamed to “{title.trim() || UNTITLED}”</Text>}
+      {folderId !== base.folderId && <Text>Moved to {folder}</Text>}
+      <Diff before={base.body} after={body} />
+    </Stack>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  autocompletion,
+  type CompletionContext,
+  type CompletionResult,
+  startCompletion,
+} from "@codemirror/autocomplete";
+import { defaultKeymap, history, historyKeymap } from "@codemirror/commands";
+import { defineLanguageFacet, Language } from "@codemirror/language";
+import type { Extension } from "@codemirror/state";
+import { EditorView, keymap, placeholder } from "@codemirror/view";
+import { GFM, parser } from "@lezer/markdown";
+import { completeTitle } from "@wiki/contract/links";
+import { api } from "../../../data/api.ts";
+import { BODY_LABEL, BODY_PLACEHOLDER } from "../body-editor.ts";
+import { completeLink, continueList, linkBeingTyped, wrap } from "../commands.ts";
+import type { Command } from "../text-edits.ts";
+
+export function runCommand(command: Command): (view: EditorView) => boolean {
+  return (view) => {
+    const edit = command(view.state.doc.toString(), view.state.selection.main);
+    if (!edit) return false;
+    const { select, ...changes } = edit;
+    view.dispatch({ changes, selection: { anchor: select.from, head: select.to }, scrollIntoView: true });
+    view.focus();
+    startCompletion(view);
+    return true;
+  };
+}
+
+async function pagesToLink({ state, pos }: CompletionContext): Promise<CompletionResult | null> {
+  const query = linkBeingTyped(state.sliceDoc(state.doc.lineAt(pos).from, pos));
+  if (query === undefined) return null;
+  // Offline there are no suggestions, and a link can still be typed out.
+  const { items } = await api(completeTitle, { query }).catch(() => ({ items: [] }));
+  const options = items.map(({ target }) => ({ label: target, apply: runCommand(completeLink(target)) }));
+  return { from: pos - query.length, filter: false, options };
+}
+
+export const behaviour: Extension = [
+  // The bare parser: @codemirror/lang-markdown would bring HTML, CSS and JavaScript parsers along.
+  new Language(defineLanguageFacet(), parser.configure(GFM)),
+  history(),
+  autocompletion({ override: [pagesToLink], icons: false, interactionDelay: 0 }),
+  keymap.of([
+    { key: "Mod-b", run: runCommand(wrap("**")) },
+    { key: "Mod-i", run: runCommand(wrap("_")) },
+    { key: "Enter", run: runCommand(continueList) },
+    ...defaultKeymap,
+    ...historyKeymap,
+  ]),
+  placeholder(BODY_PLACEHOLDER),
+  EditorView.lineWrapping,
+  EditorView.contentAttributes.of({
+    "aria-label": BODY_LABEL,
+    spellcheck: "true",
+    autocorrect: "on",
+    autocapitalize: "sentences",
+  }),
+];

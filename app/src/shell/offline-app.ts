@@ -1,0 +1,4 @@
+/** A phone has the app installed already. */
+export function keepAppForOffline(): void {
+  return;
+}
