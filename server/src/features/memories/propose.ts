@@ -1,6 +1,7 @@
 import { proposeMemoryTool } from "@wiki/contract/tools/memories";
 import { sql } from "kysely";
 import { AppError, found } from "../../core/errors.ts";
+import { newId } from "../../core/ids.ts";
 import { notifyOwner } from "../notifications/notify.ts";
 import { runOperation } from "../runs/join.ts";
 import { keptMemories } from "./kept.ts";
@@ -10,8 +11,8 @@ const MOST_PENDING = 200;
 
 export const proposeOperation = runOperation(proposeMemoryTool, async (tx, { text, kind, replaces }, run) => {
   const repeated = await findRepeated(tx, text);
-  // A connection that gets no memories must not learn what the owner has kept.
-  if (repeated) return tx.actor.readsMemories ? repeated : { id: repeated.id, state: "pending" as const };
+  // A connection that gets no memories must not learn what the owner has kept, and an id shows its age.
+  if (repeated) return tx.actor.readsMemories ? repeated : { id: newId(), state: "pending" as const };
   if (replaces) {
     const kept = tx.actor.readsMemories ? (await keptMemories(tx)).byId.get(replaces) : undefined;
     found(kept, "memory", "Give the id of a memory from start_run, or leave out replaces.");
