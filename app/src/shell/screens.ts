@@ -26,8 +26,8 @@ export const publicScreens: Screens = { SignIn: SignInScreen, Mailbox: MailboxSc
 
 /** Signing in leads to the first. */
 export const privateScreens: Screens = {
-  Editor: EditorScreen,
   Dashboard: DashboardScreen,
+  Editor: EditorScreen,
   Wiki: WikiScreen,
   Trash: TrashScreen,
   History: HistoryScreen,

@@ -54,7 +54,7 @@ function world(seen) {
     if (!request) return;
     const reply = Promise.try(() => arrives && serve(request.attempt));
     if (answered) reply.then(request.resolve, request.reject);
-    else reply.catch(() => undefined).then(() => request.reject({ code: "offline" }));
+    else void reply.catch(() => undefined).then(() => request.reject({ code: "offline" }));
   };
   restart();
   return Object.assign(w, { restart, network });
