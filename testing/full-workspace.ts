@@ -7,6 +7,8 @@ export async function fillWorkspace(server, marker) {
   const page = await owner.writePage(marker, marker, folder.id);
   await owner.post(`/api/documents/${page}/save`, { version: 1, body: `Rewritten: ${marker}!` });
   const comment = await owner.post(`/api/documents/${page}/comments`, { body: marker, quote: marker });
+  await owner.post(`/api/documents/${page}/shares`, { email: `to-${marker}@example.com`, role: "read" });
+  await owner.post(`/api/documents/${page}/attachments?name=${marker}.txt`, marker);
   await owner.post("/api/memories", { text: `Kept ${marker}`, kind: "fact" });
 
   const agent = await owner.connectAgent({ label: marker });
@@ -19,6 +21,8 @@ export async function fillWorkspace(server, marker) {
   await owner.post(`/api/approvals/${done}/approve`);
   await agent.call("claim_action", { id: done });
   await agent.call("report_action", { id: done, succeeded: true, detail: marker });
+  await agent.call("suggest_brief_change", { reason: marker, add_rule: `New ${marker}` });
+  await agent.call("search", { query: marker });
   const answers = [{ comment_id: comment.id, outcome: "done", reply: marker }];
   await agent.call("finish_run", { run_id, summary: marker, answers });
   const task = await owner.post("/api/tasks", {

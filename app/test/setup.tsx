@@ -46,3 +46,12 @@ jest.mock("@legendapp/list/react-native", () => ({
     return <FlatList initialNumToRender={200} {...props} />;
   },
 }));
+jest.mock("expo-notifications", () => ({
+  getPermissionsAsync: async () => ({ status: "granted" }),
+  scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: () => null,
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({ registerTaskAsync: async () => undefined }));

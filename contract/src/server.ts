@@ -18,6 +18,7 @@ export const getServerInfo = route({
   output: z.object({
     version: z.string(),
     publicUrl: z.string(),
+    hostedIn: z.string().nullable(),
     mail: z.enum(["smtp", "mailbox"]),
   }),
 });

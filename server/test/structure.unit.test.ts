@@ -19,7 +19,7 @@ const layers = {
   "server/src/storage": [],
   "server/src/outside": [],
   "app/src/shell": ["app/src/features", "app/src/data", "app/src/ui"],
-  "app/src/features": ["app/src/data", "app/src/ui"],
+  "app/src/features": ["app/src/data", "app/src/ui", "docs/guide", "CHANGELOG.md"],
   "app/src/data": [],
   "app/src/ui": ["app/assets"],
 };

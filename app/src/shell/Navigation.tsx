@@ -2,18 +2,21 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  StackActions,
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ComponentType, type ReactNode, useMemo, useState } from "react";
 import { useColorScheme } from "react-native";
+import { useSession } from "../data/session.ts";
 import { phoneTabOf } from "../features/frame/places.ts";
 import type { ScreenName, ScreenParams } from "../features/frame/screens.ts";
 import { useDestination } from "../features/sign-in/destination.ts";
 import { useColors } from "../ui/theme.ts";
 import { Chrome } from "./Chrome.tsx";
 import { linkingFor, stateFor } from "./linking.ts";
-import { privateScreens, publicScreens } from "./screens.ts";
+import { OwnerTools } from "./OwnerTools.tsx";
+import { guestScreens, privateScreens, publicScreens } from "./screens.ts";
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
@@ -23,7 +26,8 @@ export function Navigation({ signedIn }: { signedIn: boolean }): ReactNode {
   const container = useNavigationContainerRef<ScreenParams>();
   const linking = useMemo(() => linkingFor(signedIn), [signedIn]);
   const [initialState] = useState(() => (signedIn ? takeDestination() : undefined));
-  const screens = signedIn ? { ...privateScreens, ...publicScreens } : publicScreens;
+  const guest = useSession((session) => session.user?.guest);
+  const screens = signedIn ? { ...(guest ? guestScreens : privateScreens), ...publicScreens } : publicScreens;
   return (
     <NavigationContainer
       ref={container}
@@ -40,6 +44,9 @@ export function Navigation({ signedIn }: { signedIn: boolean }): ReactNode {
             onOpen={(name) => container.resetRoot({ index: 0, routes: [{ name }] })}
           >
             {children}
+            {signedIn && !guest && (
+              <OwnerTools onOpen={(name, params) => container.dispatch(StackActions.push(name, params))} />
+            )}
           </Chrome>
         )}
       >

@@ -1,6 +1,9 @@
+import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
-import { avatarPlaces, type Place, placeIcons } from "../features/frame/places.ts";
+import { useUser } from "../data/session.ts";
+import { avatarPlaces, guestPlaces, type Place, placeIcons } from "../features/frame/places.ts";
+import { openPalette } from "../features/search/open-palette.ts";
 import { Icon } from "../ui/Icon.tsx";
 import { Stack } from "../ui/Stack.tsx";
 import { Text } from "../ui/Text.tsx";
@@ -9,23 +12,26 @@ import { space, useColors, widths } from "../ui/theme.ts";
 
 export function Sidebar({ current, onOpen }: { current: Place; onOpen(place: Place): void }): ReactNode {
   const colors = useColors();
+  const { guest } = useUser();
   const links = (places: readonly Place[]): ReactNode =>
-    places.map((place) => (
-      <Touchable
-        key={place}
-        role="link"
-        aria-current={place === current && "page"}
-        onPress={() => onOpen(place)}
-        style={[{ paddingHorizontal: space.m }, place === current && { backgroundColor: colors.card }]}
-      >
-        <Stack row gap="m">
-          <Icon glyph={placeIcons[place]} tone={place === current ? "action" : "secondary"} size={18} />
-          <Text variant={place === current ? "strong" : "row"} style={{ fontSize: 15 }}>
-            {place}
-          </Text>
-        </Stack>
-      </Touchable>
-    ));
+    places
+      .filter((place) => !guest || guestPlaces.includes(place))
+      .map((place) => (
+        <Touchable
+          key={place}
+          role="link"
+          aria-current={place === current && "page"}
+          onPress={() => onOpen(place)}
+          style={[{ paddingHorizontal: space.m }, place === current && { backgroundColor: colors.card }]}
+        >
+          <Stack row gap="m">
+            <Icon glyph={placeIcons[place]} tone={place === current ? "action" : "secondary"} size={18} />
+            <Text variant={place === current ? "strong" : "row"} style={{ fontSize: 15 }}>
+              {place}
+            </Text>
+          </Stack>
+        </Touchable>
+      ));
   return (
     <Stack
       role="navigation"
@@ -36,13 +42,21 @@ export function Sidebar({ current, onOpen }: { current: Place; onOpen(place: Pla
         <Text variant="heading2" style={{ fontSize: 20, padding: space.m, marginVertical: space.m }}>
           Workspace Wiki
         </Text>
+        {!guest && (
+          <Touchable onPress={openPalette} style={{ paddingHorizontal: space.m }}>
+            <Stack row gap="m">
+              <Icon glyph={Search} size={18} />
+              <Text style={{ fontSize: 15 }}>Search</Text>
+            </Stack>
+          </Touchable>
+        )}
         {links(["Dashboard", "Wiki", "Tasks", "Inbox", "Approvals"])}
         <Text
           variant="label"
           tone="secondary"
           style={{ paddingHorizontal: space.m, paddingTop: space.xl, paddingBottom: space.xs }}
         >
-          Your AI
+          {!guest && "Your AI"}
         </Text>
         {links(["Instructions", "Memory", "Connections"])}
         <Stack grow style={{ minHeight: space.xl }} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { type Place, phoneTabs } from "../features/frame/places.ts";
+import { useUser } from "../data/session.ts";
+import { guestPlaces, type Place, phoneTabs } from "../features/frame/places.ts";
 import { Icon } from "../ui/Icon.tsx";
 import { Stack } from "../ui/Stack.tsx";
 import { Text } from "../ui/Text.tsx";
@@ -10,6 +11,7 @@ import { space, useColors } from "../ui/theme.ts";
 export function TabBar({ current, onOpen }: { current: Place; onOpen(place: Place): void }): ReactNode {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const { guest } = useUser();
   return (
     <Stack
       row
@@ -22,29 +24,31 @@ export function TabBar({ current, onOpen }: { current: Place; onOpen(place: Plac
         backgroundColor: colors.sidebar,
       }}
     >
-      {phoneTabs.map(({ label, icon, places }) => {
-        const selected = places.includes(current);
-        const tone = selected ? "action" : "secondary";
-        return (
-          <Touchable
-            key={label}
-            role="link"
-            aria-current={selected && "page"}
-            onPress={() => onOpen(places[0])}
-            style={{ flex: 1, alignItems: "center", gap: 2, paddingVertical: space.s }}
-          >
-            <Icon glyph={icon} tone={tone} size={22} />
-            <Text
-              variant={selected ? "label" : "detail"}
-              tone={tone}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+      {phoneTabs
+        .filter(({ places }) => !guest || guestPlaces.includes(places[0]))
+        .map(({ label, icon, places }) => {
+          const selected = places.includes(current);
+          const tone = selected ? "action" : "secondary";
+          return (
+            <Touchable
+              key={label}
+              role="link"
+              aria-current={selected && "page"}
+              onPress={() => onOpen(places[0])}
+              style={{ flex: 1, alignItems: "center", gap: 2, paddingVertical: space.s }}
             >
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+              <Icon glyph={icon} tone={tone} size={22} />
+              <Text
+                variant={selected ? "label" : "detail"}
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
     </Stack>
   );
 }

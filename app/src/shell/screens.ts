@@ -1,3 +1,4 @@
+import { HelpScreen } from "../features/help/HelpScreen.tsx";
 import type { ComponentType } from "react";
 import { AccountScreen } from "../features/account/AccountScreen.tsx";
 import { ApprovalsScreen } from "../features/approvals/ApprovalsScreen.tsx";
@@ -10,8 +11,11 @@ import { EditorScreen } from "../features/editor/EditorScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
 import { HistoryScreen } from "../features/history/HistoryScreen.tsx";
 import { InboxScreen } from "../features/inbox/InboxScreen.tsx";
+import { InstructionsScreen } from "../features/instructions/InstructionsScreen.tsx";
+import { MemoryScreen } from "../features/memory/MemoryScreen.tsx";
 import { ModelScreen } from "../features/model/ModelScreen.tsx";
 import { RunScreen } from "../features/runs/RunScreen.tsx";
+import { GuestScreen } from "../features/sharing/SharedWithMe.tsx";
 import { SharingScreen } from "../features/sharing/SharingScreen.tsx";
 import { MailboxScreen } from "../features/sign-in/MailboxScreen.tsx";
 import { SignInScreen } from "../features/sign-in/SignInScreen.tsx";
@@ -37,12 +41,24 @@ export const privateScreens: Screens = {
   Task: TaskScreen,
   Model: ModelScreen,
   Inbox: InboxScreen,
+  Help: HelpScreen,
+  Instructions: InstructionsScreen,
+  Memory: MemoryScreen,
   Document: DocumentScreen,
   Sharing: SharingScreen,
   Account: AccountScreen,
   Connections: ConnectionsScreen,
   Connection: ConnectionScreen,
   Consent: ConsentScreen,
+};
+
+/** A guest can only read and comment on what is shared with them. */
+export const guestScreens: Screens = {
+  Dashboard: GuestScreen,
+  Wiki: GuestScreen,
+  Help: HelpScreen,
+  Document: DocumentScreen,
+  Account: AccountScreen,
 };
 
 /** These fill the window, with no tabs or sidebar. */

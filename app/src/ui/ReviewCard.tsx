@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import { type ComponentRef, type ReactNode, useEffect, useRef } from "react";
+import { Platform, type View } from "react-native";
 import { Card } from "./Card.tsx";
 import { Stack } from "./Stack.tsx";
 import { Text } from "./Text.tsx";
-import { useColors } from "./theme.ts";
+import { useColors, useLayout } from "./theme.ts";
 
 interface ReviewCardProps {
   source: ReactNode;
@@ -18,8 +19,15 @@ interface ReviewCardProps {
 /** One card for memories, suggestions and approvals. */
 export function ReviewCard({ source, children, consequence, actions, current }: ReviewCardProps): ReactNode {
   const colors = useColors();
+  const { wide } = useLayout();
+  const card = useRef<ComponentRef<typeof View>>(null);
+  // Focus follows the queue, which also scrolls the card into view. It is never taken from a field.
+  useEffect(() => {
+    if (current && wide && Platform.OS === "web" && !document.activeElement?.matches("input, textarea"))
+      card.current?.focus();
+  }, [current, wide]);
   return (
-    <Card role="article" style={current && { borderColor: colors.action }}>
+    <Card ref={card} tabIndex={-1} role="article" style={current && wide && { borderColor: colors.action }}>
       {source}
       {children}
       {consequence ? (

@@ -1,8 +1,9 @@
-import type { ReactNode } from "react";
+import type { ComponentRef, ReactNode, Ref } from "react";
 import { View, type ViewProps, type ViewStyle } from "react-native";
 import { type Space, space } from "./theme.ts";
 
 export interface StackProps extends ViewProps {
+  ref?: Ref<ComponentRef<typeof View>>;
   row?: boolean;
   wrap?: boolean;
   /** Takes the room that its siblings leave. */

@@ -3,6 +3,7 @@ import SquareCheck from "lucide-react-native/icons/square-check";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Icon } from "./Icon.tsx";
+import { usePreferences } from "./preferences.ts";
 import { Stack } from "./Stack.tsx";
 import { Text } from "./Text.tsx";
 import { Touchable } from "./Touchable.tsx";
@@ -82,5 +83,17 @@ function Toggle({
         </Stack>
       )}
     </Touchable>
+  );
+}
+
+export function SingleKeysSwitch(): ReactNode {
+  const value = usePreferences((preferences) => preferences.singleKeyShortcuts);
+  return (
+    <Switch
+      label="Single-key shortcuts"
+      hint="Press ? to list them"
+      value={value}
+      onChange={(singleKeyShortcuts) => usePreferences.setState({ singleKeyShortcuts })}
+    />
   );
 }

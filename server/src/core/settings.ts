@@ -32,6 +32,7 @@ const Environment = z
     MAILGUN_SIGNING_KEY: z.string().optional(),
     MCP_ORIGINS: z.string().default(""),
     OAUTH_PRIVATE_CLIENT_HOSTS: z.string().default(""),
+    HOSTED_IN: z.string().optional(),
     RATE_LIMITS: z.enum(["on", "off"], "must be on or off").default("on"),
   })
   .refine((env) => !env.DATABASE_URL || env.MASTER_KEY, {
@@ -56,6 +57,7 @@ const Environment = z
     inboundDomain: env.INBOUND_DOMAIN,
     inboundSecret: env.INBOUND_SECRET,
     mailgunSigningKey: env.MAILGUN_SIGNING_KEY,
+    hostedIn: env.HOSTED_IN,
     rateLimits: env.RATE_LIMITS === "on",
   }));
 

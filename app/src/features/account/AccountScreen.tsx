@@ -1,13 +1,16 @@
+import Lock from "lucide-react-native/icons/lock";
 import { getMe } from "@wiki/contract/account";
 import Cpu from "lucide-react-native/icons/cpu";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Trash from "lucide-react-native/icons/trash";
 import Upload from "lucide-react-native/icons/upload";
 import { type ReactNode, useState } from "react";
+import { Platform } from "react-native";
 import { useRead } from "../../data/queries.ts";
 import { useUser } from "../../data/session.ts";
 import { Row } from "../../ui/Row.tsx";
 import { Section } from "../../ui/Section.tsx";
+import { SingleKeysSwitch } from "../../ui/Toggle.tsx";
 import { Page } from "../frame/Page.tsx";
 import { useGo } from "../frame/screens.ts";
 import { DeleteAccountSheet } from "./DeleteAccountSheet.tsx";
@@ -35,6 +38,7 @@ export function AccountScreen(): ReactNode {
         <SignOutRow />
       </Section>
       <Devices />
+      {Platform.OS === "web" && <SingleKeysSwitch />}
       <Section title="Your workspace">
         {!user.guest && (
           <Row
@@ -53,6 +57,7 @@ export function AccountScreen(): ReactNode {
           />
         )}
         {!user.guest && <ExportRow />}
+        <Row icon={Lock} title="Privacy" detail="What is stored, where, and who receives it" onPress={() => go.navigate("Help", { tab: "reference" })} />
         <Row icon={Trash} tone="danger" title="Delete account" onPress={() => setSheet("delete")} />
       </Section>
       {sheet === "password" && <PasswordSheet onClose={close} />}

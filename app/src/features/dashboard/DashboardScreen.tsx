@@ -1,14 +1,45 @@
-import { getDashboard } from "@wiki/contract/dashboard";
+import { type Dashboard, dismissNotice, getDashboard, type NoticeKey } from "@wiki/contract/dashboard";
 import MessageSquare from "lucide-react-native/icons/message-square";
-import type { ReactNode } from "react";
-import { useRead } from "../../data/queries.ts";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useState } from "react";
+import { useAction, useRead } from "../../data/queries.ts";
+import { Button, IconButton } from "../../ui/Button.tsx";
+import { CopyField } from "../../ui/CopyField.tsx";
+import { Notice } from "../../ui/Notice.tsx";
 import { Row } from "../../ui/Row.tsx";
 import { Section } from "../../ui/Section.tsx";
+import { Stack } from "../../ui/Stack.tsx";
 import { Loaded } from "../../ui/States.tsx";
+import { showToast } from "../../ui/Toasts.tsx";
 import { formatMoment } from "../../ui/time.ts";
 import { Page } from "../frame/Page.tsx";
-import { placeIcons } from "../frame/places.ts";
+import { type Place, placeIcons } from "../frame/places.ts";
 import { useGo } from "../frame/screens.ts";
+import { NotificationsOffer } from "../notifications/NotificationsOffer.tsx";
+import { HeldPages } from "../sharing/Release.tsx";
+import { Activity } from "./Activity.tsx";
+import { OpenComments, UnansweredComments } from "./WaitingComments.tsx";
+
+const queues: Record<NoticeKey, { title: string; one: string; many: string; place: Place }> = {
+  pendingApprovals: {
+    title: "Approvals",
+    one: "An action waits for your approval.",
+    many: "actions wait for your approval.",
+    place: "Approvals",
+  },
+  pendingMemories: {
+    title: "Pending memories",
+    one: "A memory awaits review.",
+    many: "memories await review.",
+    place: "Memory",
+  },
+  pendingSuggestions: {
+    title: "Brief suggestions",
+    one: "Your AI suggests a change to your brief.",
+    many: "changes to your brief are suggested.",
+    place: "Instructions",
+  },
+};
 
 export function DashboardScreen(): ReactNode {
   const go = useGo();
@@ -17,63 +48,109 @@ export function DashboardScreen(): ReactNode {
       <Loaded query={useRead(getDashboard, {})}>
         {(dashboard) => (
           <>
-            {!(dashboard.hasConnection && dashboard.hasBrief) && (
-              <Section title="Get started">
-                {!dashboard.hasConnection && (
-                  <Row
-                    icon={placeIcons.Connections}
-                    tone="action"
-                    title="Connect your first agent"
-                    detail="Claude, ChatGPT or any other that speaks MCP"
-                    onPress={() => go.navigate("Connections")}
-                  />
-                )}
-                {!dashboard.hasBrief && (
-                  <Row
-                    icon={placeIcons.Instructions}
-                    tone="action"
-                    title="Write your brief"
-                    detail="Every agent reads it before it starts"
-                    onPress={() => go.navigate("Instructions")}
-                  />
-                )}
-              </Section>
-            )}
-            <Section title="Waiting for you">
-              <Row
-                icon={placeIcons.Approvals}
-                title="Approvals"
-                value={dashboard.pendingApprovals}
-                onPress={() => go.navigate("Approvals")}
-              />
-              <Row
-                icon={placeIcons.Memory}
-                title="Pending memories"
-                value={dashboard.pendingMemories}
-                onPress={() => go.navigate("Memory")}
-              />
-              <Row
-                icon={placeIcons.Instructions}
-                title="Brief suggestions"
-                value={dashboard.pendingSuggestions}
-                onPress={() => go.navigate("Instructions")}
-              />
-              <Row
-                icon={MessageSquare}
-                title="Open comments"
-                value={dashboard.openComments}
-                onPress={() => go.navigate("Wiki")}
-              />
-              <Row
-                icon={placeIcons.Tasks}
-                title="Next scheduled run"
-                value={dashboard.nextRunAt ? formatMoment(dashboard.nextRunAt) : "None"}
-                onPress={() => go.navigate("Tasks")}
-              />
+            <GetStarted dashboard={dashboard} />
+            <Waiting dashboard={dashboard} />
+            <UnansweredComments />
+            <HeldPages />
+            <Activity />
+            <Section title="Shortcuts">
+              <Stack row wrap gap="s">
+                <Button
+                  icon={placeIcons.Memory}
+                  label="All memory"
+                  onPress={() => go.navigate("Memory", { tab: "kept" })}
+                />
+                <Button
+                  icon={placeIcons.Connections}
+                  label="Connections"
+                  onPress={() => go.navigate("Connections")}
+                />
+                <Button icon={placeIcons.Sharing} label="Sharing" onPress={() => go.navigate("Sharing")} />
+              </Stack>
+              {dashboard.hasRun && <NotificationsOffer />}
             </Section>
           </>
         )}
       </Loaded>
     </Page>
+  );
+}
+
+function GetStarted({ dashboard: { hasConnection, hasBrief, hasRun } }: { dashboard: Dashboard }): ReactNode {
+  const go = useGo();
+  if (hasConnection && hasBrief && hasRun) return null;
+  return (
+    <Section title="Get started">
+      {!hasConnection && (
+        <Row
+          icon={placeIcons.Connections}
+          tone="action"
+          title="Connect your first agent"
+          detail="Claude, ChatGPT or any other that speaks MCP"
+          onPress={() => go.navigate("Connections")}
+        />
+      )}
+      {!hasBrief && (
+        <Row
+          icon={placeIcons.Instructions}
+          tone="action"
+          title="Write your brief"
+          detail="Every agent reads it before it starts"
+          onPress={() => go.navigate("Instructions")}
+        />
+      )}
+      {hasConnection && !hasRun && (
+        <CopyField
+          label="Say this to your agent"
+          value="Call start_run, write a wiki page on how you could help me, then call finish_run."
+        />
+      )}
+    </Section>
+  );
+}
+
+function Waiting({ dashboard }: { dashboard: Dashboard }): ReactNode {
+  const go = useGo();
+  const [showsComments, setShowsComments] = useState(false);
+  const dismiss = useAction(dismissNotice, { onError: (error) => showToast(error.message) });
+  return (
+    <Section title="Waiting for you">
+      {dashboard.notices.map((key) => (
+        <Notice
+          key={key}
+          tint="action"
+          text={dashboard[key] === 1 ? queues[key].one : `${dashboard[key]} ${queues[key].many}`}
+        >
+          <Stack row>
+            <Button kind="quiet" label="Review" onPress={() => go.navigate(queues[key].place)} />
+            <IconButton label="Dismiss" icon={X} onPress={() => dismiss.mutate({ key })} />
+          </Stack>
+        </Notice>
+      ))}
+      <Stack>
+        {(Object.keys(queues) as NoticeKey[]).map((key) => (
+          <Row
+            key={key}
+            icon={placeIcons[queues[key].place]}
+            title={queues[key].title}
+            value={dashboard[key]}
+            onPress={() => go.navigate(queues[key].place)}
+          />
+        ))}
+        <Row
+          icon={MessageSquare}
+          title="Open comments"
+          value={dashboard.openComments}
+          onPress={() => setShowsComments(!showsComments)}
+        />
+        {showsComments && <OpenComments />}
+        <Row
+          icon={placeIcons.Tasks}
+          title="Next scheduled run"
+          value={dashboard.nextRunAt ? formatMoment(dashboard.nextRunAt) : "None"}
+          onPress={() => go.navigate("Tasks")}
+        />
+      </Stack>
+    </Section>
   );
 }

@@ -3,18 +3,20 @@ import { useUser } from "../../data/session.ts";
 import { Initial } from "../../ui/Byline.tsx";
 import { Menu } from "../../ui/Menu.tsx";
 import { Touchable } from "../../ui/Touchable.tsx";
-import { avatarPlaces, placeIcons } from "./places.ts";
+import { avatarPlaces, guestPlaces, placeIcons } from "./places.ts";
 import { useGo } from "./screens.ts";
 
 export function AvatarMenu(): ReactNode {
   const go = useGo();
-  const { email } = useUser();
+  const { email, guest } = useUser();
   const [open, setOpen] = useState(false);
-  const items = avatarPlaces.map((place) => ({
-    label: place,
-    icon: placeIcons[place],
-    onPress: () => go.navigate(place),
-  }));
+  const items = avatarPlaces
+    .filter((place) => !guest || guestPlaces.includes(place))
+    .map((place) => ({
+      label: place,
+      icon: placeIcons[place],
+      onPress: () => go.navigate(place),
+    }));
   return (
     <>
       <Touchable

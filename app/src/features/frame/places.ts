@@ -45,6 +45,8 @@ export const phoneTabs: readonly PhoneTab[] = [
 
 export const avatarPlaces: readonly Place[] = ["Account", "Sharing", "Help"];
 
+export const guestPlaces: readonly Place[] = ["Wiki", "Account", "Help"];
+
 const parents: Partial<Record<ScreenName, Place>> = {
   Trash: "Wiki",
   Document: "Wiki",

@@ -12,6 +12,7 @@ export const server: Feature = {
     stagedOperation(getServerInfo, "anyone", async ({ services }) => ({
       version: VERSION,
       publicUrl: services.publicUrl,
+      hostedIn: services.settings.hostedIn ?? null,
       mail: services.settings.smtp ? ("smtp" as const) : ("mailbox" as const),
     })),
   ],

@@ -1,0 +1,53 @@
+import { reopenComment } from "@wiki/contract/comments";
+import { listWaitingComments } from "@wiki/contract/dashboard";
+import type { ReactNode } from "react";
+import { useAction, useList } from "../../data/queries.ts";
+import { Button } from "../../ui/Button.tsx";
+import { Problem } from "../../ui/Notice.tsx";
+import { Row } from "../../ui/Row.tsx";
+import { Section } from "../../ui/Section.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { Text } from "../../ui/Text.tsx";
+import { space } from "../../ui/theme.ts";
+import { useGo } from "../frame/screens.ts";
+
+export function OpenComments(): ReactNode {
+  const go = useGo();
+  const { data, hasMore, loadMore } = useList(listWaitingComments, {});
+  const open = data?.filter(({ unanswered }) => !unanswered);
+  return (
+    <Stack style={{ paddingLeft: space.xxl }}>
+      {open?.length === 0 && <Text tone="secondary">Comment on a page to tell the next run what to do.</Text>}
+      {open?.map(({ id, documentId, title, body }) => (
+        <Row
+          key={id}
+          title={body}
+          detail={title}
+          onPress={() => go.navigate("Document", { id: documentId, commentId: id })}
+        />
+      ))}
+      {hasMore && <Button kind="quiet" label="Show more" onPress={loadMore} />}
+    </Stack>
+  );
+}
+
+export function UnansweredComments(): ReactNode {
+  const go = useGo();
+  const reopen = useAction(reopenComment);
+  const comments = useList(listWaitingComments, {}).data?.filter(({ unanswered }) => unanswered);
+  if (!comments?.length) return null;
+  return (
+    <Section title="Comments that a run did not answer">
+      <Problem error={reopen.error} />
+      {comments.map(({ id, documentId, title, body }) => (
+        <Row
+          key={id}
+          title={body}
+          detail={title}
+          onPress={() => go.navigate("Document", { id: documentId, commentId: id })}
+          trailing={<Button kind="quiet" label="Reopen" onPress={() => reopen.mutate({ id })} />}
+        />
+      ))}
+    </Section>
+  );
+}

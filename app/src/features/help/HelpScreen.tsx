@@ -1,0 +1,73 @@
+import { getServerInfo } from "@wiki/contract/server";
+import { type ReactNode, useState } from "react";
+import changelog from "../../../../CHANGELOG.md";
+import account from "../../../../docs/guide/account.md";
+import approvals from "../../../../docs/guide/approvals.md";
+import brief from "../../../../docs/guide/brief-and-memory.md";
+import getStarted from "../../../../docs/guide/get-started.md";
+import transfer from "../../../../docs/guide/import-and-export.md";
+import limits from "../../../../docs/guide/limits.md";
+import mail from "../../../../docs/guide/mail.md";
+import privacy from "../../../../docs/guide/privacy.md";
+import runs from "../../../../docs/guide/runs.md";
+import search from "../../../../docs/guide/search.md";
+import sharing from "../../../../docs/guide/sharing.md";
+import support from "../../../../docs/guide/support.md";
+import tasks from "../../../../docs/guide/tasks.md";
+import { useRead } from "../../data/queries.ts";
+import { Row } from "../../ui/Row.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { Tabs } from "../../ui/Tabs.tsx";
+import { Text } from "../../ui/Text.tsx";
+import { space } from "../../ui/theme.ts";
+import { Page } from "../frame/Page.tsx";
+import type { ScreenProps } from "../frame/screens.ts";
+import { Markdown } from "../markdown/Markdown.tsx";
+import { Ideas } from "./Ideas.tsx";
+
+const tabs = [
+  { value: "start", label: "Get started", content: <Markdown text={getStarted} /> },
+  { value: "using", label: "Using", content: <Topics pages={[search, brief, runs, tasks, mail, approvals, sharing, transfer, account]} /> },
+  { value: "ideas", label: "Ideas", content: <Ideas /> },
+  { value: "reference", label: "Reference", content: <Reference /> },
+  { value: "news", label: "News & support", content: <Markdown text={`${support}\n${changelog}`} /> },
+] as const;
+
+export function HelpScreen({ route, navigation }: ScreenProps<"Help">): ReactNode {
+  const { value, content } = tabs.find((tab) => tab.value === route.params?.tab) ?? tabs[0];
+  return (
+    <Page title="Help">
+      <Tabs label="Help" options={tabs} value={value} onChange={(tab) => navigation.setParams({ tab })} />
+      {content}
+    </Page>
+  );
+}
+
+/** Each page is a row that opens in place. */
+function Topics({ pages }: { pages: string[] }): ReactNode {
+  const [opened, setOpened] = useState<string>();
+  return (
+    <Stack>
+      {pages.map((page) => {
+        const [heading = "", ...rest] = page.split("\n");
+        return (
+          <Stack key={heading} gap="s" style={page === opened && { paddingBottom: space.xl }}>
+            <Row title={heading.replace("# ", "")} value={page === opened ? "−" : "+"} onPress={() => setOpened(page === opened ? undefined : page)} />
+            {page === opened && <Markdown text={rest.join("\n")} />}
+          </Stack>
+        );
+      })}
+    </Stack>
+  );
+}
+
+function Reference(): ReactNode {
+  const server = useRead(getServerInfo, {}).data;
+  return (
+    <>
+      <Markdown text={privacy} />
+      {server && <Text variant="strong">{server.hostedIn ? `This server's operator says it is hosted in: ${server.hostedIn}` : "This server's operator has not said where it is hosted."}</Text>}
+      <Markdown text={limits} />
+    </>
+  );
+}

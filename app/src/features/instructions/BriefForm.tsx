@@ -1,0 +1,170 @@
+import { type Brief, BriefContent, saveBrief } from "@wiki/contract/brief";
+import { limits } from "@wiki/contract/limits";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import Plus from "lucide-react-native/icons/plus";
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { useOnline } from "../../data/network.ts";
+import { useAction } from "../../data/queries.ts";
+import { useUser } from "../../data/session.ts";
+import { Button, IconButton } from "../../ui/Button.tsx";
+import { Diff } from "../../ui/Diff.tsx";
+import { Notice, Problem } from "../../ui/Notice.tsx";
+import { Section } from "../../ui/Section.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { useShortcut } from "../../ui/shortcuts";
+import { Text } from "../../ui/Text.tsx";
+import { TextField } from "../../ui/TextField.tsx";
+import { showToast } from "../../ui/Toasts.tsx";
+import { useLayout } from "../../ui/theme.ts";
+import { briefLines, useBriefDrafts } from "./draft.ts";
+import { starterBriefs } from "./starters.ts";
+
+export function BriefForm({ saved }: { saved: Brief }): ReactNode {
+  const online = useOnline();
+  const { wide } = useLayout();
+  const userId = useUser().id;
+  const draft = useBriefDrafts((drafts) => drafts[userId]);
+  const { name, rules, behaviour } = draft?.content ?? saved;
+  const base = draft?.base ?? saved;
+  const change = (part: Partial<BriefContent>, from = base): void =>
+    useBriefDrafts.setState({ [userId]: { base: from, content: { name, rules, behaviour, ...part } } });
+  const dropDraft = (): void => useBriefDrafts.setState({ [userId]: undefined });
+  const save = useAction(saveBrief, {
+    onSuccess(stored) {
+      // What was typed while the save was under way stays as a draft on top of it.
+      const typed = useBriefDrafts.getState()[userId]?.content ?? stored;
+      useBriefDrafts.setState({ [userId]: { base: stored, content: typed } });
+      showToast("Brief saved");
+    },
+  });
+
+  const content = { name, rules: rules.filter((rule) => rule.trim() !== ""), behaviour };
+  const isChanged = briefLines(content) !== briefLines(base);
+  const overtaken = saved.version > base.version;
+  // An untouched form follows the brief when it changes elsewhere.
+  if (draft && overtaken && !isChanged) queueMicrotask(dropDraft);
+  const errorOf = (
+    schema: { safeParse(value: string): { error?: { issues: { message: string }[] } } },
+    value: string,
+  ): string | undefined => (value.trim() ? schema.safeParse(value).error?.issues[0]?.message : undefined);
+  const canSave = online && isChanged && !overtaken && BriefContent.safeParse(content).success;
+  const submit = (): void =>
+    void (canSave && !save.isPending && save.mutate({ ...content, version: base.version }));
+  useShortcut("mod+s", submit);
+  const withRule = (index: number, ...replacement: string[]): string[] => [
+    ...rules.slice(0, index),
+    ...replacement,
+    ...rules.slice(index + 1),
+  ];
+  const swapWithNext = (index: number): void =>
+    change({
+      rules: [
+        ...rules.slice(0, index),
+        ...rules.slice(index, index + 2).reverse(),
+        ...rules.slice(index + 2),
+      ],
+    });
+
+  return (
+    <Stack gap="xl">
+      {briefLines(content) === "" && (
+        <Section title="Start from an example" hint="Every agent reads your brief at the start of each run.">
+          <Stack row wrap gap="s">
+            {starterBriefs.map((starter) => (
+              <Button key={starter.name} label={starter.name} onPress={() => change(starter)} />
+            ))}
+          </Stack>
+        </Section>
+      )}
+      <TextField
+        label="Name"
+        limit={limits.briefName}
+        value={name}
+        error={errorOf(BriefContent.shape.name, name)}
+        onChangeText={(text) => change({ name: text })}
+        onSubmit={submit}
+      />
+      <Stack gap="s">
+        <Text variant="label">Rules</Text>
+        {rules.map((rule, index) => (
+          <Stack key={index} row={wide} align={wide ? "flex-start" : "stretch"} gap="xs">
+            <Stack grow={wide}>
+              <TextField
+                label={`Rule ${index + 1}`}
+                hideLabel
+                lines={1}
+                autoFocus={rule === ""}
+                limit={limits.rule}
+                value={rule}
+                error={errorOf(BriefContent.shape.rules.element, rule)}
+                onChangeText={(text) => change({ rules: withRule(index, text) })}
+                onSubmit={submit}
+              />
+            </Stack>
+            <Stack row justify="flex-end">
+              <IconButton
+                label={`Move rule ${index + 1} up`}
+                icon={ChevronUp}
+                disabled={index === 0}
+                onPress={() => swapWithNext(index - 1)}
+              />
+              <IconButton
+                label={`Move rule ${index + 1} down`}
+                icon={ChevronDown}
+                disabled={index === rules.length - 1}
+                onPress={() => swapWithNext(index)}
+              />
+              <IconButton
+                label={`Remove rule ${index + 1}`}
+                icon={X}
+                onPress={() => change({ rules: withRule(index) })}
+              />
+            </Stack>
+          </Stack>
+        ))}
+        <Button
+          icon={Plus}
+          label={rules.length < limits.rules ? "Add a rule" : `A brief holds ${limits.rules} rules`}
+          disabled={rules.length >= limits.rules}
+          onPress={() => change({ rules: [...rules, ""] })}
+          style={{ alignSelf: "flex-start" }}
+        />
+      </Stack>
+      <TextField
+        label="Behaviour"
+        hint="How your AI should work and write."
+        lines={5}
+        limit={limits.behaviour}
+        value={behaviour}
+        error={errorOf(BriefContent.shape.behaviour, behaviour)}
+        onChangeText={(text) => change({ behaviour: text })}
+        onSubmit={submit}
+      />
+      {overtaken && isChanged && (
+        <Stack gap="s">
+          <Notice
+            tint="action"
+            text="The brief was changed elsewhere while you edited. This is what changed there."
+          >
+            <Button kind="quiet" label="Keep mine" onPress={() => change({}, saved)} />
+            <Button kind="quiet" label="Keep theirs" onPress={dropDraft} />
+          </Notice>
+          <Diff before={briefLines(base)} after={briefLines(saved)} />
+        </Stack>
+      )}
+      <Problem error={overtaken ? null : save.error} />
+      <Stack row wrap gap="m">
+        <Button kind="filled" label="Save" disabled={!canSave} busy={save.isPending} onPress={submit} />
+        <Text variant="detail" tone="secondary">
+          {!online
+            ? "Saving needs a connection. What you typed is kept."
+            : isChanged
+              ? "Not saved yet"
+              : base.version > 0 && `Version ${base.version}`}
+        </Text>
+      </Stack>
+    </Stack>
+  );
+}

@@ -1,0 +1,51 @@
+import { getBrief } from "@wiki/contract/brief";
+import { briefText } from "@wiki/contract/brief-text";
+import type { ReactNode } from "react";
+import { useRead } from "../../data/queries.ts";
+import { Card } from "../../ui/Card.tsx";
+import { Loaded } from "../../ui/States.tsx";
+import { Tabs } from "../../ui/Tabs.tsx";
+import { Text } from "../../ui/Text.tsx";
+import { Page } from "../frame/Page.tsx";
+import type { ScreenProps } from "../frame/screens.ts";
+import { BriefForm } from "./BriefForm.tsx";
+import { Suggestions } from "./Suggestions.tsx";
+import { Versions } from "./Versions.tsx";
+
+const tabs = [
+  { value: "brief", label: "Brief" },
+  { value: "history", label: "What your AI reads" },
+] as const;
+
+export function InstructionsScreen({ route, navigation }: ScreenProps<"Instructions">): ReactNode {
+  const tab = route.params?.tab === "history" ? "history" : "brief";
+  return (
+    <Page title="Instructions">
+      <Tabs
+        label="Instructions"
+        options={tabs}
+        value={tab}
+        onChange={(value) => navigation.setParams({ tab: value })}
+      />
+      <Loaded query={useRead(getBrief, {})}>
+        {(brief) =>
+          tab === "brief" ? (
+            <>
+              <Suggestions brief={brief} />
+              <BriefForm saved={brief} />
+            </>
+          ) : (
+            <>
+              <Card>
+                <Text variant="code" selectable testID="brief-preview">
+                  {briefText(brief)}
+                </Text>
+              </Card>
+              <Versions />
+            </>
+          )
+        }
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,93 @@
+import { deleteMemory, editMemory, type Memory } from "@wiki/contract/memories";
+import type { ReactNode } from "react";
+import { useOnline } from "../../data/network.ts";
+import { useAction } from "../../data/queries.ts";
+import { Button } from "../../ui/Button.tsx";
+import { AiByline, PersonByline } from "../../ui/Byline.tsx";
+import { Badge, Notice, Problem } from "../../ui/Notice.tsx";
+import { ReviewCard } from "../../ui/ReviewCard.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { Text } from "../../ui/Text.tsx";
+import { useGo } from "../frame/screens.ts";
+import { kindLabels } from "./kinds.ts";
+
+interface MemoryCardProps {
+  memory: Memory;
+  current: boolean;
+  onDecide(verdict: "kept" | "discarded"): void;
+  onEdit(): void;
+}
+
+export function MemoryCard({ memory, current, onDecide, onEdit }: MemoryCardProps): ReactNode {
+  const go = useGo();
+  const disabled = !useOnline();
+  const { id, state, pinned, similar, sourceRunId, createdAt } = memory;
+  const pin = useAction(editMemory);
+  const erase = useAction(deleteMemory);
+  const kind = state === "pending" ? "outlined" : "quiet";
+  const source = (
+    <Stack row gap="s">
+      <Stack grow>
+        {sourceRunId || state === "pending" ? (
+          <AiByline
+            label={memory.sourceLabel}
+            at={createdAt}
+            onPress={sourceRunId ? () => go.navigate("Run", { id: sourceRunId }) : undefined}
+          />
+        ) : (
+          <PersonByline name="You" at={createdAt} />
+        )}
+      </Stack>
+      {pinned && <Badge tint="action" label="Pinned" />}
+      <Badge label={kindLabels[memory.kind]} />
+    </Stack>
+  );
+  const actions = (
+    <>
+      {state !== "kept" && (
+        <Button
+          kind={state === "pending" ? "filled" : "quiet"}
+          label="Keep"
+          disabled={disabled}
+          onPress={() => onDecide("kept")}
+        />
+      )}
+      {state === "kept" && (
+        <Button
+          kind="quiet"
+          label={pinned ? "Unpin" : "Pin"}
+          disabled={disabled}
+          onPress={() => pin.mutate({ id, pinned: !pinned })}
+        />
+      )}
+      <Button kind={kind} label="Edit" onPress={onEdit} />
+      {state === "discarded" ? (
+        <Button
+          kind="quiet"
+          danger
+          label="Delete for good"
+          disabled={disabled}
+          onPress={() => erase.mutate({ id })}
+        />
+      ) : (
+        <Button kind={kind} label="Discard" disabled={disabled} onPress={() => onDecide("discarded")} />
+      )}
+    </>
+  );
+  return (
+    <ReviewCard
+      source={source}
+      actions={actions}
+      current={current}
+      consequence={state === "pending" ? "If you keep it, every future run will read this." : undefined}
+    >
+      <Text variant="prose" selectable>
+        {memory.text}
+      </Text>
+      {similar && (
+        <Notice text={`${similar.id === memory.replacesId ? "Replaces" : "Similar to"}: ${similar.text}`} />
+      )}
+      <Problem error={pin.error ?? erase.error} />
+    </ReviewCard>
+  );
+}

@@ -1,0 +1,99 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { limits } from "@wiki/contract/limits";
+import { addMemory, editMemory, listMemoryRuns, type Memory, MemoryContent } from "@wiki/contract/memories";
+import { type ReactNode, useState } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { useAction, useList } from "../../data/queries.ts";
+import { Button } from "../../ui/Button.tsx";
+import { AiByline } from "../../ui/Byline.tsx";
+import { Confirm } from "../../ui/Confirm.tsx";
+import { Problem } from "../../ui/Notice.tsx";
+import { Sheet } from "../../ui/Sheet.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { Choice } from "../../ui/Tabs.tsx";
+import { Text } from "../../ui/Text.tsx";
+import { FormField } from "../../ui/TextField.tsx";
+import { useGo } from "../frame/screens.ts";
+import { kindOptions } from "./kinds.ts";
+
+export function MemorySheet({
+  memory,
+  onClose,
+  onAdded,
+}: {
+  memory: Memory | undefined;
+  onClose(): void;
+  onAdded(): void;
+}): ReactNode {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(MemoryContent),
+    defaultValues: { text: memory?.text ?? "", kind: memory?.kind ?? "fact" },
+  });
+  const { isDirty } = formState;
+  const [leaving, setLeaving] = useState(false);
+  const edit = useAction(editMemory, { onSuccess: onClose });
+  const add = useAction(addMemory, {
+    onSuccess() {
+      onClose();
+      onAdded();
+    },
+  });
+  const submit = handleSubmit((values) =>
+    memory ? edit.mutate({ id: memory.id, ...values }) : add.mutate(values),
+  );
+  if (leaving)
+    return (
+      <Confirm
+        title="Discard your changes?"
+        message="They have not been saved."
+        verb="Discard"
+        onConfirm={onClose}
+        onClose={() => setLeaving(false)}
+      />
+    );
+  return (
+    <Sheet
+      title={memory ? "Edit memory" : "Add a memory"}
+      onClose={() => (isDirty ? setLeaving(true) : onClose())}
+      footer={<Button kind="filled" label="Save" busy={edit.isPending || add.isPending} onPress={submit} />}
+    >
+      <FormField
+        control={control}
+        name="text"
+        label="What to remember"
+        lines={4}
+        limit={limits.memory}
+        autoFocus
+        onSubmit={submit}
+      />
+      <Controller
+        control={control}
+        name="kind"
+        render={({ field }) => (
+          <Choice label="Kind" options={kindOptions} value={field.value} onChange={field.onChange} />
+        )}
+      />
+      <Problem error={edit.error ?? add.error} />
+      {memory && <ReceivedBy id={memory.id} onLeave={onClose} />}
+    </Sheet>
+  );
+}
+
+function ReceivedBy({ id, onLeave }: { id: string; onLeave(): void }): ReactNode {
+  const go = useGo();
+  const runs = useList(listMemoryRuns, { id });
+  if (!runs.data?.length) return null;
+  const open = (runId: string): void => {
+    onLeave();
+    go.navigate("Run", { id: runId });
+  };
+  return (
+    <Stack>
+      <Text variant="label">Runs that received it</Text>
+      {runs.data.map((run) => (
+        <AiByline key={run.id} label={run.label} at={run.startedAt} onPress={() => open(run.id)} />
+      ))}
+      {runs.hasMore && <Button kind="quiet" label="Show more" onPress={runs.loadMore} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Notification } from "@wiki/contract/notifications";
+import { registerTaskAsync } from "expo-background-task";
+import * as Notifications from "expo-notifications";
+import { defineTask } from "expo-task-manager";
+
+const TASK = "fetch-notifications";
+
+export type Permission = "granted" | "denied" | "undetermined";
+
+export async function permission(): Promise<Permission> {
+  return (await Notifications.getPermissionsAsync()).status;
+}
+
+export async function askPermission(): Promise<Permission> {
+  return (await Notifications.requestPermissionsAsync()).status;
+}
+
+export async function show({ id, title, body, data }: Notification): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, data },
+    trigger: null,
+  });
+}
+
+/** Calls `open` for each pressed notification, the one that launched the app included. */
+export function onPressed(open: (data: unknown) => void): () => void {
+  const pressed = (response: Notifications.NotificationResponse | null): void => {
+    if (!response) return;
+    Notifications.clearLastNotificationResponse();
+    open(response.notification.request.content.data);
+  };
+  pressed(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(pressed);
+  return () => subscription.remove();
+}
+
+/** A suspended app hears nothing on its socket, so the system wakes it: every 15 minutes at best. */
+export function defineBackgroundFetch(work: () => Promise<void>): () => Promise<void> {
+  defineTask(TASK, work);
+  return () => registerTaskAsync(TASK, { minimumInterval: 15 });
+}
