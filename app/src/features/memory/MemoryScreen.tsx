@@ -46,7 +46,7 @@ export function MemoryScreen({ route, navigation }: ScreenProps<"Memory">): Reac
     const undo = { label: "Undo", onPress: () => review.mutate({ ids, state }) };
     review.mutate({ ids, state: verdict }, { onSuccess: () => showToast(`${what} ${verdict}`, undo) });
   }
-  const current = useReviewQueue(state === "pending" ? shown : undefined, {
+  const current = useReviewQueue<Memory>(state === "pending" ? shown : undefined, {
     accept: (memory) => decide([memory], "kept"),
     refuse: (memory) => decide([memory], "discarded"),
     edit: setEditing,
