@@ -5,7 +5,10 @@ const project = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/test/setup.tsx"],
   globalSetup: "<rootDir>/test/start-server.js",
   globalTeardown: "<rootDir>/test/stop-server.js",
-  transform: { "\\.md$": "<rootDir>/test/markdown-transform.js", "\\.mjs$": ["babel-jest", { caller: { name: "metro", bundler: "metro", platform } }] },
+  transform: {
+    "\\.md$": "<rootDir>/test/markdown-transform.js",
+    "\\.mjs$": ["babel-jest", { caller: { name: "metro", bundler: "metro", platform } }],
+  },
   transformIgnorePatterns: [
     "/node_modules/(?!(\\.|@?react-native|@?expo|@react-navigation|@legendapp|@hookform|standard-navigation|lucide-react-native|markdown-it|entities|node-diff3))",
   ],

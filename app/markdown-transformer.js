@@ -6,5 +6,7 @@ const upstreamTransformer = require(getDefaultConfig(__dirname).transformer.babe
 module.exports = {
   ...upstreamTransformer,
   transform: (file) =>
-    upstreamTransformer.transform(file.filename.endsWith(".md") ? { ...file, src: `export default ${JSON.stringify(file.src)};` } : file),
+    upstreamTransformer.transform(
+      file.filename.endsWith(".md") ? { ...file, src: `export default ${JSON.stringify(file.src)};` } : file,
+    ),
 };

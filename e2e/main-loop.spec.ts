@@ -23,7 +23,10 @@ test("an agent writes, the owner comments, and the next run acts", async ({ page
   const first = await agent.call("start_run");
   expect(first.brief).toContain("Write in plain English");
   expect(first.brief).toBe(preview);
-  const { id } = await agent.call("create_document", { title: "Heat pumps", text: "Sales **rose** by a third." });
+  const { id } = await agent.call("create_document", {
+    title: "Heat pumps",
+    text: "Sales **rose** by a third.",
+  });
   await agent.call("finish_run", { run_id: first.run_id, summary: "Wrote a report." });
 
   await open("Wiki");

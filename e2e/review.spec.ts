@@ -25,9 +25,15 @@ test("the queue is cleared from the keyboard, with Undo", async ({ page, owner }
   expect((await owner.get("/api/memories?state=kept")).items).toMatchObject([{ text: "Boats" }]);
 });
 
-test("acceptance check 7: an accepted suggestion is the next version, with its source", async ({ page, owner }) => {
+test("acceptance check 7: an accepted suggestion is the next version, with its source", async ({
+  page,
+  owner,
+}) => {
   await owner.put("/api/brief", { version: 0, name: "Mine", rules: [], behaviour: "" });
-  await (await owner.connectAgent()).call("suggest_brief_change", { reason: "You asked twice.", add_rule: "Cite sources" });
+  await (await owner.connectAgent()).call("suggest_brief_change", {
+    reason: "You asked twice.",
+    add_rule: "Cite sources",
+  });
   await page.getByRole("button", { name: "Brief suggestions 1" }).click();
   await page.getByRole("button", { name: "Accept" }).click();
   await expect(page.getByRole("textbox", { name: "Rule 1" })).toHaveValue("Cite sources");

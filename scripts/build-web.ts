@@ -11,7 +11,9 @@ const SOURCES = [
   "package-lock.json",
   "app/*.*",
   "app/{src,public,assets}/**",
-  "contract/src/**", "docs/guide/*", "CHANGELOG.md",
+  "contract/src/**",
+  "docs/guide/*",
+  "CHANGELOG.md",
   "scripts/{build-web,service-worker}.ts",
 ];
 const output = join(root, "app", "dist");

@@ -122,7 +122,8 @@ test("every operation admits exactly the actors that it should", async () => {
     if (/\/agent\/(start_run|finish_run|fetch|search|list_documents)$/.test(operation))
       return "reader writer";
     if (operation.includes("/api/agent/")) return "writer";
-    const forRecipients = /\/api\/(me\b|shared-with-me)|^GET \/api\/documents\/:id(\/attachments\/:name)?$|:id\/comments$/;
+    const forRecipients =
+      /\/api\/(me\b|shared-with-me)|^GET \/api\/documents\/:id(\/attachments\/:name)?$|:id\/comments$/;
     return forRecipients.test(operation) ? "guest owner" : "owner";
   };
   expect(lines).toEqual(lines.map(({ operation }) => ({ operation, admitted: expected(operation) })));

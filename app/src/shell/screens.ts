@@ -1,4 +1,3 @@
-import { HelpScreen } from "../features/help/HelpScreen.tsx";
 import type { ComponentType } from "react";
 import { AccountScreen } from "../features/account/AccountScreen.tsx";
 import { ApprovalsScreen } from "../features/approvals/ApprovalsScreen.tsx";
@@ -9,6 +8,7 @@ import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
 import { DocumentScreen } from "../features/document/DocumentScreen.tsx";
 import { EditorScreen } from "../features/editor/EditorScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
+import { HelpScreen } from "../features/help/HelpScreen.tsx";
 import { HistoryScreen } from "../features/history/HistoryScreen.tsx";
 import { InboxScreen } from "../features/inbox/InboxScreen.tsx";
 import { InstructionsScreen } from "../features/instructions/InstructionsScreen.tsx";

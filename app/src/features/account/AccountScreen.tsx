@@ -1,7 +1,7 @@
-import Lock from "lucide-react-native/icons/lock";
 import { getMe } from "@wiki/contract/account";
 import Cpu from "lucide-react-native/icons/cpu";
 import KeyRound from "lucide-react-native/icons/key-round";
+import Lock from "lucide-react-native/icons/lock";
 import Trash from "lucide-react-native/icons/trash";
 import Upload from "lucide-react-native/icons/upload";
 import { type ReactNode, useState } from "react";
@@ -57,7 +57,12 @@ export function AccountScreen(): ReactNode {
           />
         )}
         {!user.guest && <ExportRow />}
-        <Row icon={Lock} title="Privacy" detail="What is stored, where, and who receives it" onPress={() => go.navigate("Help", { tab: "reference" })} />
+        <Row
+          icon={Lock}
+          title="Privacy"
+          detail="What is stored, where, and who receives it"
+          onPress={() => go.navigate("Help", { tab: "reference" })}
+        />
         <Row icon={Trash} tone="danger" title="Delete account" onPress={() => setSheet("delete")} />
       </Section>
       {sheet === "password" && <PasswordSheet onClose={close} />}

@@ -13,7 +13,9 @@ test("in the background a proposal raises a notification, which opens Memory for
   await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalled());
 
   const { content } = scheduleNotificationAsync.mock.lastCall[0];
-  await act(() => addNotificationResponseReceivedListener.mock.lastCall[0]({ notification: { request: { content } } }));
+  await act(() =>
+    addNotificationResponseReceivedListener.mock.lastCall[0]({ notification: { request: { content } } }),
+  );
   await fireEvent.press(await screen.findByText("Keep"));
   expect(await screen.findByText("Memory kept")).toBeOnTheScreen();
 });

@@ -27,7 +27,11 @@ import { Ideas } from "./Ideas.tsx";
 
 const tabs = [
   { value: "start", label: "Get started", content: <Markdown text={getStarted} /> },
-  { value: "using", label: "Using", content: <Topics pages={[search, brief, runs, tasks, mail, approvals, sharing, transfer, account]} /> },
+  {
+    value: "using",
+    label: "Using",
+    content: <Topics pages={[search, brief, runs, tasks, mail, approvals, sharing, transfer, account]} />,
+  },
   { value: "ideas", label: "Ideas", content: <Ideas /> },
   { value: "reference", label: "Reference", content: <Reference /> },
   { value: "news", label: "News & support", content: <Markdown text={`${support}\n${changelog}`} /> },
@@ -52,7 +56,11 @@ function Topics({ pages }: { pages: string[] }): ReactNode {
         const [heading = "", ...rest] = page.split("\n");
         return (
           <Stack key={heading} gap="s" style={page === opened && { paddingBottom: space.xl }}>
-            <Row title={heading.replace("# ", "")} value={page === opened ? "−" : "+"} onPress={() => setOpened(page === opened ? undefined : page)} />
+            <Row
+              title={heading.replace("# ", "")}
+              value={page === opened ? "−" : "+"}
+              onPress={() => setOpened(page === opened ? undefined : page)}
+            />
             {page === opened && <Markdown text={rest.join("\n")} />}
           </Stack>
         );
@@ -66,7 +74,13 @@ function Reference(): ReactNode {
   return (
     <>
       <Markdown text={privacy} />
-      {server && <Text variant="strong">{server.hostedIn ? `This server's operator says it is hosted in: ${server.hostedIn}` : "This server's operator has not said where it is hosted."}</Text>}
+      {server && (
+        <Text variant="strong">
+          {server.hostedIn
+            ? `This server's operator says it is hosted in: ${server.hostedIn}`
+            : "This server's operator has not said where it is hosted."}
+        </Text>
+      )}
       <Markdown text={limits} />
     </>
   );

@@ -1,12 +1,15 @@
 import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
 import type { ComponentType, ReactNode } from "react";
-import { Button } from "../../ui/Button.tsx";
+import { Button, IconButton } from "../../ui/Button.tsx";
 import { useColumn } from "../../ui/List.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Tabs } from "../../ui/Tabs.tsx";
 import { space } from "../../ui/theme.ts";
 import { Page } from "../frame/Page.tsx";
 import type { ScreenProps } from "../frame/screens.ts";
+import { openPalette } from "../search/open-palette.ts";
+import { SharedWithMe } from "../sharing/SharedWithMe.tsx";
 import { FoldersTab } from "./FoldersTab.tsx";
 import { RecentTab } from "./RecentTab.tsx";
 import { useNewPage } from "./useNewPage.ts";
@@ -20,6 +23,7 @@ interface Tab {
 const tabs: readonly [Tab, ...Tab[]] = [
   { value: "folders", label: "Folders", Content: FoldersTab },
   { value: "recent", label: "Recent", Content: RecentTab },
+  { value: "shared", label: "Shared with me", Content: SharedWithMe },
 ];
 
 export function WikiScreen({ route: { params }, navigation }: ScreenProps<"Wiki">): ReactNode {
@@ -31,7 +35,12 @@ export function WikiScreen({ route: { params }, navigation }: ScreenProps<"Wiki"
     <Page
       title="Wiki"
       fill
-      actions={<Button kind="quiet" icon={Plus} label="New page" onPress={() => newPage(folderId)} />}
+      actions={
+        <>
+          <IconButton label="Search" icon={Search} onPress={openPalette} />
+          <Button kind="quiet" icon={Plus} label="New page" onPress={() => newPage(folderId)} />
+        </>
+      }
     >
       <Stack style={[column, { paddingBottom: space.s }]}>
         <Tabs label="Wiki" options={tabs} value={value} onChange={(tab) => navigation.setParams({ tab })} />

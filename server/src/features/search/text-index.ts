@@ -3,6 +3,8 @@ import { queryTerms, termsOf } from "./terms.ts";
 
 const MOST_QUERY_TERMS = 64;
 const MOST_GUESSED_TERMS = 8;
+// Generous, because a typo also keeps a word from being stemmed.
+const TYPO_SHARE = 0.34;
 
 export interface Indexed {
   id: string;
@@ -39,7 +41,8 @@ export function rank(
     tokenize: () => terms,
     bm25: { k: 1.2, b: 0.75, d: 0 },
     prefix: loosely && ((term) => term.length > 1),
-    fuzzy: loosely && ((term) => (term.length > 4 ? 2 : term.length > 3 ? 1 : false)),
+    fuzzy: loosely && ((term) => term.length > 3 && TYPO_SHARE),
+    maxFuzzy: 3,
     ...(admits && { boostDocument: (id) => Number(admits(id)) }),
   };
   return (
