@@ -1,3 +1,5 @@
+import { oauthClient } from "./oauth.ts";
+
 /** Writes `marker` into every field that a person or an agent can fill. Returns the records' ids. */
 export async function fillWorkspace(server, marker) {
   const owner = await server.signIn(`${marker.toLowerCase()}@example.com`);
@@ -31,6 +33,12 @@ export async function fillWorkspace(server, marker) {
     schedule: { type: "weekly", weekday: 1, time: "07:30" },
     enabled: false,
   });
+
+  const client = await oauthClient(server, {
+    client_name: marker,
+    redirect_uris: [`https://example.com/${marker}`],
+  });
+  await client.connect(owner, { state: marker }, { label: marker });
 
   return {
     owner,

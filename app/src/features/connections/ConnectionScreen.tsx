@@ -2,6 +2,7 @@ import { getBrief } from "@wiki/contract/brief";
 import { type Connection, listConnections, updateConnection } from "@wiki/contract/connections";
 import { listRuns } from "@wiki/contract/runs";
 import type { ReactNode } from "react";
+import { useOnline } from "../../data/network.ts";
 import { useAction, useList, useRead } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { Problem } from "../../ui/Notice.tsx";
@@ -86,10 +87,11 @@ function Access({
   connection: Connection;
 }): ReactNode {
   const form = useTermsForm({ label, level, folderIds, readsMemories: folderIds !== null && readsMemories });
+  const online = useOnline();
   const { isDirty } = form.formState;
   const update = useAction(updateConnection, {
     onSuccess(_, { id: _id, ...saved }) {
-      form.reset(saved);
+      form.reset(saved, { keepDirtyValues: false });
       showToast("Saved. It holds from the agent's next call.");
     },
   });
@@ -102,7 +104,7 @@ function Access({
         <Button
           kind="filled"
           label="Save changes"
-          disabled={!isDirty}
+          disabled={!isDirty || !online}
           busy={update.isPending}
           onPress={submit}
           style={{ alignSelf: "flex-start" }}

@@ -1,7 +1,9 @@
 import { type Connection, createConnection } from "@wiki/contract/connections";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+import { useOnline } from "../../data/network.ts";
 import { useAction } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
+import { Confirm } from "../../ui/Confirm.tsx";
 import { CopyField } from "../../ui/CopyField.tsx";
 import { Problem } from "../../ui/Notice.tsx";
 import { Sheet } from "../../ui/Sheet.tsx";
@@ -20,6 +22,9 @@ export function NewTokenSheet({
   const form = useTermsForm({ label: "" });
   const create = useAction(createConnection);
   const submit = form.handleSubmit((terms) => create.mutate(terms));
+  const online = useOnline();
+  const [discarding, setDiscarding] = useState(false);
+  const { isDirty } = form.formState;
   const made = create.data;
   if (made) {
     const arrival = <Arrival connection={connections.find(({ id }) => id === made.id)} onDone={onClose} />;
@@ -38,11 +43,28 @@ export function NewTokenSheet({
   return (
     <Sheet
       title="New token"
-      onClose={onClose}
-      footer={<Button kind="filled" label="Make token" busy={create.isPending} onPress={submit} />}
+      onClose={isDirty ? () => setDiscarding(true) : onClose}
+      footer={
+        <Button
+          kind="filled"
+          label="Make token"
+          disabled={!online}
+          busy={create.isPending}
+          onPress={submit}
+        />
+      }
     >
       <TermsFields form={form} autoFocus onSubmit={submit} />
       <Problem error={create.error} />
+      {discarding && (
+        <Confirm
+          title="Discard this token?"
+          message="It has not been made yet."
+          verb="Discard"
+          onConfirm={onClose}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -5,12 +5,14 @@ import { limits } from "@wiki/contract/limits";
 import { type ReactNode, useState } from "react";
 import { type UseFormReturn, useController, useForm } from "react-hook-form";
 import type * as z from "zod";
+import { useOnline } from "../../data/network.ts";
+import { Notice } from "../../ui/Notice.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Loaded } from "../../ui/States.tsx";
 import { Choice } from "../../ui/Tabs.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { FormField, TextField } from "../../ui/TextField.tsx";
-import { Checkbox } from "../../ui/Toggle.tsx";
+import { Checkbox, Switch } from "../../ui/Toggle.tsx";
 import { useFolders } from "../folders/useFolders.ts";
 
 type Terms = z.input<typeof ConnectionTerms>;
@@ -20,10 +22,12 @@ const FOLDERS_SHOWN = 8;
 
 export const levelNames = { write: "Read and write", read: "Read only" } as const;
 
+/** When `start` changes, as by another device, the fields that were not touched follow it. */
 export function useTermsForm(start: Terms): TermsForm {
   return useForm({
     resolver: zodResolver(ConnectionTerms),
-    defaultValues: { level: "write", folderIds: null, readsMemories: false, ...start },
+    values: { level: "write", folderIds: null, readsMemories: false, ...start },
+    resetOptions: { keepDirtyValues: true },
   });
 }
 
@@ -37,6 +41,7 @@ export function TermsFields({
   autoFocus?: boolean;
   onSubmit?(): void;
 }): ReactNode {
+  const online = useOnline();
   const level = useController({ control, name: "level" }).field;
   const memories = useController({ control, name: "readsMemories" }).field;
   const { field: folders, fieldState } = useController({ control, name: "folderIds" });
@@ -90,7 +95,7 @@ export function TermsFields({
                 {fieldState.error.message}
               </Text>
             )}
-            <Checkbox
+            <Switch
               label="Kept memories too"
               hint="They may mention anything in your wiki."
               value={Boolean(memories.value)}
@@ -99,6 +104,7 @@ export function TermsFields({
           </>
         )}
       </Stack>
+      {!online && <Notice text="You are offline. Your choices stay here until you are back." />}
     </>
   );
 }

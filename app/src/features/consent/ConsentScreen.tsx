@@ -1,5 +1,6 @@
 import { allowConsent, type Consent, denyConsent, getConsent } from "@wiki/contract/consent";
 import { type ReactNode, useState } from "react";
+import { useOnline } from "../../data/network.ts";
 import { useAction, useRead } from "../../data/queries.ts";
 import { useUser } from "../../data/session.ts";
 import { Button } from "../../ui/Button.tsx";
@@ -50,6 +51,7 @@ function Question({
   onAnswered(outcome: string): void;
 }): ReactNode {
   const form = useTermsForm({ label: consent.clientName, level: consent.level });
+  const online = useOnline();
   const finish =
     (outcome: string) =>
     ({ redirectUrl }: { redirectUrl: string }): Promise<unknown> => {
@@ -68,10 +70,17 @@ function Question({
       <TermsFields form={form} />
       <Problem error={allow.error ?? deny.error} />
       <Stack row gap="s">
-        <Button label="Deny" busy={deny.isPending} onPress={() => deny.mutate({ id })} style={{ flex: 1 }} />
+        <Button
+          label="Deny"
+          disabled={!online}
+          busy={deny.isPending}
+          onPress={() => deny.mutate({ id })}
+          style={{ flex: 1 }}
+        />
         <Button
           label="Allow"
           kind="filled"
+          disabled={!online}
           busy={allow.isPending}
           onPress={form.handleSubmit((terms) => allow.mutate({ id, ...terms }))}
           style={{ flex: 1 }}

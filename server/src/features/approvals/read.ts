@@ -62,5 +62,6 @@ export function toApproval({ askerCanAct: canAct, ...row }: ApprovalRow): Approv
 export async function readApproval(tx: Tx, id: string): Promise<Approval> {
   const byId = selectApprovals(tx).where("id", "=", id);
   const query = tx.actor.kind === "agent" ? byId.where("connectionId", "=", tx.actor.connectionId) : byId;
-  return toApproval(found(await query.executeTakeFirst(), "request"));
+  const hint = tx.actor.kind === "agent" ? "Use an id that request_action gave this connection." : "";
+  return toApproval(found(await query.executeTakeFirst(), "request", hint));
 }

@@ -78,7 +78,7 @@ async function transcript({ agent, page, hidden }) {
     text: [`The harbour is ${SECRET.toLowerCase()}`],
     answers: [[{ comment_id: hidden[2], outcome: "done", reply: "Done" }]],
   };
-  const plain = { id: page, folder: "Open", query: "plan", version: 1, payload: {} };
+  const plain = { id: page, folder: "Open", query: "plan", find: "harbour", payload: {} };
   const call = async (name, input) => {
     const { structuredContent } = await agent.client.callTool({ name, arguments: input });
     const general = JSON.stringify(structuredContent)
@@ -94,7 +94,9 @@ async function transcript({ agent, page, hidden }) {
     (a, b) => (a.name === "rename_folder") - (b.name === "rename_folder"),
   )) {
     const { properties, required = [] } = inputSchema;
-    const flags = Object.keys(properties).filter((key) => properties[key].type === "boolean");
+    const flags = Object.keys(properties).filter(
+      (key) => properties[key].type === "boolean" && key !== "failed",
+    );
     const filled = [...required, ...["find", "add_rule"].filter((key) => key in properties)].map((key) => [
       key,
       plain[key] ?? properties[key].enum?.[0] ?? "plan",
@@ -104,7 +106,15 @@ async function transcript({ agent, page, hidden }) {
       (aims[key] ?? []).map((value) => ({ [key]: value })),
     );
     for (const change of [{}, ...changes]) {
-      const result = await call(name, { ...base, ...("run_id" in properties && { run_id }), ...change });
+      const current = "version" in properties && {
+        version: (await agent.call("fetch", { id: page })).version,
+      };
+      const result = await call(name, {
+        ...base,
+        ...current,
+        ...("run_id" in properties && { run_id }),
+        ...change,
+      });
       if (result.error) continue;
       if (name === "start_run") await call("finish_run", { run_id: result.run_id, summary: "" });
       if (name === "finish_run") ({ run_id } = await agent.call("start_run"));

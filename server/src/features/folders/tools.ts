@@ -20,7 +20,7 @@ export const folderTools: Operation[] = [
     if (isLimitedToFolders(tx) && tree.lineage(id).length === 1) {
       throw new AppError(
         "forbidden",
-        "This connection may rename only folders inside the ones it was given.",
+        "This connection may rename only folders inside the ones it was given. Ask the owner to rename this one.",
       );
     }
     if (name.includes("/")) throw new AppError("invalid", "name: Give the new name alone, not a path.");
