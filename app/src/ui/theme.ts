@@ -7,7 +7,6 @@ export type Space = keyof typeof space;
 
 export const radius = 10;
 export const widths = { reading: 620, column: 720, sidebar: 248, pane: 320 } as const;
-export const motionMs = { press: 100, exit: 180, sheet: 240 } as const;
 
 export const typography = {
   title: { fontFamily: fonts.sansBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },

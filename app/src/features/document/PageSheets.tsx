@@ -1,25 +1,26 @@
-import { type Document, deleteDocument, restoreDocument } from "@wiki/contract/documents";
+import { type Document, refileDocument } from "@wiki/contract/documents";
 import type { Heading } from "@wiki/contract/markdown/outline";
 import History from "lucide-react-native/icons/clock";
+import FolderInput from "lucide-react-native/icons/folder-input";
 import ListTree from "lucide-react-native/icons/list-tree";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import Trash from "lucide-react-native/icons/trash";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
-import { api } from "../../data/api.ts";
 import { useAction } from "../../data/queries.ts";
 import { List } from "../../ui/List.tsx";
 import { Menu, type MenuItem } from "../../ui/Menu.tsx";
 import { Row } from "../../ui/Row.tsx";
 import { Sheet } from "../../ui/Sheet.tsx";
 import { Stack } from "../../ui/Stack.tsx";
-import { showToast } from "../../ui/Toasts.tsx";
 import { space } from "../../ui/theme.ts";
 import { FilesSheet } from "../attachments/FilesSheet.tsx";
+import { MoveSheet } from "../folders/MoveSheet.tsx";
 import { useGo } from "../frame/screens.ts";
 import { ShareSheet } from "../sharing/ShareSheet.tsx";
+import { useTrashPage } from "../wiki/useTrashPage.ts";
 
-export type PageSheet = "menu" | "outline" | "share" | "files" | "comments";
+export type PageSheet = "menu" | "outline" | "share" | "files" | "move" | "comments";
 
 interface PageSheetsProps {
   page: Document;
@@ -33,17 +34,18 @@ export function PageSheets({ page, outline, sheet, onSheet, onHeading }: PageShe
   const go = useGo();
   const { id } = page;
   const close = (): void => onSheet(undefined);
-  const trash = useAction(deleteDocument, {
-    onError: (error) => showToast(error.message),
-    onSuccess() {
-      if (go.canGoBack()) go.goBack();
-      else go.replace("Wiki");
-      showToast("Moved to Trash", {
-        label: "Undo",
-        onPress: () => void api(restoreDocument, { id }).catch((error) => showToast(error.message)),
-      });
-    },
-  });
+  const trash = useTrashPage(() => (go.canGoBack() ? go.goBack() : go.replace("Wiki")));
+  const refile = useAction(refileDocument, { onSuccess: close });
+  if (sheet === "move")
+    return (
+      <MoveSheet
+        name={page.title}
+        parentId={page.folderId}
+        action={refile}
+        onMove={(folderId) => refile.mutate({ id, folderId })}
+        onClose={close}
+      />
+    );
   if (sheet === "share") return <ShareSheet id={id} onClose={close} />;
   if (sheet === "files") return <FilesSheet id={id} onClose={close} />;
   if (sheet === "outline") {
@@ -73,9 +75,10 @@ export function PageSheets({ page, outline, sheet, onSheet, onHeading }: PageShe
   const items: (MenuItem | false)[] = [
     outline.length > 1 && { label: "Outline", icon: ListTree, onPress: () => onSheet("outline") },
     own && page.kind === "page" && { label: "Share", icon: Users, onPress: () => onSheet("share") },
+    own && page.kind === "page" && { label: "Move", icon: FolderInput, onPress: () => onSheet("move") },
     own && { label: "History", icon: History, onPress: () => go.navigate("History", { id }) },
     own && { label: "Images and files", icon: Paperclip, onPress: () => onSheet("files") },
-    own && { label: "Move to Trash", icon: Trash, danger: true, onPress: () => trash.mutate({ id }) },
+    own && { label: "Move to Trash", icon: Trash, danger: true, onPress: () => trash(id) },
   ];
   return <Menu title={page.title} items={items.filter((item) => item !== false)} onClose={close} />;
 }

@@ -2,6 +2,7 @@ import { UNTITLED } from "@wiki/contract/documents";
 import { limits, TOO_LARGE_MESSAGE } from "@wiki/contract/limits";
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import type { Snapshot } from "../../data/drafts/entry.ts";
+import { pickFiles } from "../../data/files";
 import { Button } from "../../ui/Button.tsx";
 import { useColumn } from "../../ui/List.tsx";
 import { Notice } from "../../ui/Notice.tsx";
@@ -11,6 +12,7 @@ import { useShortcut } from "../../ui/shortcuts";
 import { TextField } from "../../ui/TextField.tsx";
 import { Switch } from "../../ui/Toggle.tsx";
 import { space, typography, useColors, useLayout } from "../../ui/theme.ts";
+import { useAttach } from "../attachments/useAttach.ts";
 import { FolderPicker } from "../folders/FolderPicker.tsx";
 import { useGo } from "../frame/screens.ts";
 import { BodyEditor } from "./BodyEditor";
@@ -18,7 +20,7 @@ import type { BodyHandle } from "./body-editor.ts";
 import { EditorToolbar } from "./EditorToolbar.tsx";
 import { FormatBar } from "./FormatBar.tsx";
 import { SaveProblem } from "./SaveProblem.tsx";
-import { withLineEndsOf, withPlainLineEnds } from "./text-edits.ts";
+import { caret, withLineEndsOf, withPlainLineEnds } from "./text-edits.ts";
 import { useWriting } from "./useWriting.ts";
 
 export function Editor({
@@ -55,7 +57,22 @@ export function Editor({
     void page.dispatch(on ? { type: "saveAsked", auto: true } : { type: "held" });
   }
 
-  const formatBar = <FormatBar onCommand={(command) => bodyEditor.current?.run(command)} />;
+  const attach = useAttach({
+    id,
+    isOnServer,
+    save() {
+      page.edit({ title: title || UNTITLED });
+      void page.save();
+    },
+    insert: (insert) =>
+      bodyEditor.current?.run((_, { to }) => ({ from: to, to, insert, select: caret(to + insert.length) })),
+  });
+  const formatBar = (
+    <FormatBar
+      onAttach={() => pickFiles().then(attach)}
+      onCommand={(command) => bodyEditor.current?.run(command)}
+    />
+  );
   return (
     <Stack grow role="main">
       <Stack gap="s" style={[column, { paddingTop: wide ? space.l : space.xs }]}>
@@ -106,6 +123,7 @@ export function Editor({
           setPasteRefused(false);
           page.edit({ body: withLineEndsOf(body, text) });
         }}
+        onFiles={attach}
         onRefusedPaste={() => setPasteRefused(true)}
       />
       {!wide && (

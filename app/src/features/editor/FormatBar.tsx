@@ -5,6 +5,7 @@ import Italic from "lucide-react-native/icons/italic";
 import Link from "lucide-react-native/icons/link";
 import List from "lucide-react-native/icons/list";
 import ListTodo from "lucide-react-native/icons/list-todo";
+import Paperclip from "lucide-react-native/icons/paperclip";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { IconButton } from "../../ui/Button.tsx";
@@ -21,7 +22,13 @@ const formats = [
   { label: "Link to a page", icon: Link, command: wrap("[[", "]]") },
 ];
 
-export function FormatBar({ onCommand }: { onCommand(command: Command): void }): ReactNode {
+export function FormatBar({
+  onCommand,
+  onAttach,
+}: {
+  onCommand(command: Command): void;
+  onAttach(): void;
+}): ReactNode {
   return (
     <ScrollView
       horizontal
@@ -34,6 +41,7 @@ export function FormatBar({ onCommand }: { onCommand(command: Command): void }):
       {formats.map(({ label, icon, command }) => (
         <IconButton key={label} label={label} icon={icon} onPress={() => onCommand(command)} />
       ))}
+      <IconButton label="Attach a file" icon={Paperclip} onPress={onAttach} />
     </ScrollView>
   );
 }

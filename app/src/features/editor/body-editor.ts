@@ -1,4 +1,5 @@
 import type { Ref } from "react";
+import type { PickedFile } from "../../data/files";
 import type { Command } from "./text-edits.ts";
 
 export const BODY_LABEL = "Body";
@@ -18,5 +19,7 @@ export interface BodyEditorProps {
   autoFocus: boolean;
   onChange(value: string): void;
   onRefusedPaste(): void;
+  /** Files were pasted or dropped, which only a browser can do. */
+  onFiles(files: PickedFile[]): void;
   ref: Ref<BodyHandle>;
 }

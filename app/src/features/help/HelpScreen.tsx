@@ -4,11 +4,14 @@ import changelog from "../../../../CHANGELOG.md";
 import account from "../../../../docs/guide/account.md";
 import approvals from "../../../../docs/guide/approvals.md";
 import brief from "../../../../docs/guide/brief-and-memory.md";
+import editing from "../../../../docs/guide/editing.md";
+import folders from "../../../../docs/guide/folders-and-history.md";
 import getStarted from "../../../../docs/guide/get-started.md";
 import transfer from "../../../../docs/guide/import-and-export.md";
 import limits from "../../../../docs/guide/limits.md";
 import mail from "../../../../docs/guide/mail.md";
 import privacy from "../../../../docs/guide/privacy.md";
+import reading from "../../../../docs/guide/reading.md";
 import runs from "../../../../docs/guide/runs.md";
 import search from "../../../../docs/guide/search.md";
 import sharing from "../../../../docs/guide/sharing.md";
@@ -30,7 +33,24 @@ const tabs = [
   {
     value: "using",
     label: "Using",
-    content: <Topics pages={[search, brief, runs, tasks, mail, approvals, sharing, transfer, account]} />,
+    content: (
+      <Topics
+        pages={[
+          reading,
+          editing,
+          folders,
+          search,
+          brief,
+          runs,
+          tasks,
+          mail,
+          approvals,
+          sharing,
+          transfer,
+          account,
+        ]}
+      />
+    ),
   },
   { value: "ideas", label: "Ideas", content: <Ideas /> },
   { value: "reference", label: "Reference", content: <Reference /> },

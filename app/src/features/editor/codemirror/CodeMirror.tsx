@@ -24,6 +24,7 @@ export function CodeMirror({
   autoFocus,
   onChange,
   onRefusedPaste,
+  onFiles,
   ref,
 }: BodyEditorProps): ReactNode {
   const colors = useColors();
@@ -36,7 +37,12 @@ export function CodeMirror({
     shown.current = text;
     onChange(text);
   });
-  const refuses = useEffectEvent((data: DataTransfer | null): boolean => {
+  const intercepts = useEffectEvent((data: DataTransfer | null): boolean => {
+    // Copying from a spreadsheet also brings a picture of the cells, and then the text is what is meant.
+    if (data?.files.length && !(data.getData("text/plain") && data.getData("text/html"))) {
+      onFiles([...data.files]);
+      return true;
+    }
     const refused = data !== null && isRefusedPaste(data.getData("text/plain"), data.getData("text/html"));
     if (refused) onRefusedPaste();
     return refused;
@@ -52,8 +58,8 @@ export function CodeMirror({
         behaviour,
         theme.of(look(colors, gutter)),
         EditorView.domEventHandlers({
-          paste: (event) => refuses(event.clipboardData),
-          drop: (event) => refuses(event.dataTransfer),
+          paste: (event) => intercepts(event.clipboardData),
+          drop: (event) => intercepts(event.dataTransfer),
         }),
         EditorView.updateListener.of(({ docChanged, state, transactions }) => {
           if (docChanged && !transactions.some((change) => change.annotation(fromElsewhere)))

@@ -1,0 +1,132 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+import { hasOutsideData, markdownPages, outsideData } from "../testing/outside-data.ts";
+import { expect, PHONE, test } from "./fixtures.ts";
+
+test.describe("on a phone", () => {
+  test.use(PHONE);
+
+  test("acceptance check 11: a pinch stops at 400%, and the toolbar keeps its size", async ({
+    page,
+    owner,
+  }) => {
+    await page.goto(`/documents/${await owner.writePage("Plan", "Some words to read.")}`);
+    const words = page.getByText("Some words to read.");
+    await expect(words).toHaveCSS("font-size", "18px");
+    const toolbar = await page.getByRole("toolbar").boundingBox();
+    const cdp = await page.context().newCDPSession(page);
+    const fingers = (type, apart) =>
+      cdp.send("Input.dispatchTouchEvent", {
+        type,
+        touchPoints: [
+          { id: 0, x: 180 - apart, y: 450 },
+          { id: 1, x: 180 + apart, y: 450 },
+        ],
+      });
+    await fingers("touchStart", 8);
+    for (let apart = 12; apart <= 172; apart += 4) await fingers("touchMove", apart);
+    await cdp.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+
+    await expect(page.getByText("400%")).toBeVisible();
+    await expect(words).toHaveCSS("font-size", "72px");
+    expect(await page.getByRole("toolbar").boundingBox()).toEqual(toolbar);
+    expect(await page.evaluate(() => visualViewport.scale)).toBe(1);
+  });
+});
+
+test("a double click opens the editor at that very line", async ({ page, owner }) => {
+  const id = await owner.writePage(
+    "Plan",
+    "one\ntwo\n\n- a\n  - nested\n\n| h |\n|---|\n| cell |\n\n```\nx\ncoded\n```",
+  );
+  for (const [text, line] of Object.entries({ two: 2, nested: 5, cell: 9, coded: 13 })) {
+    await page.goto(`/documents/${id}`);
+    await page.getByText(text, { exact: true }).dblclick();
+    await expect(page).toHaveURL(`/documents/${id}/edit?line=${line}`);
+  }
+});
+
+test("links lead on and back, a selection is quoted, and an AI edit is offered for review", async ({
+  page,
+  owner,
+}) => {
+  const target = await owner.writePage("Budget", "Ten thousand");
+  await page.goto(`/documents/${await owner.writePage("Plan", "[[budget|the money]] [[Missing]]")}`);
+  await page.getByRole("link", { name: "Missing" }).click();
+  await expect(page.getByRole("button", { name: "Create it" })).toBeVisible();
+  await page.getByRole("link", { name: "the money" }).click();
+  await expect(page.getByRole("button", { name: "Plan", exact: true })).toBeVisible();
+
+  await page.getByText("Ten thousand").selectText();
+  await page.getByRole("button", { name: "Comment on this" }).click();
+  await page.getByRole("textbox", { name: "New comment" }).fill("Too much");
+  await page.keyboard.press("ControlOrMeta+Enter");
+  await expect(page.getByRole("article")).toContainText("Ten thousand");
+  await page.getByRole("button", { name: "Resolve" }).click();
+  await expect(page.getByRole("button", { name: "Reopen" })).toBeVisible();
+
+  await (await owner.connectAgent()).call("append_to_document", { id: target, text: "Or less" });
+  await page.getByRole("button", { name: "See what changed" }).click();
+  await expect(page).toHaveURL(/history\?from=1&to=2/);
+});
+
+test("an image picked for a new page is attached and shown", async ({ page, owner: _ }) => {
+  const id = crypto.randomUUID();
+  await page.goto(`/documents/${id}/edit?isNew=true`);
+  await page.getByRole("textbox", { name: "Body" }).waitFor();
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    page.getByRole("button", { name: "Attach a file" }).click(),
+  ]);
+  await chooser.setFiles({
+    name: "a (1).svg",
+    mimeType: "image/svg+xml",
+    buffer: Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+  });
+  await expect(page.getByRole("textbox", { name: "Body" })).toContainText("![a (1).svg]");
+  await page.getByRole("button", { name: "Save", exact: true }).click();
+  await expect(page.getByText("Saved", { exact: true })).toBeVisible();
+  await page.goto(`/documents/${id}`);
+  await expect(page.getByRole("img", { name: "a (1).svg" }).first()).toBeVisible();
+});
+
+test("every Markdown example and vault page is drawn with no error and no outside request", async ({
+  page,
+  owner,
+  server,
+}) => {
+  test.skip(!hasOutsideData);
+  test.slow();
+  const problems = [];
+  page.on("pageerror", (error) => problems.push(error.message));
+  page.on(
+    "request",
+    (request) =>
+      request.url().startsWith(server.url) ||
+      request.url().startsWith("data:") ||
+      problems.push(request.url()),
+  );
+  const examples = ["commonmark", "gfm"].flatMap((set) =>
+    JSON.parse(readFileSync(join(outsideData, set, "examples.json"), "utf8")).map(({ markdown }) => markdown),
+  );
+  const sources = [
+    ...examples,
+    ...["vault-foam", "vault-kepano"].flatMap(markdownPages).map(({ text }) => text),
+  ];
+  // Each goes into a quote of its own, which ends whatever it leaves open. The window is tall enough for a whole batch.
+  await page.setViewportSize({ width: 1000, height: 16_000 });
+  while (sources.length > 0) {
+    const batch = sources
+      .splice(0, sources.length > 250 ? 230 : 45)
+      .map((source) => source.replace(/^/gm, "> "));
+    await page.goto(
+      `/documents/${await owner.writePage("Batch", `${batch.join("\n\nNext\n\n")}\n\nThe very end`)}`,
+    );
+    await expect(async () => {
+      await page.mouse.move(600, 400);
+      await page.mouse.wheel(0, 15_000);
+      await expect(page.getByText("The very end")).toBeAttached({ timeout: 300 });
+    }).toPass({ intervals: [50] });
+  }
+  expect(problems).toEqual([]);
+});
