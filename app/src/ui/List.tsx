@@ -1,5 +1,5 @@
 import { LegendList } from "@legendapp/list/react-native";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { View } from "react-native";
 import { type Fetching, Loaded } from "./States.tsx";
 import { type Space, space, useLayout, widths } from "./theme.ts";
@@ -33,6 +33,7 @@ export function List<Item extends { id: string }>({
 }: ListProps<Item>): ReactNode {
   const layout = useLayout();
   const column = useColumn(gutter ?? layout.gutter);
+  const redrawOn = useMemo(() => [extraData, column.maxWidth], [extraData, column.maxWidth]);
   const [refreshing, setRefreshing] = useState(false);
   const refresh = (): void => {
     setRefreshing(true);
@@ -43,7 +44,7 @@ export function List<Item extends { id: string }>({
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom: space.huge }}
       data={query.data ?? []}
-      extraData={extraData}
+      extraData={redrawOn}
       keyExtractor={(item) => item.id}
       estimatedItemSize={itemHeight}
       recycleItems={false}

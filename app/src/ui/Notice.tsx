@@ -28,7 +28,7 @@ export function Notice({
   };
   return (
     <Stack row wrap gap="xs" role={tint === "danger" ? "alert" : undefined} style={surface}>
-      <Text style={{ flexGrow: 1, flexShrink: 1, flexBasis: 180, fontSize: 15, paddingVertical: space.s }}>
+      <Text style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150, fontSize: 15, paddingVertical: space.s }}>
         {text}
       </Text>
       {children}

@@ -1,4 +1,5 @@
-import { Platform, type TextStyle, useColorScheme, useWindowDimensions } from "react-native";
+import { Appearance, Platform, type TextStyle, useWindowDimensions } from "react-native";
+import { create } from "zustand";
 import { fonts } from "./font-files.ts";
 import { dark, light, type Palette } from "./palette.ts";
 
@@ -22,8 +23,12 @@ export const typography = {
   code: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 
+// One subscription for all: on the web, `useColorScheme` misses a change in a component that is re-rendering.
+const useScheme = create(() => ({ isDark: Appearance.getColorScheme() === "dark" }));
+Appearance.addChangeListener(({ colorScheme }) => useScheme.setState({ isDark: colorScheme === "dark" }));
+
 export function useColors(): Palette {
-  return useColorScheme() === "dark" ? dark : light;
+  return useScheme((scheme) => scheme.isDark) ? dark : light;
 }
 
 export interface Layout {

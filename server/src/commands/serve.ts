@@ -29,5 +29,7 @@ async function greet(services: Services): Promise<void> {
     const link = await firstAccountLink(services);
     if (link) log.say(`Make the first account at ${link}`);
   }
+  if (/^http:\/\/(?!localhost|127\.|\[::1\])/.test(publicUrl))
+    log.say("This address is not encrypted. Use it only to try the app on a private network.");
   log.say(`Workspace Wiki is ready at ${publicUrl}`);
 }

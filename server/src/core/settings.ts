@@ -4,6 +4,7 @@ import * as z from "zod";
 import { deriveKey } from "../storage/sealing.ts";
 import { StartError } from "../storage/start-error.ts";
 import { ModelEnvironment, type ModelSettings } from "./model-settings.ts";
+import { isSafePublicUrl } from "./public-url.ts";
 
 const Environment = z
   .object({
@@ -12,6 +13,7 @@ const Environment = z
     PUBLIC_URL: z
       .url({ protocol: /^https?$/, error: "must be an http or https address", abort: true })
       .refine((url) => new URL(url).pathname === "/", "must have no path")
+      .refine(isSafePublicUrl, "must use https, unless it is on this machine or a private network")
       .transform((url) => new URL(url).origin)
       .optional(),
     DATA_DIR: z.string().default(() => envPaths("workspace-wiki", { suffix: "" }).data),

@@ -1,5 +1,6 @@
 import type { LegendListRef } from "@legendapp/list/react-native";
 import type { Document } from "@wiki/contract/documents";
+import { comparable } from "@wiki/contract/fields";
 import { limits } from "@wiki/contract/limits";
 import { type Heading, headings } from "@wiki/contract/markdown/outline";
 import { parseBlocks } from "@wiki/contract/markdown/parser";
@@ -64,7 +65,8 @@ function OpenPage({
     const all = toRows(blocks);
     // Many pages open with their own title, which the header already shows.
     const opening = all.find((row) => row.kind !== "property");
-    const repeatsTitle = opening?.kind === "heading" && opening.level === 1 && opening.text === title;
+    const repeatsTitle =
+      opening?.kind === "heading" && opening.level === 1 && comparable(opening.text) === comparable(title);
     return {
       rows: repeatsTitle ? all.filter((row) => row !== opening) : all,
       outline: headings(blocks),

@@ -95,8 +95,16 @@ export function Reader({
                 <Block row={item} before={rows[index - 1]} />
               </View>
             )}
-            ListHeaderComponent={<View style={[column, { paddingVertical: space.l }]}>{header}</View>}
-            ListFooterComponent={<View style={[column, { paddingVertical: space.huge }]}>{footer}</View>}
+            ListHeaderComponent={
+              <View>
+                <View style={[column, { paddingVertical: space.l }]}>{header}</View>
+              </View>
+            }
+            ListFooterComponent={
+              <View>
+                <View style={[column, { paddingVertical: space.huge }]}>{footer}</View>
+              </View>
+            }
           />
         </View>
       </GestureDetector>

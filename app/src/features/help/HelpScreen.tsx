@@ -4,6 +4,7 @@ import changelog from "../../../../CHANGELOG.md";
 import account from "../../../../docs/guide/account.md";
 import approvals from "../../../../docs/guide/approvals.md";
 import brief from "../../../../docs/guide/brief-and-memory.md";
+import connecting from "../../../../docs/guide/connections.md";
 import editing from "../../../../docs/guide/editing.md";
 import folders from "../../../../docs/guide/folders-and-history.md";
 import getStarted from "../../../../docs/guide/get-started.md";

@@ -143,7 +143,7 @@ function Content({ row }: { row: Row }): ReactNode {
       return (
         <View style={[{ backgroundColor: colors.sidebar, paddingHorizontal: space.l }, top, bottom]}>
           {row.text.split("\n").map((text, offset) => (
-            <Text key={offset} variant="code" style={zoomed(CODE, zoom)}>
+            <Text key={offset} variant="code" selectable={Platform.OS === "web"} style={zoomed(CODE, zoom)}>
               <SourceLine line={row.line + offset} passage={() => text}>
                 {text || "\n"}
               </SourceLine>

@@ -51,7 +51,7 @@ export function Inline({ text, line, style, bold, sans, ...props }: InlineProps)
   });
   const parts = stretches.map((stretch, index) =>
     Array.isArray(stretch) ? (
-      <Text key={index} variant="prose" {...props} style={style}>
+      <Text key={index} variant="prose" selectable={Platform.OS === "web"} {...props} style={style}>
         {stretch.map(({ offset, pieces }) => (
           <SourceLine
             key={offset}
