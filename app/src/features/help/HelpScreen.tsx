@@ -37,6 +37,7 @@ const tabs = [
     content: (
       <Topics
         pages={[
+          connecting,
           reading,
           editing,
           folders,

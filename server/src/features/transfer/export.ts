@@ -15,6 +15,7 @@ const SECRET_COLUMN = /Hash$|^sessionId$/;
 /** Each table of records, with the columns that order it. */
 const RECORD_TABLES = {
   revisions: "document_id, version",
+  run_renames: "run_id, folder_id",
   set_aside_drafts: "id",
   comments: "id",
   brief_versions: "version",

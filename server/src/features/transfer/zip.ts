@@ -1,4 +1,5 @@
 import { posix } from "node:path";
+import { crc32, deflateRawSync } from "node:zlib";
 import { MB } from "@wiki/contract/limits";
 import { type ImportReport, importLimits } from "@wiki/contract/transfer";
 import {
@@ -14,6 +15,8 @@ import type { ExportedFile } from "./export.ts";
 
 configure({ useWebWorkers: false });
 
+const SMALL_BYTES = MB / 8;
+const DEFLATE = 8;
 const SYSTEM_FILE = /(^|\/)(__MACOSX\/|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/i;
 const UNSAFE_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)|\0/i;
 
@@ -40,7 +43,16 @@ export function zipStream(files: AsyncIterable<ExportedFile>): ReadableStream<Ui
     const zip = new ZipWriter(writable, { extendedTimestamp: false });
     for await (const [path, content] of files) {
       if (!content) await zip.add(path, undefined, { directory: true });
-      else
+      else if (content instanceof Uint8Array && content.length < SMALL_BYTES) {
+        // Setting up a compression stream costs more than compressing a page.
+        const packed = {
+          passThrough: true,
+          compressionMethod: DEFLATE,
+          uncompressedSize: content.length,
+          signature: crc32(content),
+        };
+        await zip.add(path, new Uint8ArrayReader(deflateRawSync(content)), packed);
+      } else
         await zip.add(
           path,
           content instanceof Uint8Array ? new Uint8ArrayReader(content) : ReadableStream.from(content),
