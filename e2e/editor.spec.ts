@@ -84,3 +84,50 @@ test("a captive portal signs nobody out", async ({ page, owner, context }) => {
   await context.unrouteAll();
   await expect.poll(stored).toBe("Later");
 });
+
+for (const [choice, kept] of [
+  ["Keep mine", "Mine"],
+  ["Keep theirs", "Theirs"],
+]) {
+  test(`${choice} settles a conflict, and the other side stays in history`, async ({ page, owner }) => {
+    const { id, stored } = await edit(page, owner, "Start");
+    await page.getByRole("switch", { name: "Auto-save" }).click();
+    await bodyOn(page).fill("Mine");
+    await owner.post(`/api/documents/${id}/save`, { version: 1, body: "Theirs" });
+    await page.keyboard.press("Control+s");
+    await page.getByRole("button", { name: choice }).click();
+    await expect(statusOn(page)).toHaveText("Saved");
+    expect(await stored()).toBe(kept);
+    await page.goto(`/documents/${id}/history`);
+    await expect(page.getByText(kept === "Mine" ? "Theirs" : /set aside|not kept/i).first()).toBeVisible();
+  });
+}
+
+test("two tabs both save what was typed offline, and catch up afterwards", async ({
+  page,
+  owner,
+  context,
+}) => {
+  const second = await context.newPage();
+  const pages = [await edit(page, owner, "A"), await edit(second, owner, "B")];
+  await context.setOffline(true);
+  for (const tab of [page, second]) {
+    await bodyOn(tab).fill("Typed offline");
+    await expect(statusOn(tab)).toHaveText("Offline – will retry");
+  }
+  const folder = await owner.post("/api/folders", { name: "Made meanwhile" });
+  await context.setOffline(false);
+  for (const { stored } of pages) await expect.poll(stored).toBe("Typed offline");
+  await expect(statusOn(second)).toHaveText("Saved");
+  await second.getByRole("button", { name: /^Folder:/ }).click();
+  await expect(second.getByText(folder.name)).toBeVisible();
+});
+
+test("text typed into a page that was trashed meanwhile is not lost", async ({ page, owner }) => {
+  const { id, stored } = await edit(page, owner, "Start");
+  await owner.delete(`/api/documents/${id}`);
+  await bodyOn(page).fill("Still mine");
+  await page.getByRole("button", { name: "Restore and save" }).click();
+  await expect(statusOn(page)).toHaveText("Saved");
+  expect(await stored()).toBe("Still mine");
+});

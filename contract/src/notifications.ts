@@ -27,8 +27,8 @@ export type Notification = z.infer<typeof Notification>;
 export const listNotifications = route({
   method: "GET",
   path: "/api/notifications",
-  summary: "Unread notifications, newest first.",
-  input: Paged,
+  summary: "Notifications, newest first: the unread ones, unless `include` is `read`.",
+  input: Paged.extend({ include: z.literal("read").optional() }),
   output: listOf(Notification),
   staleOn: ["notifications"],
 });
@@ -38,5 +38,13 @@ export const markNotificationsRead = route({
   path: "/api/notifications/read",
   summary: "Mark a notification and all before it as read.",
   input: z.object({ upTo: Id }),
+  output: Nothing,
+});
+
+export const clearNotifications = route({
+  method: "DELETE",
+  path: "/api/notifications",
+  summary: "Delete every notification.",
+  input: Nothing,
   output: Nothing,
 });

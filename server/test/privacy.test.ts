@@ -12,6 +12,15 @@ const marker = `Marker${randomUUID().slice(0, 8)}`;
 let ada;
 beforeAll(async () => {
   ada = await fillWorkspace(workspace, marker);
+  const to = (await ada.owner.get("/api/me")).forwardAddress;
+  await httpClient(workspace, workspace.services.inboundSecret).post("/api/inbound-email", {
+    to,
+    from: marker,
+    subject: marker,
+    text: marker,
+  });
+  await ada.owner.post(`/api/documents/${ada.ids[1]}/set-aside`, { title: marker, body: `[[${marker}]]` });
+  await ada.owner.writePage(`Linking ${marker}`, `[[${marker}]]`);
 });
 
 const tables = () =>
@@ -123,7 +132,7 @@ test("every operation admits exactly the actors that it should", async () => {
       return "reader writer";
     if (operation.includes("/api/agent/")) return "writer";
     const forRecipients =
-      /\/api\/(me\b|shared-with-me)|^GET \/api\/documents\/:id(\/attachments\/:name)?$|:id\/comments$/;
+      /\/api\/(me\b|shared-with-me)|^GET \/api\/documents\/:id(\/attachments\/:name)?$|:id\/comments$|^DELETE \/api\/comments/;
     return forRecipients.test(operation) ? "guest owner" : "owner";
   };
   expect(lines).toEqual(lines.map(({ operation }) => ({ operation, admitted: expected(operation) })));

@@ -1,4 +1,5 @@
 import { getMe } from "@wiki/contract/account";
+import Bell from "lucide-react-native/icons/bell";
 import Cpu from "lucide-react-native/icons/cpu";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Lock from "lucide-react-native/icons/lock";
@@ -13,6 +14,7 @@ import { Section } from "../../ui/Section.tsx";
 import { SingleKeysSwitch } from "../../ui/Toggle.tsx";
 import { Page } from "../frame/Page.tsx";
 import { useGo } from "../frame/screens.ts";
+import { NotificationsSheet } from "../notifications/NotificationsSheet.tsx";
 import { DeleteAccountSheet } from "./DeleteAccountSheet.tsx";
 import { Devices } from "./Devices.tsx";
 import { ExportRow } from "./ExportRow.tsx";
@@ -24,7 +26,7 @@ export function AccountScreen(): ReactNode {
   const go = useGo();
   const remembered = useUser();
   const user = useRead(getMe, {}).data ?? remembered;
-  const [sheet, setSheet] = useState<"password" | "import" | "delete">();
+  const [sheet, setSheet] = useState<"password" | "import" | "notifications" | "delete">();
   const close = (): void => setSheet(undefined);
   return (
     <Page title="Account">
@@ -57,6 +59,7 @@ export function AccountScreen(): ReactNode {
           />
         )}
         {!user.guest && <ExportRow />}
+        {!user.guest && <Row icon={Bell} title="Notifications" onPress={() => setSheet("notifications")} />}
         <Row
           icon={Lock}
           title="Privacy"
@@ -67,6 +70,7 @@ export function AccountScreen(): ReactNode {
       </Section>
       {sheet === "password" && <PasswordSheet onClose={close} />}
       {sheet === "import" && <ImportSheet onClose={close} />}
+      {sheet === "notifications" && <NotificationsSheet onClose={close} />}
       {sheet === "delete" && <DeleteAccountSheet onClose={close} />}
     </Page>
   );

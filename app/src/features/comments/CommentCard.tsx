@@ -91,6 +91,15 @@ export function CommentCard({ comment, page }: { comment: Comment; page: Documen
           )}
         </Stack>
       )}
+      {page.shared && isMine && (
+        <Button
+          kind="quiet"
+          danger
+          label="Delete"
+          onPress={() => setDeleting(true)}
+          style={{ alignSelf: "flex-start" }}
+        />
+      )}
       {deleting && (
         <Confirm
           title="Delete this comment?"

@@ -16,7 +16,7 @@ import { newestFirst } from "../../core/paging.ts";
 import type { Tx } from "../../core/transaction.ts";
 import type { Tables } from "../../storage/tables/index.ts";
 import { requireDocument } from "../documents/read.ts";
-import { findShare, selectSharedComments } from "../shares/recipient-view.ts";
+import { findShare, selectSharedComments, withdrawComment } from "../shares/recipient-view.ts";
 import { selectComments } from "./read.ts";
 
 const OPEN = { state: "open", heldByRunId: null, handledByRunId: null, outcome: null, reply: null } as const;
@@ -74,7 +74,8 @@ export const comments: Feature = {
 
     operation(sendCommentToAi, "owner", (tx, { id }) => change(tx, id, { ...OPEN, instructedAt: tx.now })),
 
-    operation(deleteComment, "owner", async (tx, { id }) => {
+    operation(deleteComment, "person", async (tx, { id }) => {
+      if (await withdrawComment(tx, id)) return {};
       tx.hint("comments", (await load(tx, id)).documentId);
       await tx.db.deleteFrom("comments").where("ownerId", "=", tx.userId).where("id", "=", id).execute();
       return {};

@@ -1,4 +1,4 @@
-import { listNotifications, markNotificationsRead } from "@wiki/contract/notifications";
+import { clearNotifications, listNotifications, markNotificationsRead } from "@wiki/contract/notifications";
 import { sql } from "kysely";
 import type { Feature } from "../../core/feature.ts";
 import { operation } from "../../core/operation.ts";
@@ -7,17 +7,23 @@ import { pruneNotifications } from "./privileged.ts";
 
 export const notifications: Feature = {
   operations: [
-    operation(listNotifications, "owner", async (tx, { cursor }) => {
-      const unread = tx.db
+    operation(listNotifications, "owner", async (tx, { cursor, include }) => {
+      const wanted = tx.db
         .selectFrom("notifications")
         .select(["id", "event", "payload", "createdAt"])
         .where("ownerId", "=", tx.userId)
-        .where("readAt", "is", null);
-      const { items, nextCursor } = await newestFirst(unread, "notifications.createdAt", cursor);
+        .$if(!include, (query) => query.where("readAt", "is", null));
+      const { items, nextCursor } = await newestFirst(wanted, "notifications.createdAt", cursor);
       return {
         items: items.map(({ payload, ...notification }) => ({ ...notification, ...payload })),
         nextCursor,
       };
+    }),
+
+    operation(clearNotifications, "owner", async (tx) => {
+      await tx.db.deleteFrom("notifications").where("ownerId", "=", tx.userId).execute();
+      tx.hint("notifications");
+      return {};
     }),
 
     operation(markNotificationsRead, "owner", async (tx, { upTo }) => {

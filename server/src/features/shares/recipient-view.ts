@@ -51,3 +51,9 @@ export function selectSharedComments(
     )
     .where("documentId", "=", documentId);
 }
+
+/** Deletes a recipient's own comment on somebody else's page. */
+export async function withdrawComment(tx: Tx, id: string): Promise<boolean> {
+  const { rows } = await sql<{ done: true | null }>`select withdraw_comment(${id}) as done`.execute(tx.db);
+  return Boolean(rows[0]?.done);
+}

@@ -65,6 +65,8 @@ test("a recipient's comment instructs only after Send to AI, and they never see 
   expect((await bo.get(`${path}/comments`)).items).toMatchObject([
     { body: "Shorter, please", reply: null, handledByRunId: null },
   ]);
+  await bo.delete(`/api/comments/${(await bo.post(`${path}/comments`, { body: "Oops" })).id}`);
+  expect((await bo.get(`${path}/comments`)).items).toHaveLength(1);
   await bo.delete("/api/me", { confirm: "DELETE" });
   expect([
     (await ada.get(`${path}/comments`)).items.length,

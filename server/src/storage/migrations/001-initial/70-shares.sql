@@ -71,8 +71,15 @@ begin atomic
   where recipient_id = acting_user() and document_id = page returning true;
 end;
 
-revoke execute on function shared_key, hide_shared_page from public;
-grant execute on function shared_key, hide_shared_page to wiki_person;
+create function withdraw_comment(comment uuid) returns boolean language sql security definer
+begin atomic
+  delete from comments
+  where id = comment and author_id = acting_user() and owner_id in (select owner_id from shared_pages)
+  returning true;
+end;
+
+revoke execute on function shared_key, hide_shared_page, withdraw_comment from public;
+grant execute on function shared_key, hide_shared_page, withdraw_comment to wiki_person;
 
 -- Triggers do the rest, so that no way of writing a page, a comment or a share can forget its recipients.
 
