@@ -57,15 +57,14 @@ export const noteVisit = route({
 export const listWaitingComments = route({
   method: "GET",
   path: "/api/comments",
-  summary: "Open comments, and those that a task's run left unanswered in the last two weeks.",
-  input: Paged,
+  summary: "Open comments, or those that a task's run left unanswered in the last two weeks.",
+  input: Paged.extend({ kind: z.enum(["open", "unanswered"]).default("open") }),
   output: listOf(
     z.object({
       id: Id,
       documentId: Id,
       title: z.string(),
       body: z.string(),
-      unanswered: z.boolean(),
       createdAt: Timestamp,
     }),
   ),

@@ -18,6 +18,8 @@ export const Run = z.object({
   logDocumentId: Id.nullable(),
   summary: z.string().nullable(),
   error: z.string().nullable(),
+  /** When the owner was told that no agent has claimed it. */
+  unclaimedAt: Timestamp.nullable(),
   undoneAt: Timestamp.nullable(),
   /** A task's failed run can be retried once. */
   canRetry: z.boolean(),

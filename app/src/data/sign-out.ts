@@ -1,4 +1,3 @@
-import { draftsPrefix } from "./drafts/store.ts";
 import { signOut, useSession } from "./session.ts";
 import { storedKeys } from "./storage";
 import { removeAll } from "./stored-cache.ts";
@@ -7,6 +6,5 @@ import { removeAll } from "./stored-cache.ts";
 export async function signOutAndClearDevice(): Promise<void> {
   const { user } = useSession.getState();
   await signOut();
-  // The cache goes with every sign-out: see DataProvider.
-  if (user) await removeAll(await storedKeys(draftsPrefix(user.id)));
+  if (user) await removeAll(await storedKeys(`${user.id}/`));
 }

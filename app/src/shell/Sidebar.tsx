@@ -2,6 +2,7 @@ import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useUser } from "../data/session.ts";
+import { PendingCount } from "../features/dashboard/PendingCount.tsx";
 import { avatarPlaces, guestPlaces, type Place, placeIcons } from "../features/frame/places.ts";
 import { openPalette } from "../features/search/open-palette.ts";
 import { Icon } from "../ui/Icon.tsx";
@@ -26,9 +27,10 @@ export function Sidebar({ current, onOpen }: { current: Place; onOpen(place: Pla
         >
           <Stack row gap="m">
             <Icon glyph={placeIcons[place]} tone={place === current ? "action" : "secondary"} size={18} />
-            <Text variant={place === current ? "strong" : "row"} style={{ fontSize: 15 }}>
+            <Text variant={place === current ? "strong" : "row"} style={{ fontSize: 15, flex: 1 }}>
               {place}
             </Text>
+            <PendingCount place={place} />
           </Stack>
         </Touchable>
       ));

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { PgBoss } from "pg-boss";
 import type { JobData, JobQueue } from "../core/jobs.ts";
 import type { Services } from "../core/services.ts";
@@ -6,6 +7,7 @@ import { withClient } from "../storage/pool.ts";
 
 const KEEP_JOBS_SECONDS = 60 * 60;
 const JOBS_AT_ONCE = 4;
+const START_TRIES = 5;
 
 /** pg-boss on the server's own database. It deals each job, and each turn of a chore, to one server. */
 export class Jobs implements JobQueue {
@@ -32,7 +34,7 @@ export class Jobs implements JobQueue {
     );
   }
 
-  async #open(services: Services, withChores: boolean): Promise<PgBoss> {
+  async #open(services: Services, withChores: boolean, triesLeft = START_TRIES): Promise<PgBoss> {
     const { PgBoss } = await import("pg-boss");
     const { pool, kind } = services.database.engine;
     const boss = new PgBoss({
@@ -47,8 +49,20 @@ export class Jobs implements JobQueue {
       },
     });
     boss.on("error", (error) => services.log.failure("jobs_failed", error));
-    await boss.start();
+    try {
+      await boss.start();
+      await this.#register(boss, services, withChores);
+      return boss;
+    } catch (error) {
+      // Servers that start at the same moment can collide while making pg-boss's tables.
+      await boss.stop({ close: false, graceful: false });
+      if (triesLeft <= 1) throw error;
+      await sleep(500);
+      return this.#open(services, withChores, triesLeft - 1);
+    }
+  }
 
+  async #register(boss: PgBoss, services: Services, withChores: boolean): Promise<void> {
     const queue = { retryLimit: 0, deleteAfterSeconds: KEEP_JOBS_SECONDS };
     // A failure is logged here and not handed to pg-boss, which would store its message unsealed.
     const logFailure = (job: string) => (error: unknown) =>
@@ -65,6 +79,5 @@ export class Jobs implements JobQueue {
       await boss.schedule(name, cron);
       await boss.work(name, { pollingIntervalSeconds: 10 }, () => run(services).catch(logFailure(name)));
     }
-    return boss;
   }
 }

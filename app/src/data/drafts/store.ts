@@ -15,7 +15,7 @@ const NO_DRAFTS: Drafts = { loaded: false, entries: {}, unstored: [] };
 /** This tab's copy of the signed-in account's save queue. */
 export const useDrafts = create<Drafts>(() => NO_DRAFTS);
 
-export function draftsPrefix(userId: string): string {
+function draftsPrefix(userId: string): string {
   return `${userId}/drafts/`;
 }
 

@@ -16,7 +16,7 @@ import { RunRow } from "../runs/RunRow.tsx";
 const MOST_SHOWN = 5;
 const FAILURES_SHOWN_FOR_MS = 7 * 24 * 60 * 60_000;
 
-/** Failed and waiting runs, and what agents did since the last visit. */
+/** Failed runs, and what agents did since the last visit. */
 export function Activity(): ReactNode {
   const go = useGo();
   const visit = useQuery({
@@ -30,7 +30,7 @@ export function Activity(): ReactNode {
   const failed = (useList(listRuns, { status: "failed" }).data ?? []).filter(
     (run) => isNew(run) || (run.canRetry && Date.now() - Date.parse(run.startedAt) < FAILURES_SHOWN_FOR_MS),
   );
-  const recent = runs.filter((run) => run.status === "queued" || (run.status !== "failed" && isNew(run)));
+  const recent = runs.filter((run) => run.status !== "failed" && run.status !== "queued" && isNew(run));
   const pages = (useList(listDocuments, {}).data ?? []).filter(
     ({ kind, unseenAgentEdit }) => kind === "page" && unseenAgentEdit,
   );

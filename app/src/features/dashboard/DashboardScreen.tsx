@@ -1,7 +1,7 @@
-import { type Dashboard, dismissNotice, getDashboard, type NoticeKey } from "@wiki/contract/dashboard";
+import { type Dashboard, dismissNotice, getDashboard } from "@wiki/contract/dashboard";
 import MessageSquare from "lucide-react-native/icons/message-square";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useAction, useRead } from "../../data/queries.ts";
 import { Button, IconButton } from "../../ui/Button.tsx";
 import { CopyField } from "../../ui/CopyField.tsx";
@@ -13,45 +13,36 @@ import { Loaded } from "../../ui/States.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
 import { formatMoment } from "../../ui/time.ts";
 import { Page } from "../frame/Page.tsx";
-import { type Place, placeIcons } from "../frame/places.ts";
+import { placeIcons } from "../frame/places.ts";
 import { useGo } from "../frame/screens.ts";
 import { NotificationsOffer } from "../notifications/NotificationsOffer.tsx";
 import { HeldPages } from "../sharing/Release.tsx";
 import { Activity } from "./Activity.tsx";
+import { queueKeys, queues } from "./queues.ts";
+import { UnclaimedTasks } from "./UnclaimedTasks.tsx";
 import { OpenComments, UnansweredComments } from "./WaitingComments.tsx";
 
-const queues: Record<NoticeKey, { title: string; one: string; many: string; place: Place }> = {
-  pendingApprovals: {
-    title: "Approvals",
-    one: "An action waits for your approval.",
-    many: "actions wait for your approval.",
-    place: "Approvals",
-  },
-  pendingMemories: {
-    title: "Pending memories",
-    one: "A memory awaits review.",
-    many: "memories await review.",
-    place: "Memory",
-  },
-  pendingSuggestions: {
-    title: "Brief suggestions",
-    one: "Your AI suggests a change to your brief.",
-    many: "changes to your brief are suggested.",
-    place: "Instructions",
-  },
-};
+/** No hint tells that six hours have passed since a notice was dismissed. */
+const LOOK_AGAIN_MS = 5 * 60_000;
 
 export function DashboardScreen(): ReactNode {
   const go = useGo();
+  const query = useRead(getDashboard, {});
+  const { refetch } = query;
+  useEffect(() => {
+    const timer = setInterval(() => refetch(), LOOK_AGAIN_MS);
+    return () => clearInterval(timer);
+  }, [refetch]);
   return (
     <Page title="Dashboard">
-      <Loaded query={useRead(getDashboard, {})}>
+      <Loaded query={query}>
         {(dashboard) => (
           <>
             <GetStarted dashboard={dashboard} />
             <Waiting dashboard={dashboard} />
             <UnansweredComments />
             <HeldPages />
+            <UnclaimedTasks />
             <Activity />
             <Section title="Shortcuts">
               <Stack row wrap gap="s">
@@ -128,7 +119,7 @@ function Waiting({ dashboard }: { dashboard: Dashboard }): ReactNode {
         </Notice>
       ))}
       <Stack>
-        {(Object.keys(queues) as NoticeKey[]).map((key) => (
+        {queueKeys.map((key) => (
           <Row
             key={key}
             icon={placeIcons[queues[key].place]}

@@ -1,6 +1,7 @@
 import { reopenComment } from "@wiki/contract/comments";
 import { listWaitingComments } from "@wiki/contract/dashboard";
 import type { ReactNode } from "react";
+import { useOnline } from "../../data/network.ts";
 import { useAction, useList } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { Problem } from "../../ui/Notice.tsx";
@@ -13,8 +14,7 @@ import { useGo } from "../frame/screens.ts";
 
 export function OpenComments(): ReactNode {
   const go = useGo();
-  const { data, hasMore, loadMore } = useList(listWaitingComments, {});
-  const open = data?.filter(({ unanswered }) => !unanswered);
+  const { data: open, hasMore, loadMore } = useList(listWaitingComments, { kind: "open" });
   return (
     <Stack style={{ paddingLeft: space.xxl }}>
       {open?.length === 0 && <Text tone="secondary">Comment on a page to tell the next run what to do.</Text>}
@@ -34,7 +34,8 @@ export function OpenComments(): ReactNode {
 export function UnansweredComments(): ReactNode {
   const go = useGo();
   const reopen = useAction(reopenComment);
-  const comments = useList(listWaitingComments, {}).data?.filter(({ unanswered }) => unanswered);
+  const online = useOnline();
+  const { data: comments, hasMore, loadMore } = useList(listWaitingComments, { kind: "unanswered" });
   if (!comments?.length) return null;
   return (
     <Section title="Comments that a run did not answer">
@@ -45,9 +46,12 @@ export function UnansweredComments(): ReactNode {
           title={body}
           detail={title}
           onPress={() => go.navigate("Document", { id: documentId, commentId: id })}
-          trailing={<Button kind="quiet" label="Reopen" onPress={() => reopen.mutate({ id })} />}
+          trailing={
+            <Button kind="quiet" label="Reopen" disabled={!online} onPress={() => reopen.mutate({ id })} />
+          }
         />
       ))}
+      {hasMore && <Button kind="quiet" label="Show more" onPress={loadMore} />}
     </Section>
   );
 }

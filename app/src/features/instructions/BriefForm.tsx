@@ -4,13 +4,11 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useOnline } from "../../data/network.ts";
 import { useAction } from "../../data/queries.ts";
-import { useUser } from "../../data/session.ts";
 import { Button, IconButton } from "../../ui/Button.tsx";
-import { Diff } from "../../ui/Diff.tsx";
-import { Notice, Problem } from "../../ui/Notice.tsx";
+import { Problem } from "../../ui/Notice.tsx";
 import { Section } from "../../ui/Section.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { useShortcut } from "../../ui/shortcuts";
@@ -18,33 +16,34 @@ import { Text } from "../../ui/Text.tsx";
 import { TextField } from "../../ui/TextField.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
 import { useLayout } from "../../ui/theme.ts";
-import { briefLines, useBriefDrafts } from "./draft.ts";
+import { BriefConflict } from "./BriefConflict.tsx";
+import { briefLines, rebaseBriefDraft, setBriefDraft, useBriefDraft } from "./draft.ts";
 import { starterBriefs } from "./starters.ts";
 
-export function BriefForm({ saved }: { saved: Brief }): ReactNode {
+export function BriefForm({ saved, onConflict }: { saved: Brief; onConflict(): unknown }): ReactNode {
   const online = useOnline();
   const { wide } = useLayout();
-  const userId = useUser().id;
-  const draft = useBriefDrafts((drafts) => drafts[userId]);
+  const draft = useBriefDraft();
   const { name, rules, behaviour } = draft?.content ?? saved;
   const base = draft?.base ?? saved;
-  const change = (part: Partial<BriefContent>, from = base): void =>
-    useBriefDrafts.setState({ [userId]: { base: from, content: { name, rules, behaviour, ...part } } });
-  const dropDraft = (): void => useBriefDrafts.setState({ [userId]: undefined });
+  const change = (part: Partial<BriefContent>): void =>
+    setBriefDraft({ base, content: { name, rules, behaviour, ...part } });
   const save = useAction(saveBrief, {
     onSuccess(stored) {
-      // What was typed while the save was under way stays as a draft on top of it.
-      const typed = useBriefDrafts.getState()[userId]?.content ?? stored;
-      useBriefDrafts.setState({ [userId]: { base: stored, content: typed } });
+      rebaseBriefDraft(stored);
       showToast("Brief saved");
     },
+    // The socket may be down, so a refusal is sometimes the first news of the other version.
+    onError: (error) => error.code === "conflict" && onConflict(),
   });
 
   const content = { name, rules: rules.filter((rule) => rule.trim() !== ""), behaviour };
   const isChanged = briefLines(content) !== briefLines(base);
-  const overtaken = saved.version > base.version;
+  const overtaken = saved.version > base.version && !save.isPending;
   // An untouched form follows the brief when it changes elsewhere.
-  if (draft && overtaken && !isChanged) queueMicrotask(dropDraft);
+  useEffect(() => {
+    if (overtaken && !isChanged) setBriefDraft(null);
+  }, [overtaken, isChanged]);
   const errorOf = (
     schema: { safeParse(value: string): { error?: { issues: { message: string }[] } } },
     value: string,
@@ -67,6 +66,7 @@ export function BriefForm({ saved }: { saved: Brief }): ReactNode {
       ],
     });
 
+  if (draft === undefined) return null;
   return (
     <Stack gap="xl">
       {briefLines(content) === "" && (
@@ -142,19 +142,8 @@ export function BriefForm({ saved }: { saved: Brief }): ReactNode {
         onChangeText={(text) => change({ behaviour: text })}
         onSubmit={submit}
       />
-      {overtaken && isChanged && (
-        <Stack gap="s">
-          <Notice
-            tint="action"
-            text="The brief was changed elsewhere while you edited. This is what changed there."
-          >
-            <Button kind="quiet" label="Keep mine" onPress={() => change({}, saved)} />
-            <Button kind="quiet" label="Keep theirs" onPress={dropDraft} />
-          </Notice>
-          <Diff before={briefLines(base)} after={briefLines(saved)} />
-        </Stack>
-      )}
-      <Problem error={overtaken ? null : save.error} />
+      {overtaken && isChanged && <BriefConflict base={base} mine={content} theirs={saved} />}
+      <Problem error={save.error?.code === "conflict" ? null : save.error} />
       <Stack row wrap gap="m">
         <Button kind="filled" label="Save" disabled={!canSave} busy={save.isPending} onPress={submit} />
         <Text variant="detail" tone="secondary">

@@ -19,6 +19,7 @@ const tabs = [
 
 export function InstructionsScreen({ route, navigation }: ScreenProps<"Instructions">): ReactNode {
   const tab = route.params?.tab === "history" ? "history" : "brief";
+  const query = useRead(getBrief, {});
   return (
     <Page title="Instructions">
       <Tabs
@@ -27,12 +28,12 @@ export function InstructionsScreen({ route, navigation }: ScreenProps<"Instructi
         value={tab}
         onChange={(value) => navigation.setParams({ tab: value })}
       />
-      <Loaded query={useRead(getBrief, {})}>
+      <Loaded query={query}>
         {(brief) =>
           tab === "brief" ? (
             <>
               <Suggestions brief={brief} />
-              <BriefForm saved={brief} />
+              <BriefForm saved={brief} onConflict={query.refetch} />
             </>
           ) : (
             <>

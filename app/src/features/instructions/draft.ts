@@ -1,10 +1,47 @@
 import type { Brief, BriefContent } from "@wiki/contract/brief";
+import { useEffect } from "react";
 import { create } from "zustand";
+import { useSession } from "../../data/session.ts";
+import { readStored, updateStored } from "../../data/storage";
 
-/** Unsaved edits and the version they began from. They outlive leaving the screen, and a refetch never replaces them. */
-export const useBriefDrafts = create<Record<string, { base: Brief; content: BriefContent } | undefined>>(
-  () => ({}),
-);
+interface BriefDraft {
+  /** The version that the edits began from. */
+  base: Brief;
+  content: BriefContent;
+}
+
+/** Unsaved edits. A refetch never replaces them. Undefined until the device has been read. */
+const useDraftStore = create<{ draft?: BriefDraft | null }>(() => ({}));
+
+useSession.subscribe(({ user }, before) => {
+  if (user?.id !== before.user?.id) useDraftStore.setState({ draft: undefined });
+});
+
+const storageKey = (): string => `${useSession.getState().user?.id}/brief-draft`;
+
+export function useBriefDraft(): BriefDraft | null | undefined {
+  useEffect(() => {
+    void readStored<BriefDraft>(storageKey())
+      .catch(() => undefined)
+      .then((stored) =>
+        useDraftStore.setState(({ draft }) => ({ draft: draft === undefined ? (stored ?? null) : draft })),
+      );
+  }, []);
+  return useDraftStore(({ draft }) => draft);
+}
+
+/** Also keeps it on the device, so that it outlives a reload. */
+export function setBriefDraft(draft: BriefDraft | null): void {
+  useDraftStore.setState({ draft });
+  updateStored(storageKey(), () => draft ?? undefined).catch((error) =>
+    console.warn("The brief's draft was not stored.", error),
+  );
+}
+
+/** What was typed while a save was under way stays as a draft on top of it. */
+export function rebaseBriefDraft(saved: Brief): void {
+  setBriefDraft({ base: saved, content: useDraftStore.getState().draft?.content ?? saved });
+}
 
 /** The owner's own words, for showing what changed between two briefs. */
 export function briefLines({ name, rules, behaviour }: BriefContent): string {

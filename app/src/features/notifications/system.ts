@@ -2,8 +2,10 @@ import type { Notification } from "@wiki/contract/notifications";
 import { registerTaskAsync } from "expo-background-task";
 import * as Notifications from "expo-notifications";
 import { defineTask } from "expo-task-manager";
+import { Platform } from "react-native";
 
 const TASK = "fetch-notifications";
+const CHANNEL = "events";
 
 export type Permission = "granted" | "denied" | "undetermined";
 
@@ -12,6 +14,12 @@ export async function permission(): Promise<Permission> {
 }
 
 export async function askPermission(): Promise<Permission> {
+  // Android 13 and later ask only once the app has a channel.
+  if (Platform.OS === "android")
+    await Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: "Runs and reviews",
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
   return (await Notifications.requestPermissionsAsync()).status;
 }
 
@@ -19,7 +27,7 @@ export async function show({ id, title, body, data }: Notification): Promise<voi
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data },
-    trigger: null,
+    trigger: Platform.OS === "android" ? { channelId: CHANNEL } : null,
   });
 }
 

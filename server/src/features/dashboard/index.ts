@@ -60,24 +60,20 @@ export const dashboard: Feature = {
       return { previousVisitAt: rows[0]?.previousVisitAt ?? null };
     }),
 
-    operation(listWaitingComments, "owner", (tx, { cursor }) => {
-      const unanswered = sql<boolean>`(comments.outcome is not distinct from 'unanswered')`;
+    operation(listWaitingComments, "owner", (tx, { kind, cursor }) => {
       const recently = sql<boolean>`exists (select from runs where runs.owner_id = comments.owner_id
         and runs.id = comments.handled_by_run_id and runs.ended_at > ${shifted(tx.now, -UNANSWERED_SHOWN_FOR)})`;
       const comments = tx.db
         .selectFrom("comments")
         .innerJoin("documents", "documents.id", "comments.documentId")
-        .select([
-          "comments.id",
-          "documentId",
-          "documents.title",
-          "comments.body",
-          "comments.createdAt",
-          unanswered.as("unanswered"),
-        ])
+        .select(["comments.id", "documentId", "documents.title", "comments.body", "comments.createdAt"])
         .where("comments.ownerId", "=", tx.userId)
         .where(reachableDocuments(tx))
-        .where(sql<boolean>`(comments.state = 'open' or comments.outcome = 'unanswered' and ${recently})`);
+        .where(
+          kind === "open"
+            ? sql<boolean>`comments.state = 'open'`
+            : sql<boolean>`comments.outcome = 'unanswered' and ${recently}`,
+        );
       return newestFirst(comments, "comments.createdAt", cursor);
     }),
   ],

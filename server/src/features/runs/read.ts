@@ -9,7 +9,15 @@ export function selectRuns(tx: Tx): SelectQueryBuilder<Tables, "runs", Run> {
   return tx.db
     .selectFrom("runs")
     .select(["id", "taskId", "connectionId", "label", "status", "startedAt", "endedAt"])
-    .select(["logDocumentId", "summary", "error", "undoneAt", "usage", canRetry.as("canRetry")])
+    .select([
+      "logDocumentId",
+      "summary",
+      "error",
+      "unclaimedAt",
+      "undoneAt",
+      "usage",
+      canRetry.as("canRetry"),
+    ])
     .where("ownerId", "=", tx.userId);
 }
 
