@@ -99,7 +99,7 @@ for (const [choice, kept] of [
     await expect(statusOn(page)).toHaveText("Saved");
     expect(await stored()).toBe(kept);
     await page.goto(`/documents/${id}/history`);
-    await expect(page.getByText(kept === "Mine" ? "Theirs" : /set aside|not kept/i).first()).toBeVisible();
+    await expect(page.getByText(kept === "Mine" ? "Theirs" : "Draft set aside").first()).toBeVisible();
   });
 }
 

@@ -1,6 +1,6 @@
 import X from "lucide-react-native/icons/x";
 import { createContext, type ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, Pressable, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./Button.tsx";
 import { Stack } from "./Stack.tsx";
@@ -35,7 +35,13 @@ export function Sheet({ title, onClose, children, footer, fill, width = 520 }: S
         paddingBottom: insets.bottom,
       };
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent // On the web a modal ignores Escape and traps no focus until its animation has ended.
+      animationType={Platform.OS === "web" ? "none" : "fade"}
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView
         behavior="padding"
         style={{
