@@ -14,6 +14,23 @@ const steps: Record<string, () => Promise<string>> = {
     return run("vitest", ["run"]);
   },
   app: () => run("jest", [], { cwd: app }),
+  // Catches imports that only the web accepts. It needs no native SDK.
+  phones: () =>
+    run(
+      "expo",
+      [
+        "export",
+        "-p",
+        "ios",
+        "-p",
+        "android",
+        "--no-bytecode",
+        "--no-minify",
+        "--output-dir",
+        ".cache/phones",
+      ],
+      { cwd: app },
+    ),
   browser: async () => {
     await buildWeb();
     return run("playwright", ["test"], { env: { CHROMIUM_PATH: await ensureChromium() } });

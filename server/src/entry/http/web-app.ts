@@ -5,6 +5,10 @@ import type { Hono } from "hono";
 const WEB_BUILD = join(import.meta.dirname, "../../../../app/dist");
 const HASHED_FILE = /^\/(_expo|assets)\//;
 const NOT_A_SCREEN = /^\/(api|mcp|_expo|assets|\.well-known)(\/|$)/;
+// react-native-web writes inline styles, and a remote image loads once it is tapped.
+const POLICY =
+  "default-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' data: blob: https: http:; " +
+  "object-src 'none'; base-uri 'none'; form-action 'self'";
 
 /** Serves the web build. Every screen's URL gets the same page. */
 export function mountWebApp(app: Hono): void {
@@ -14,6 +18,9 @@ export function mountWebApp(app: Hono): void {
     "*",
     async (c, next) => {
       await next();
+      c.header("Content-Security-Policy", POLICY, { append: true });
+      c.header("Referrer-Policy", "no-referrer");
+      c.header("X-Content-Type-Options", "nosniff");
       if (c.res.ok)
         c.header("Cache-Control", HASHED_FILE.test(c.req.path) ? "max-age=31536000, immutable" : "no-cache");
     },

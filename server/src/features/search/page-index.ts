@@ -8,6 +8,7 @@ import { onBehalfOf } from "../../core/actor.ts";
 import { MINUTE } from "../../core/clock.ts";
 import { perServer, type Services } from "../../core/services.ts";
 import { type Tx, transact } from "../../core/transaction.ts";
+import { serialize } from "./serialize.ts";
 import { TERMS_FORMAT } from "./terms.ts";
 import { INDEX_OPTIONS, newTextIndex, type TextIndex } from "./text-index.ts";
 
@@ -104,7 +105,7 @@ export class PageIndex {
     this.#sinceSnapshot = 0;
     await letOthersIn();
     const content = await promisify(gzip)(
-      `${JSON.stringify([...this.places])}\n${JSON.stringify(this.text)}`,
+      `${JSON.stringify([...this.places])}\n${await serialize(this.text)}`,
       { level: 1 },
     );
     await inTransaction((tx) => {

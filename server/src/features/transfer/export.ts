@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import type { Person } from "../../core/actor.ts";
 import type { Call } from "../../core/operation.ts";
 import { type Tx, transact } from "../../core/transaction.ts";
+import { camelCase } from "../../storage/query-builder.ts";
 import { readUser } from "../account/user.ts";
 import { FolderTree } from "../folders/tree.ts";
 import { FileNames } from "./file-names.ts";
@@ -133,15 +134,19 @@ async function* pages(read: Read): AsyncGenerator<PageRow> {
 }
 
 async function* records(read: Read, table: string, order: string): AsyncGenerator<Uint8Array> {
+  const key = sql.raw(order);
+  let last: Record<string, unknown> | undefined;
   yield Buffer.from("[");
-  for (let offset = 0; ; offset += ROWS_AT_A_TIME) {
+  for (let more = true; more; ) {
+    const values = order.split(", ").map((column) => last?.[camelCase(column)]);
+    const after = last ? sql`and (${key}) > (${sql.join(values)})` : sql``;
     const { rows } = await read(({ db, userId }) =>
-      sql<object>`select * from ${sql.table(table)} where owner_id = ${userId} order by ${sql.raw(order)}
-        limit ${ROWS_AT_A_TIME} offset ${offset}`.execute(db),
+      sql<Record<string, unknown>>`select * from ${sql.table(table)} where owner_id = ${userId} ${after}
+        order by ${key} limit ${sql.lit(ROWS_AT_A_TIME)}`.execute(db),
     );
-    if (rows.length > 0)
-      yield Buffer.from(`${offset > 0 ? "," : ""}\n${rows.map(withoutSecrets).join(",\n")}`);
-    if (rows.length < ROWS_AT_A_TIME) break;
+    if (rows.length > 0) yield Buffer.from(`${last ? "," : ""}\n${rows.map(withoutSecrets).join(",\n")}`);
+    last = rows.at(-1);
+    more = rows.length === ROWS_AT_A_TIME;
   }
   yield Buffer.from("\n]\n");
 }
