@@ -86,6 +86,6 @@ async function tidyIfDue(pool: pg.Pool): Promise<void> {
     [UPKEEP_AFTER_WAL_BYTES],
   );
   if (!rows[0].due) return;
-  await pool.query("vacuum");
+  await pool.query("vacuum analyze");
   await pool.query("checkpoint");
 }
