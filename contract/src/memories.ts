@@ -32,6 +32,15 @@ export const listMemories = route({
   staleOn: ["memories"],
 });
 
+export const getMemory = route({
+  method: "GET",
+  path: "/api/memories/:id",
+  summary: "One memory.",
+  input: ById,
+  output: Memory,
+  staleOn: ["memories"],
+});
+
 export const addMemory = route({
   method: "POST",
   path: "/api/memories",

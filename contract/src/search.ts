@@ -23,6 +23,11 @@ export const search = route({
     folderId: Id.optional(),
     runLogs: z.enum(["true", "false"]).default("false"),
   }),
-  output: listOf(SearchHit),
+  output: listOf(
+    SearchHit.extend({
+      /** The matching words of the snippet, as UTF-16 offsets. */
+      marks: z.array(z.tuple([z.int(), z.int()])),
+    }),
+  ),
   staleOn: ["documents", "memories"],
 });

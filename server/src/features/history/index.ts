@@ -5,6 +5,7 @@ import type { Feature } from "../../core/feature.ts";
 import { operation } from "../../core/operation.ts";
 import { loadDocument, requireDocument } from "../documents/read.ts";
 import { forgetUnusedTitles } from "../links/record.ts";
+import { noteErasure } from "../search/progress.ts";
 import { contentAt } from "./content.ts";
 import { restoreContent } from "./restore.ts";
 import { setAsideOperations } from "./set-aside.ts";
@@ -78,6 +79,7 @@ export const history: Feature = {
         .where("documentId", "=", id)
         .execute();
       await forgetUnusedTitles(tx, id);
+      await noteErasure(tx);
       tx.hint("documents", id);
       return {};
     }),

@@ -1,10 +1,11 @@
 import type { MemoryKind } from "@wiki/contract/memories";
 import type { Agent } from "../../core/actor.ts";
 import type { Tx } from "../../core/transaction.ts";
-import { rank } from "../search/text-index.ts";
+import { rank } from "../search/rank.ts";
 import { type KeptMemory, keptMemories } from "./kept.ts";
 
 const BUDGET_CHARACTERS = 24_000;
+const MOST_RANKED = 1000;
 
 /** All kept memories while they fit; beyond that the pinned, then the most relevant to `topic`, then the newest. */
 export async function memoriesForRun(
@@ -12,10 +13,11 @@ export async function memoriesForRun(
   topic: () => Promise<string>,
 ): Promise<{ memories: { id: string; kind: MemoryKind; text: string }[]; leftOut: number }> {
   if (!tx.actor.readsMemories) return { memories: [], leftOut: 0 };
-  const { byId, index } = await keptMemories(tx);
-  const all = [...byId.values()];
+  const kept = await keptMemories(tx);
+  const all = kept.newestFirst;
   const allFit = all.reduce((sum, { length }) => sum + length, 0) <= BUDGET_CHARACTERS;
-  const relevant = allFit ? [] : rank(index, await topic()).map(({ id }) => byId.get(id));
+  const ranked = allFit ? [] : rank(kept.index, await topic(), { limit: MOST_RANKED }).ids;
+  const relevant = ranked.map((id) => kept.byId.get(id));
   const chosen = new Set<KeptMemory>();
   let room = BUDGET_CHARACTERS;
   for (const memory of [...all.filter(({ pinned }) => pinned), ...relevant, ...all]) {

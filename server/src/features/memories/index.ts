@@ -3,6 +3,7 @@ import {
   deleteMemory,
   discardMemory,
   editMemory,
+  getMemory,
   keepMemory,
   listMemories,
   listMemoryRuns,
@@ -24,6 +25,7 @@ export const memories: Feature = {
   operations: [
     proposeOperation,
     operation(listMemories, "owner", findMemories),
+    operation(getMemory, "owner", (tx, { id }) => readMemory(tx, id)),
 
     operation(addMemory, "owner", async (tx, { text, kind }) => {
       const repeated = await findRepeated(tx, text);

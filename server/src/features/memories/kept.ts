@@ -1,8 +1,13 @@
 import { countCodePoints } from "@wiki/contract/fields";
+import { MB } from "@wiki/contract/limits";
 import type { MemoryKind } from "@wiki/contract/memories";
+import { perServer } from "../../core/services.ts";
 import type { Tx } from "../../core/transaction.ts";
-import { cacheByOwner } from "../search/page-index.ts";
-import { newTextIndex, type TextIndex } from "../search/text-index.ts";
+import { OwnerCache } from "../search/owner-cache.ts";
+import { type Progress, readProgress } from "../search/progress.ts";
+import { TextIndex } from "../search/text-index.ts";
+
+const BYTES_BESIDE_TEXT = 200;
 
 export interface KeptMemory {
   id: string;
@@ -12,38 +17,72 @@ export interface KeptMemory {
   length: number;
 }
 
-export interface KeptMemories {
-  stamp: string | undefined;
-  /** Newest first. */
-  byId: Map<string, KeptMemory>;
-  index: TextIndex;
+export class KeptMemories {
+  changeNumber = 0;
+  readonly byId = new Map<string, KeptMemory>();
+  newestFirst: KeptMemory[] = [];
+  index = new TextIndex();
+
+  get weight(): number {
+    return this.newestFirst.reduce(
+      (sum, { length }) => sum + 2 * length + BYTES_BESIDE_TEXT,
+      this.index.weight,
+    );
+  }
+
+  takeIn({ changed, stillKept }: Changes, changeNumber: number): void {
+    for (const memory of changed) {
+      this.byId.set(memory.id, { ...memory, length: countCodePoints(memory.text) });
+      this.index.set(memory.id, memory.text);
+    }
+    for (const id of this.byId.keys()) {
+      if (!stillKept || stillKept.has(id)) continue;
+      this.byId.delete(id);
+      this.index.delete(id);
+    }
+    if (this.index.ids.length > 2 * this.byId.size) {
+      this.index = new TextIndex();
+      for (const { id, text } of this.byId.values()) this.index.set(id, text);
+    }
+    this.newestFirst = [...this.byId.values()].sort((a, b) => (a.id < b.id ? 1 : -1));
+    this.changeNumber = changeNumber;
+  }
 }
 
-export const keptByOwner = cacheByOwner<KeptMemories>();
+interface Changes {
+  changed: Omit<KeptMemory, "length">[];
+  /** Read only when the count shows that some memory is no longer kept. */
+  stillKept: Set<string> | undefined;
+}
 
-/** The owner's kept memories, read and opened again only after one of them has changed. */
-export async function keptMemories({ db, userId, services }: Tx): Promise<KeptMemories> {
-  const stamp = (
-    await db.selectFrom("memoryStamps").select("stamp").where("ownerId", "=", userId).executeTakeFirst()
-  )?.stamp;
-  const cache = keptByOwner(services);
-  const kept = cache.get(userId) ?? {
-    stamp: undefined,
-    byId: new Map<string, KeptMemory>(),
-    index: newTextIndex(),
-  };
-  if (kept.stamp === stamp) return kept;
+export const keptByOwner = perServer(() => new OwnerCache(32 * MB, () => new KeptMemories()));
 
-  const rows = await db
-    .selectFrom("memories")
-    .select(["id", "kind", "text", "pinned"])
-    .where("ownerId", "=", userId)
-    .where("state", "=", "kept")
-    .orderBy("id", "desc")
-    .execute();
-  const byId = new Map(rows.map((row) => [row.id, { ...row, length: countCodePoints(row.text) }]));
-  for (const old of kept.byId.values()) if (byId.get(old.id)?.text !== old.text) kept.index.remove(old);
-  for (const row of rows) if (!kept.index.has(row.id)) kept.index.add(row);
-  cache.set(userId, Object.assign(kept, { stamp, byId }));
+/** The owner's kept memories. Only those that changed since the last call are read and opened. */
+export async function keptMemories(tx: Tx, progress?: Progress): Promise<KeptMemories> {
+  const { memories: latest } = progress ?? (await readProgress(tx));
+  const cache = keptByOwner(tx.services);
+  const kept = cache.of(tx.userId);
+  while (kept.changeNumber < latest) {
+    const before = kept.changeNumber;
+    const changes = await readChanges(tx, kept);
+    // Otherwise another request got there first, perhaps with newer rows.
+    if (kept.changeNumber === before) kept.takeIn(changes, latest);
+    cache.reweigh(tx.userId);
+  }
   return kept;
+}
+
+async function readChanges({ db, userId }: Tx, { changeNumber, byId }: KeptMemories): Promise<Changes> {
+  const kept = db.selectFrom("memories").where("ownerId", "=", userId).where("state", "=", "kept");
+  const { count } = await kept.select((eb) => eb.fn.countAll<number>().as("count")).executeTakeFirstOrThrow();
+  const changed = await kept
+    .select(["id", "kind", "text", "pinned"])
+    .where("changeNumber", ">", changeNumber)
+    .orderBy("changeNumber")
+    .execute();
+  const noneLeft = count === byId.size + changed.filter(({ id }) => !byId.has(id)).length;
+  return {
+    changed,
+    stillKept: noneLeft ? undefined : new Set((await kept.select("id").execute()).map(({ id }) => id)),
+  };
 }

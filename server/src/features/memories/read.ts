@@ -6,9 +6,10 @@ import { found } from "../../core/errors.ts";
 import { newestFirst, wholeList } from "../../core/paging.ts";
 import type { Tx } from "../../core/transaction.ts";
 import type { Tables } from "../../storage/tables/index.ts";
-import { queryTerms } from "../search/terms.ts";
-import { newTextIndex, rank, type TextIndex } from "../search/text-index.ts";
-import { keptMemories } from "./kept.ts";
+import { rank } from "../search/rank.ts";
+import { queryTerms, termsOf } from "../search/terms.ts";
+import { TextIndex } from "../search/text-index.ts";
+import { type KeptMemories, type KeptMemory, keptMemories } from "./kept.ts";
 
 /** The share of a proposal's terms that a kept memory needs to be shown beside it. */
 const SIMILAR_FROM = 0.5;
@@ -30,10 +31,9 @@ export async function findMemories(
     return { items: await withSimilar(tx, items), nextCursor };
   }
   const index = state === "kept" ? (await keptMemories(tx)).index : indexOf(await inState.execute());
-  const exact = rank(index, query);
-  const ids = (exact.length > 0 ? exact : rank(index, query, { loosely: true }))
-    .slice(0, limits.pageSize)
-    .map(({ id }) => id);
+  const exact = rank(index, query, { limit: limits.pageSize });
+  const { ids } =
+    exact.ids.length > 0 ? exact : rank(index, query, { limit: limits.pageSize, loosely: true });
   const rows = await inState.where(sql<boolean>`id = any(${ids})`).execute();
   return wholeList(
     await withSimilar(
@@ -44,8 +44,8 @@ export async function findMemories(
 }
 
 function indexOf(rows: Row[]): TextIndex {
-  const index = newTextIndex();
-  index.addAll(rows);
+  const index = new TextIndex();
+  for (const { id, text } of rows) index.set(id, text);
   return index;
 }
 
@@ -73,9 +73,14 @@ async function withSimilar(tx: Tx, rows: Row[]): Promise<Memory[]> {
   const kept = rows.some(({ state }) => state === "pending") ? await keptMemories(tx) : undefined;
   return rows.map((row) => {
     if (!kept || row.state !== "pending") return { ...row, similar: null };
-    const [closest] = rank(kept.index, row.text);
-    const isClose = closest && closest.terms.length >= SIMILAR_FROM * queryTerms(row.text).length;
-    const similar = kept.byId.get(row.replacesId ?? "") ?? (isClose ? kept.byId.get(closest.id) : undefined);
+    const similar = kept.byId.get(row.replacesId ?? "") ?? mostAlike(kept, row.text);
     return { ...row, similar: similar ? { id: similar.id, text: similar.text } : null };
   });
+}
+
+function mostAlike({ index, byId }: KeptMemories, text: string): KeptMemory | undefined {
+  const closest = byId.get(rank(index, text, { limit: 1 }).ids[0] ?? "");
+  const held = new Set(termsOf(closest?.text ?? ""));
+  const asked = queryTerms(text);
+  return asked.filter((term) => held.has(term)).length >= SIMILAR_FROM * asked.length ? closest : undefined;
 }

@@ -4,6 +4,7 @@ import type { Feature } from "../../core/feature.ts";
 import { stagedOperation } from "../../core/operation.ts";
 import { wholeList } from "../../core/paging.ts";
 import { find } from "./find.ts";
+import { marksIn } from "./snippet.ts";
 
 const RESULTS_IN_THE_APP = 20;
 
@@ -13,13 +14,17 @@ export const search: Feature = {
       searchTool,
       "agent",
       async (call, { query, folder, limit, run_logs: runLogs = false }) => ({
-        results: await find(call, { query, folder, limit, runLogs }),
+        results: (await find(call, { query, folder, limit, runLogs })).hits,
       }),
     ),
-    stagedOperation(searchRoute, "owner", async (call, { query, folderId, runLogs }) =>
-      wholeList(
-        await find(call, { query, folder: folderId, limit: RESULTS_IN_THE_APP, runLogs: runLogs === "true" }),
-      ),
-    ),
+    stagedOperation(searchRoute, "owner", async (call, { query, folderId, runLogs }) => {
+      const { hits, terms } = await find(call, {
+        query,
+        folder: folderId,
+        limit: RESULTS_IN_THE_APP,
+        runLogs: runLogs === "true",
+      });
+      return wholeList(hits.map((hit) => ({ ...hit, marks: marksIn(hit.snippet, terms) })));
+    }),
   ],
 };

@@ -1,48 +1,69 @@
 import { setImmediate as letOthersIn } from "node:timers/promises";
-import { promisify } from "node:util";
-import { gunzip, gzip } from "node:zlib";
+import { MB } from "@wiki/contract/limits";
 import { sql } from "kysely";
-import { LRUCache } from "lru-cache";
-import MiniSearch from "minisearch";
 import { onBehalfOf } from "../../core/actor.ts";
-import { MINUTE } from "../../core/clock.ts";
 import { perServer, type Services } from "../../core/services.ts";
 import { type Tx, transact } from "../../core/transaction.ts";
-import { serialize } from "./serialize.ts";
-import { TERMS_FORMAT } from "./terms.ts";
-import { INDEX_OPTIONS, newTextIndex, type TextIndex } from "./text-index.ts";
+import { OwnerCache } from "./owner-cache.ts";
+import { paced } from "./pace.ts";
+import { placeOf } from "./places.ts";
+import { type Progress, readProgress } from "./progress.ts";
+import { readSnapshot, writeSnapshot } from "./snapshot.ts";
+import { TextIndex } from "./text-index.ts";
 
 const PAGES_AT_A_TIME = 50;
-const LONGEST_STALL_MS = 10;
-const SNAPSHOT_AFTER_PAGES = 1000;
-const IDLE = 30 * MINUTE;
+const IDS_AT_A_TIME = 2000;
+const SNAPSHOT_AFTER_CHANGES = 500;
 
-/** Where a page is, for filtering: its folder's id, "" at the top, or "log:" and its connection's id. */
-type Place = string;
+type Read = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
+
+export const pageIndexes = perServer(() => new OwnerCache(128 * MB, () => new PageIndex()));
 
 /** One owner's pages. It exists only in memory, and on disk only sealed. */
 export class PageIndex {
-  text: TextIndex = newTextIndex();
-  places = new Map<string, Place>();
+  text = new TextIndex();
   /** The last change taken in; -1 until the snapshot has been looked for. */
-  changeNumber = -1;
-  #sinceSnapshot = 0;
+  #changeNumber = -1;
+  #erasure = -1;
+  #unsavedChanges = 0;
   #turn: Promise<unknown> = Promise.resolve();
 
+  get weight(): number {
+    return this.text.weight;
+  }
+
+  isCurrent({ pages, erasure }: Progress): boolean {
+    return this.#changeNumber >= pages && this.#erasure >= erasure;
+  }
+
   /** Takes in every change so far. It holds the database only for moments, and callers take turns. */
-  catchUp(services: Services, ownerId: string): Promise<void> {
-    const inTransaction: InTransaction = (work) => transact(services, onBehalfOf(ownerId), "reads", work);
-    const done = this.#turn.then(() => this.#catchUp(inTransaction));
+  catchUp(services: Services, ownerId: string, progress: Progress): Promise<void> {
+    const read: Read = (work) => transact(services, onBehalfOf(ownerId), "reads", work);
+    const done = this.#turn.then(async () => {
+      if (this.isCurrent(progress)) return;
+      if (this.#changeNumber < 0) await read((tx) => this.#load(tx));
+      await this.#takeInChanges(read);
+      if (this.#erasure < progress.erasure) await this.#dropErased(read, progress.erasure);
+    });
     this.#turn = done
-      .then(() => this.#snapshotIfDue(inTransaction))
-      .catch((error) => services.log.failure("search_index_failed", error));
+      .then(() => this.#snapshotIfDue(services, ownerId))
+      .catch((error) => services.log.failure("search_index_failed", error))
+      .finally(() => pageIndexes(services).reweigh(ownerId));
     return done;
   }
 
-  async #catchUp(inTransaction: InTransaction): Promise<void> {
-    if (this.changeNumber < 0) await this.#loadSnapshot(inTransaction);
-    for (let more = true; more; ) {
-      const changed = await inTransaction(({ db, userId }) =>
+  async #load(tx: Tx): Promise<void> {
+    // An erasure deletes the snapshot, so one that is read afterwards holds nothing erased.
+    const { erasure } = await readProgress(tx);
+    const snapshot = await readSnapshot(tx);
+    this.text = new TextIndex(snapshot?.index);
+    this.#changeNumber = snapshot?.changeNumber ?? 0;
+    this.#erasure = erasure;
+  }
+
+  async #takeInChanges(read: Read): Promise<void> {
+    for (;;) {
+      const changed = await read(({ db, userId }) =>
         db
           .selectFrom("documents")
           .select([
@@ -56,80 +77,47 @@ export class PageIndex {
             "changeNumber",
           ])
           .where("ownerId", "=", userId)
-          .where("changeNumber", ">", this.changeNumber)
+          .where("changeNumber", ">", this.#changeNumber)
           .orderBy("changeNumber")
           .limit(sql.lit(PAGES_AT_A_TIME))
           .execute(),
       );
-      let since = performance.now();
-      for (const { id, title, body, ...page } of changed) {
-        if (this.places.delete(id)) this.text.discard(id);
-        if (!page.deletedAt) {
-          // The title counts twice.
-          this.text.add({ id, text: `${title}\n${title}\n${body}` });
-          this.places.set(
-            id,
-            page.kind === "runlog" ? `log:${page.createdByConnectionId}` : (page.folderId ?? ""),
-          );
-        }
-        this.changeNumber = page.changeNumber;
-        this.#sinceSnapshot += 1;
-        if (performance.now() - since < LONGEST_STALL_MS) continue;
-        await letOthersIn();
-        since = performance.now();
-      }
-      more = changed.length === PAGES_AT_A_TIME;
-      if (more) await letOthersIn();
+      await paced(changed, (page) => {
+        if (page.deletedAt) this.text.delete(page.id);
+        // The title counts twice.
+        else this.text.set(page.id, `${page.title}\n${page.title}\n${page.body}`, placeOf(page));
+        this.#changeNumber = page.changeNumber;
+        this.#unsavedChanges += 1;
+      });
+      if (changed.length < PAGES_AT_A_TIME) return;
+      await letOthersIn();
     }
   }
 
-  async #loadSnapshot(inTransaction: InTransaction): Promise<void> {
-    const snapshot = await inTransaction(({ db, userId }) =>
-      db
-        .selectFrom("searchSnapshots")
-        .select(["changeNumber", "content"])
-        .where("ownerId", "=", userId)
-        .where("format", "=", TERMS_FORMAT)
-        .executeTakeFirst(),
-    );
-    if (snapshot) {
-      const [places = "", text = ""] = (await promisify(gunzip)(snapshot.content)).toString().split("\n");
-      this.text = await MiniSearch.loadJSONAsync(text, INDEX_OPTIONS);
-      this.places = new Map(JSON.parse(places));
+  /** An erased page leaves no row to catch up from, so it is found by its absence. */
+  async #dropErased(read: Read, erasure: number): Promise<void> {
+    const indexed = [...this.text.keys()];
+    while (indexed.length > 0) {
+      const ids = indexed.splice(0, IDS_AT_A_TIME);
+      const { rows } = await read(({ db, userId }) =>
+        sql<{ id: string }>`select unnest(${ids}::uuid[]) as id
+          except select id from documents where owner_id = ${userId} and id = any(${ids})`.execute(db),
+      );
+      for (const { id } of rows) this.text.delete(id);
+      await letOthersIn();
     }
-    this.changeNumber = snapshot?.changeNumber ?? 0;
+    this.#erasure = erasure;
+    this.#unsavedChanges += this.text.size;
   }
 
-  async #snapshotIfDue(inTransaction: InTransaction): Promise<void> {
-    if (this.#sinceSnapshot < Math.max(SNAPSHOT_AFTER_PAGES, this.places.size / 4)) return;
-    this.#sinceSnapshot = 0;
+  async #snapshotIfDue(services: Services, ownerId: string): Promise<void> {
+    if (this.#unsavedChanges < Math.max(SNAPSHOT_AFTER_CHANGES, this.text.size / 10)) return;
+    this.#unsavedChanges = 0;
     await letOthersIn();
-    const content = await promisify(gzip)(
-      `${JSON.stringify([...this.places])}\n${await serialize(this.text)}`,
-      { level: 1 },
+    const index = await this.text.compacted();
+    this.text = new TextIndex(index);
+    await transact(services, onBehalfOf(ownerId), "writes", (tx) =>
+      writeSnapshot(tx, { changeNumber: this.#changeNumber, index }, this.#erasure),
     );
-    await inTransaction((tx) => {
-      const snapshot = {
-        format: TERMS_FORMAT,
-        changeNumber: this.changeNumber,
-        content: tx.seal<Uint8Array>(content),
-      };
-      return tx.db
-        .insertInto("searchSnapshots")
-        .values({ ownerId: tx.userId, ...snapshot })
-        .onConflict((conflict) => conflict.column("ownerId").doUpdateSet(snapshot))
-        .execute();
-    });
   }
 }
-
-type InTransaction = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
-
-/** An owner's entry is dropped when idle. */
-export function cacheByOwner<Entry extends object>(): (services: Services) => LRUCache<string, Entry> {
-  return perServer(
-    () => new LRUCache<string, Entry>({ max: 100, ttl: IDLE, ttlAutopurge: true, updateAgeOnGet: true }),
-  );
-}
-
-export const pageIndexes = cacheByOwner<PageIndex>();

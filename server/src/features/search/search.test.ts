@@ -1,10 +1,15 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { expect, test } from "vitest";
+import { emptyTrash } from "@wiki/contract/documents";
+import { purgeHistory } from "@wiki/contract/history";
+import { expect, inject, onTestFinished, test } from "vitest";
 import { connectAgent } from "../../../../testing/clients.ts";
 import { hasOutsideData, outsideData } from "../../../../testing/outside-data.ts";
-import { testWorkspace } from "../../../../testing/workspace.ts";
+import { newWorkspace, testWorkspace } from "../../../../testing/workspace.ts";
 import { transfer, zipOf } from "../../../../testing/zips.ts";
+import { onBehalfOf } from "../../core/actor.ts";
+import { transact } from "../../core/transaction.ts";
+import { readSnapshot } from "./snapshot.ts";
 
 const workspace = testWorkspace();
 const titles = async (agent, query, more = {}) =>
@@ -18,6 +23,8 @@ test("words and questions are found in any language, whatever their case, accent
     fr: "L'été à l'hôtel était très réussi",
     zh: "我们明天在北京开会",
     ja: "来週の会議は東京で行います",
+    vi: "Tiếng Việt rất đẹp".normalize("NFD"),
+    compound: "Die Krankenversicherung zahlt",
     en: "We renewed the insurance policies",
   };
   for (const [title, body] of Object.entries(pages)) await ada.writePage(title, body);
@@ -28,6 +35,8 @@ test("words and questions are found in any language, whatever their case, accent
     東京の会議: "ja",
     "When did we renew the policy?": "en",
     insurnace: "en",
+    viet: "vi",
+    Versicherung: "compound",
   };
   for (const [query, title] of Object.entries(queries))
     expect((await titles(agent, query))[0], query).toBe(title);
@@ -43,9 +52,9 @@ test("search follows each save, shows the passage, and leaves out Trash, run log
     body: `${"Filler text. ".repeat(500)}The narwhal surfaced.`,
   });
   expect(await titles(agent, "walrus")).toEqual([]);
-  expect((await ada.get("/api/search?query=narwhal")).items[0].snippet).toMatch(
-    /^….*The narwhal surfaced\.$/,
-  );
+  const [{ snippet, marks }] = (await ada.get("/api/search?query=Narwhals")).items;
+  expect(snippet).toMatch(/^….*The narwhal surfaced\.$/);
+  expect(marks.map(([from, to]) => snippet.slice(from, to))).toEqual(["narwhal"]);
 
   await ada.delete(`/api/documents/${id}`);
   const { id: memory, run_id } = await agent.call("propose_memory", {
@@ -58,6 +67,70 @@ test("search follows each save, shows the passage, and leaves out Trash, run log
   await ada.post(`/api/documents/${id}/restore`);
   await ada.post(`/api/memories/${memory}/keep`);
   expect(await titles(agent, "narwhal")).toEqual(["Notes", "Memory"]);
+});
+
+test("a limited connection learns nothing of other folders, by a typo or by the order of its hits", async () => {
+  const ada = await workspace.signIn();
+  const open = await ada.post("/api/folders", { name: "Open" });
+  await ada.writePage("A", "apple apple pear", open.id);
+  await ada.writePage("B", "apple pear pear", open.id);
+  await ada.writePage("C", "mercer", open.id);
+  await ada.post("/api/memories", { text: "A merger of apple growers", kind: "fact" });
+  const other = await ada.connectAgent();
+  await other.call("finish_run", { run_id: (await other.call("start_run")).run_id, summary: "merger" });
+  const agent = await ada.connectAgent({ folderIds: [open.id] });
+  const answers = () =>
+    Promise.all(
+      ["apple pear", "merger", "takeovre"].map((query) => titles(agent, query, { run_logs: true })),
+    );
+  const before = await answers();
+  expect(before).toEqual([["B", "A"], ["C"], []]);
+  await ada.writePage("Secret", "pear merger takeover");
+  expect(await answers()).toEqual(before);
+});
+
+test("what is erased or purged leaves the index and its stored snapshot", async () => {
+  const ada = await workspace.signIn();
+  const agent = await ada.connectAgent();
+  const fillers = Array.from({ length: 500 }, (_, number) => [
+    `Filler ${number}.md`,
+    "A walrus, among others",
+  ]);
+  await transfer(workspace, ada, "/api/import", await zipOf(Object.fromEntries(fillers)));
+  const erased = await ada.writePage("Erased", "walrus walrus narwhal");
+  const purged = await ada.writePage("Purged", "beluga");
+  const stored = async () => {
+    const snapshot = await transact(workspace.services, onBehalfOf(ada.id), "reads", readSnapshot);
+    return snapshot && ["narwhal", "beluga"].filter((term) => snapshot.index.postings.terms.has(term));
+  };
+  expect(await titles(agent, "walrus", { limit: 1 })).toEqual(["Erased"]);
+  await expect.poll(stored).toEqual(["narwhal", "beluga"]);
+
+  await ada.delete(`/api/documents/${erased}`);
+  await ada.request(emptyTrash.method, emptyTrash.path);
+  expect(await stored()).toBeUndefined();
+  expect(await titles(agent, "walrus", { limit: 1 })).toEqual([expect.stringMatching(/^Filler/)]);
+  await expect.poll(stored).toEqual(["beluga"]);
+
+  await ada.post(`/api/documents/${purged}/save`, { version: 1, body: "Redacted" });
+  await ada.request(purgeHistory.method, purgeHistory.path.replace(":id", purged));
+  expect(await stored()).toBeUndefined();
+  expect(await titles(agent, "redacted")).toEqual(["Purged"]);
+  await expect.poll(stored).toEqual([]);
+});
+
+test.runIf(inject("storage").postgresUrl)("a second server on the database follows the first", async () => {
+  const second = await newWorkspace().start(workspace.env);
+  onTestFinished(() => second.stop());
+  const ada = await workspace.signIn();
+  const agent = await connectAgent(second, (await ada.connectAgent()).token);
+  expect(await titles(agent, "walrus")).toEqual([]);
+  const page = await ada.writePage("Notes", "walrus");
+  const memory = await ada.post("/api/memories", { text: "A walrus", kind: "fact" });
+  expect(await titles(agent, "walrus")).toEqual(["Notes", "Memory"]);
+  await ada.delete(`/api/documents/${page}`);
+  await ada.delete(`/api/memories/${memory.id}`);
+  expect(await titles(agent, "walrus")).toEqual([]);
 });
 
 test.skipIf(!hasOutsideData)(

@@ -1,13 +1,9 @@
-import { LRUCache } from "lru-cache";
 import { stemmer } from "stemmer";
 import { eng } from "stopword";
 
-/** Raise it whenever `termsOf` changes, which makes stored snapshots useless. */
-export const TERMS_FORMAT = 1;
-
-const UNSPACED =
-  "\\p{scx=Han}\\p{scx=Hiragana}\\p{scx=Katakana}\\p{sc=Hangul}\\p{sc=Thai}\\p{sc=Lao}\\p{sc=Khmer}\\p{sc=Myanmar}";
-const WORD = new RegExp(`([[${UNSPACED}]&&[\\p{L}\\p{M}]]+)|[[\\p{L}\\p{M}\\p{N}]--[${UNSPACED}]]+`, "gv");
+const UNSPACED_LETTER =
+  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}ーｰﾞﾟ]/u;
+const [GAP, LETTER, UNSPACED, MARK] = [1, 2, 3, 4];
 const LETTERS_WITHOUT_MARKS: Record<string, string> = {
   ß: "ss",
   æ: "ae",
@@ -20,20 +16,48 @@ const LETTERS_WITHOUT_MARKS: Record<string, string> = {
 };
 const LONGEST_TERM = 40;
 const STOP_TERMS = new Set(eng.map((word) => stemmer(word)));
-const stems = new LRUCache<string, string>({ max: 50_000 });
+const MOST_STEMS = 100_000;
+const stems = new Map<string, string>();
+/** Filled in as characters are met: a look-up is far quicker than a Unicode pattern. */
+const classes = new Uint8Array(0x110000);
 
-/** Calls `found` with each term and where it starts. Scripts without spaces give characters and their pairs. */
-export function eachTerm(text: string, found: (term: string, at: number) => void): void {
-  for (const { 0: word, 1: unspaced, index } of text.matchAll(WORD)) {
-    if (!unspaced) {
-      found(stemOf(word), index);
-      continue;
+type Found = (term: string, from: number, to: number) => void;
+
+/** Calls `found` with each term and its place. A change here needs a new snapshot `FORMAT`. */
+export function eachTerm(text: string, found: Found): void {
+  let from = 0;
+  let current = GAP;
+  for (let at = 0; at <= text.length; at++) {
+    const code = text.codePointAt(at) ?? 0;
+    const next = classes[code] || classify(code);
+    if (next !== current && next !== MARK) {
+      if (current === LETTER) found(stemOf(text.slice(from, at)), from, at);
+      if (current === UNSPACED) eachCharacterAndPair(text.slice(from, at), from, found);
+      from = at;
+      current = next;
     }
-    const characters = [...word.normalize("NFKC")];
-    for (const [at, character] of characters.entries()) {
-      found(character, index + at);
-      if (at > 0) found(characters[at - 1] + character, index + at - 1);
-    }
+    if (code > 0xffff) at++;
+  }
+}
+
+function classify(code: number): number {
+  const character = String.fromCodePoint(code);
+  if (/\p{M}/u.test(character)) classes[code] = MARK;
+  else if (!/[\p{L}\p{N}]/u.test(character)) classes[code] = GAP;
+  else classes[code] = UNSPACED_LETTER.test(character) ? UNSPACED : LETTER;
+  return classes[code];
+}
+
+/** For scripts without spaces, where a word's ends cannot be seen. */
+function eachCharacterAndPair(run: string, start: number, found: Found): void {
+  let at = start;
+  let previous = "";
+  for (const character of run.normalize("NFKC")) {
+    const end = at + character.length;
+    if (previous) found(previous + character, at - previous.length, end);
+    found(character, at, end);
+    previous = character;
+    at = end;
   }
 }
 
@@ -54,13 +78,14 @@ function stemOf(word: string): string {
   const known = stems.get(word);
   if (known !== undefined) return known;
   const plain = word
-    .slice(0, LONGEST_TERM)
     .normalize("NFKD")
     .toLowerCase()
     .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u0652]/gu, "")
+    .slice(0, LONGEST_TERM)
     .replace(/[ßæœøłđıς]/g, (letter) => LETTERS_WITHOUT_MARKS[letter] ?? letter);
   // Copied, because a slice would keep the whole page that it came from in memory.
   const stem = Buffer.from(stemmer(plain)).toString();
+  if (stems.size >= MOST_STEMS) stems.clear();
   if (word.length <= LONGEST_TERM) stems.set(Buffer.from(word).toString(), stem);
   return stem;
 }

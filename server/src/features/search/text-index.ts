@@ -1,55 +1,106 @@
-import MiniSearch, { type Options, type SearchOptions } from "minisearch";
-import { queryTerms, termsOf } from "./terms.ts";
+import { paced } from "./pace.ts";
+import { Postings, type StoredPostings } from "./postings.ts";
+import { eachTerm } from "./terms.ts";
 
-const MOST_QUERY_TERMS = 64;
-const MOST_GUESSED_TERMS = 8;
-// Generous, because a typo also keeps a word from being stemmed.
-const TYPO_SHARE = 0.34;
+const BYTES_A_RECORD = 160;
 
-export interface Indexed {
-  id: string;
-  text: string;
+/** Records that a search takes or leaves together, such as a folder's pages. */
+export interface Group {
+  name: string;
+  records: number;
+  terms: number;
 }
 
-export interface Match {
-  id: string;
-  score: number;
-  /** The record's terms that matched. */
-  terms: string[];
+export interface StoredIndex {
+  postings: StoredPostings;
+  ids: string[];
+  lengths: number[];
+  groupOf: number[];
+  groups: Group[];
 }
 
-export type TextIndex = MiniSearch<Indexed>;
+/** An inverted index. Each text takes the next slot, and a removed one only leaves its group. */
+export class TextIndex {
+  readonly postings: Postings;
+  /** These three go by slot. `groupOf` is a place in `groups`; the first is for removed records. */
+  readonly ids: string[];
+  readonly lengths: number[];
+  readonly groupOf: number[];
+  readonly groups: Group[];
+  readonly #slots = new Map<string, number>();
+  readonly #groupNumbers = new Map<string, number>();
 
-export const INDEX_OPTIONS: Options<Indexed> = {
-  fields: ["text"],
-  tokenize: termsOf,
-  processTerm: (term) => term,
-};
+  constructor(stored?: StoredIndex) {
+    this.postings = new Postings(stored?.postings);
+    this.ids = stored?.ids ?? [];
+    this.lengths = stored?.lengths ?? [];
+    this.groupOf = stored?.groupOf ?? [];
+    this.groups = stored?.groups ?? [{ name: "", records: 0, terms: 0 }];
+    for (const [slot, id] of this.ids.entries()) this.#slots.set(id, slot);
+    for (const [number, { name }] of this.groups.entries())
+      if (number > 0) this.#groupNumbers.set(name, number);
+  }
 
-export function newTextIndex(): TextIndex {
-  return new MiniSearch(INDEX_OPTIONS);
-}
+  get size(): number {
+    return this.#slots.size;
+  }
 
-/** Ranks by plain BM25, where any word may match. `loosely` also takes typos and unfinished words. */
-export function rank(
-  index: TextIndex,
-  query: string,
-  { loosely = false, admits }: { loosely?: boolean; admits?: (id: string) => boolean } = {},
-): Match[] {
-  const terms = queryTerms(query).slice(0, loosely ? MOST_GUESSED_TERMS : MOST_QUERY_TERMS);
-  const options: SearchOptions = {
-    tokenize: () => terms,
-    bm25: { k: 1.2, b: 0.75, d: 0 },
-    prefix: loosely && ((term) => term.length > 1),
-    fuzzy: loosely && ((term) => term.length > 3 && TYPO_SHARE),
-    maxFuzzy: 3,
-    ...(admits && { boostDocument: (id) => Number(admits(id)) }),
-  };
-  return (
-    index
-      .search(query, options)
-      // MiniSearch multiplies by the number of matched terms, which ranks questions worse.
-      .map(({ id, score, terms, queryTerms }) => ({ id, terms, score: score / queryTerms.length }))
-      .sort((a, b) => b.score - a.score)
-  );
+  /** Roughly the bytes that it holds. */
+  get weight(): number {
+    return this.postings.weight + this.ids.length * BYTES_A_RECORD;
+  }
+
+  keys(): Iterable<string> {
+    return this.#slots.keys();
+  }
+
+  set(id: string, text: string, groupName = ""): void {
+    this.delete(id);
+    const slot = this.ids.length;
+    const counts = new Map<string, number>();
+    let length = 0;
+    eachTerm(text, (term) => {
+      counts.set(term, (counts.get(term) ?? 0) + 1);
+      length++;
+    });
+    for (const [term, count] of counts) this.postings.append(term, slot, count);
+    const group =
+      this.#groupNumbers.get(groupName) ?? this.groups.push({ name: groupName, records: 0, terms: 0 }) - 1;
+    this.#groupNumbers.set(groupName, group);
+    this.#slots.set(id, slot);
+    this.ids.push(id);
+    this.lengths.push(length);
+    this.groupOf.push(group);
+    this.#tally(slot, 1);
+  }
+
+  delete(id: string): void {
+    const slot = this.#slots.get(id);
+    if (slot === undefined) return;
+    this.#tally(slot, -1);
+    this.groupOf[slot] = 0;
+    this.#slots.delete(id);
+  }
+
+  /** Its content with no trace of removed records. It must not change meanwhile. */
+  async compacted(): Promise<StoredIndex> {
+    let next = 0;
+    const newSlots = Int32Array.from(this.groupOf, (group) => (group > 0 ? next++ : -1));
+    const postings = new Postings();
+    await paced(this.postings.terms(), (term) => postings.copyFrom(this.postings, term, newSlots));
+    const isLive = (_: unknown, slot: number): boolean => this.groupOf[slot] !== 0;
+    return {
+      postings: postings.stored(),
+      ids: this.ids.filter(isLive),
+      lengths: this.lengths.filter(isLive),
+      groupOf: this.groupOf.filter(isLive),
+      groups: structuredClone(this.groups),
+    };
+  }
+
+  #tally(slot: number, sign: 1 | -1): void {
+    const group = this.groups[this.groupOf[slot] as number] as Group;
+    group.records += sign;
+    group.terms += sign * (this.lengths[slot] as number);
+  }
 }

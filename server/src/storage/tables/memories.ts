@@ -8,10 +8,10 @@ export interface MemoryTables {
     textHash: string;
     kind: MemoryKind;
     state: MemoryState;
+    changeNumber: Generated<number>;
     pinned: Generated<boolean>;
     replacesId: string | null;
     sourceRunId: string | null;
   };
-  memoryStamps: { ownerId: string; stamp: string };
   searchSnapshots: { ownerId: string; format: number; changeNumber: number; content: Sealed<Uint8Array> };
 }

@@ -8,6 +8,8 @@ create table memories (
   pinned boolean not null default false,
   replaces_id uuid,
   source_run_id uuid,
+  -- Set by a trigger, whenever a kept memory changes.
+  change_number bigint not null default 0,
   created_at timestamptz not null,
   primary key (owner_id, id),
   unique (owner_id, text_hash),
@@ -16,6 +18,7 @@ create table memories (
     on delete set null (source_run_id)
 );
 create index on memories (owner_id, state, created_at, id);
+create index on memories (owner_id, change_number);
 call confine_to_owner('memories', 'select, insert');
 create policy agents_read_kept on memories as restrictive for select to wiki_agent
   using (state = 'kept');
