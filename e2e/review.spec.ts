@@ -25,6 +25,25 @@ test("the queue is cleared from the keyboard, with Undo", async ({ page, owner }
   expect((await owner.get("/api/memories?state=kept")).items).toMatchObject([{ text: "Boats" }]);
 });
 
+test("the keys stay with their card when a proposal arrives, and quick ones each take a card", async ({
+  page,
+  owner,
+}) => {
+  const agent = await owner.connectAgent();
+  const propose = (text) => agent.call("propose_memory", { text, kind: "fact" });
+  const inState = async (state) =>
+    (await owner.get(`/api/memories?state=${state}`)).items.map(({ text }) => text);
+  for (const text of ["Apples", "Boats"]) await propose(text);
+  await page.goto("/memory");
+  await expect(page.getByRole("article").filter({ hasText: "Boats" })).toBeFocused();
+  await propose("Unread");
+  await expect(page.getByText("Unread")).toBeVisible();
+  await page.keyboard.type("12");
+  await expect
+    .poll(() => Promise.all(["kept", "discarded", "pending"].map(inState)))
+    .toEqual([["Boats"], ["Apples"], ["Unread"]]);
+});
+
 test("acceptance check 7: an accepted suggestion is the next version, with its source", async ({
   page,
   owner,
@@ -62,4 +81,10 @@ test("Cmd/Ctrl+K finds a page by a question", async ({ page, owner }) => {
   await expect(page.getByText("The policy renews in March.")).toBeVisible();
   await page.keyboard.press("Enter");
   await expect(page).toHaveURL(`/documents/${id}`);
+
+  const other = await owner.writePage("Boats", "The ferry leaves at noon.");
+  await page.keyboard.press("ControlOrMeta+k");
+  await page.getByRole("textbox", { name: "Search" }).fill("ferry");
+  await page.keyboard.press("Enter");
+  await expect(page).toHaveURL(`/documents/${other}`);
 });

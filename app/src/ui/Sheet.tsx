@@ -17,11 +17,13 @@ interface SheetProps {
   footer?: ReactNode;
   /** For content that scrolls by itself, such as a `List`: the sheet takes a fixed height. */
   fill?: boolean;
+  /** On phones it takes the whole height, which keeps a field at its top clear of the keyboard. */
+  tall?: boolean;
   width?: number;
 }
 
 /** Rises from the bottom on phones and floats on wide screens. Render it only while it is open. */
-export function Sheet({ title, onClose, children, footer, fill, width = 520 }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, children, footer, fill, tall, width = 520 }: SheetProps): ReactNode {
   const colors = useColors();
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
@@ -56,6 +58,7 @@ export function Sheet({ title, onClose, children, footer, fill, width = 520 }: S
             shape,
             { maxHeight: "90%", zIndex: 1, backgroundColor: colors.page, boxShadow: floatingShadow },
             fill && { height: "80%" },
+            tall && !wide && { height: "100%", maxHeight: "100%" },
           ]}
         >
           <Stack

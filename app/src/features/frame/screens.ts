@@ -12,7 +12,7 @@ export type ScreenParams = {
   Editor: { id: string; line?: string; folderId?: string; isNew?: "true" };
   History: { id: string; from?: string; to?: string };
   Instructions: { tab?: string } | undefined;
-  Memory: { tab?: string } | undefined;
+  Memory: { tab?: string; id?: string } | undefined;
   Connections: undefined;
   Connection: { id: string };
   Consent: { id: string };

@@ -1,9 +1,10 @@
 import { deleteMemory, editMemory, type Memory } from "@wiki/contract/memories";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useOnline } from "../../data/network.ts";
 import { useAction } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { AiByline, PersonByline } from "../../ui/Byline.tsx";
+import { Confirm } from "../../ui/Confirm.tsx";
 import { Badge, Notice, Problem } from "../../ui/Notice.tsx";
 import { ReviewCard } from "../../ui/ReviewCard.tsx";
 import { Stack } from "../../ui/Stack.tsx";
@@ -23,7 +24,8 @@ export function MemoryCard({ memory, current, onDecide, onEdit }: MemoryCardProp
   const disabled = !useOnline();
   const { id, state, pinned, similar, sourceRunId, createdAt } = memory;
   const pin = useAction(editMemory);
-  const erase = useAction(deleteMemory);
+  const [erasing, setErasing] = useState(false);
+  const erase = useAction(deleteMemory, { onSuccess: () => setErasing(false) });
   const kind = state === "pending" ? "outlined" : "quiet";
   const source = (
     <Stack row gap="s">
@@ -67,7 +69,7 @@ export function MemoryCard({ memory, current, onDecide, onEdit }: MemoryCardProp
           danger
           label="Delete for good"
           disabled={disabled}
-          onPress={() => erase.mutate({ id })}
+          onPress={() => setErasing(true)}
         />
       ) : (
         <Button kind={kind} label="Discard" disabled={disabled} onPress={() => onDecide("discarded")} />
@@ -87,7 +89,17 @@ export function MemoryCard({ memory, current, onDecide, onEdit }: MemoryCardProp
       {similar && (
         <Notice text={`${similar.id === memory.replacesId ? "Replaces" : "Similar to"}: ${similar.text}`} />
       )}
-      <Problem error={pin.error ?? erase.error} />
+      <Problem error={pin.error} />
+      {erasing && (
+        <Confirm
+          title="Delete this memory for good?"
+          message="This cannot be undone, and an agent may then propose it again."
+          verb="Delete"
+          action={erase}
+          onConfirm={() => erase.mutate({ id })}
+          onClose={() => setErasing(false)}
+        />
+      )}
     </ReviewCard>
   );
 }

@@ -1,8 +1,8 @@
-import { listMemories, type Memory, MemoryState, reviewMemories } from "@wiki/contract/memories";
+import { getMemory, listMemories, type Memory, MemoryState, reviewMemories } from "@wiki/contract/memories";
 import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useDeferredValue, useState } from "react";
 import { useOnline } from "../../data/network.ts";
-import { useAction, useList } from "../../data/queries.ts";
+import { useAction, useList, useRead } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { List } from "../../ui/List.tsx";
 import { Problem } from "../../ui/Notice.tsx";
@@ -38,6 +38,9 @@ export function MemoryScreen({ route, navigation }: ScreenProps<"Memory">): Reac
   const query = useDeferredValue(typed.trim()) || undefined;
   const memories = useList(listMemories, { state, query }, { keepPrevious: true });
   const shown = memories.data?.filter((memory) => memory.state === state);
+  const linkedId = route.params?.id;
+  const linked = useRead(getMemory, { id: linkedId ?? "" }, { enabled: Boolean(linkedId) });
+  const opened = editing ?? linked.data;
   const review = useAction(reviewMemories);
 
   function decide(chosen: readonly Memory[], verdict: "kept" | "discarded"): void {
@@ -80,7 +83,7 @@ export function MemoryScreen({ route, navigation }: ScreenProps<"Memory">): Reac
           />
         </Stack>
       )}
-      <Problem error={review.error} />
+      <Problem error={review.error ?? linked.error} />
     </Stack>
   );
   return (
@@ -118,10 +121,13 @@ export function MemoryScreen({ route, navigation }: ScreenProps<"Memory">): Reac
           />
         )}
       />
-      {editing && (
+      {opened && (
         <MemorySheet
-          memory={editing === "new" ? undefined : editing}
-          onClose={() => setEditing(undefined)}
+          memory={opened === "new" ? undefined : opened}
+          onClose={() => {
+            setEditing(undefined);
+            navigation.setParams({ id: undefined });
+          }}
           onAdded={() => navigation.setParams({ tab: "kept" })}
         />
       )}

@@ -3,11 +3,12 @@ import { limits } from "@wiki/contract/limits";
 import { addMemory, editMemory, listMemoryRuns, type Memory, MemoryContent } from "@wiki/contract/memories";
 import { type ReactNode, useState } from "react";
 import { Controller, useForm } from "react-hook-form";
+import { useOnline } from "../../data/network.ts";
 import { useAction, useList } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { AiByline } from "../../ui/Byline.tsx";
 import { Confirm } from "../../ui/Confirm.tsx";
-import { Problem } from "../../ui/Notice.tsx";
+import { Notice, Problem } from "../../ui/Notice.tsx";
 import { Sheet } from "../../ui/Sheet.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Choice } from "../../ui/Tabs.tsx";
@@ -29,6 +30,7 @@ export function MemorySheet({
     resolver: zodResolver(MemoryContent),
     defaultValues: { text: memory?.text ?? "", kind: memory?.kind ?? "fact" },
   });
+  const online = useOnline();
   const { isDirty } = formState;
   const [leaving, setLeaving] = useState(false);
   const edit = useAction(editMemory, { onSuccess: onClose });
@@ -55,7 +57,15 @@ export function MemorySheet({
     <Sheet
       title={memory ? "Edit memory" : "Add a memory"}
       onClose={() => (isDirty ? setLeaving(true) : onClose())}
-      footer={<Button kind="filled" label="Save" busy={edit.isPending || add.isPending} onPress={submit} />}
+      footer={
+        <Button
+          kind="filled"
+          label="Save"
+          disabled={!online}
+          busy={edit.isPending || add.isPending}
+          onPress={submit}
+        />
+      }
     >
       <FormField
         control={control}
@@ -73,8 +83,10 @@ export function MemorySheet({
           <Choice label="Kind" options={kindOptions} value={field.value} onChange={field.onChange} />
         )}
       />
+      {!online && <Notice text="You are offline. Your text stays here until you are back." />}
       <Problem error={edit.error ?? add.error} />
-      {memory && <ReceivedBy id={memory.id} onLeave={onClose} />}
+      {/* Its links close the sheet, which would lose what was typed. */}
+      {memory && !isDirty && <ReceivedBy id={memory.id} onLeave={onClose} />}
     </Sheet>
   );
 }

@@ -4,15 +4,15 @@ import { type ReactNode, useEffect, useState } from "react";
 import { ScrollView } from "react-native";
 import { useRead } from "../../data/queries.ts";
 import { Problem } from "../../ui/Notice.tsx";
-import { Row } from "../../ui/Row.tsx";
 import { Sheet } from "../../ui/Sheet.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Empty } from "../../ui/States.tsx";
 import { TextField } from "../../ui/TextField.tsx";
 import { Checkbox } from "../../ui/Toggle.tsx";
-import { radius, space, useColors } from "../../ui/theme.ts";
+import { space } from "../../ui/theme.ts";
 import { type Place, placeIcons } from "../frame/places.ts";
 import type { ScreenName } from "../frame/screens.ts";
+import { type Result, ResultRow } from "./ResultRow.tsx";
 
 const PAUSE_MS = 120;
 
@@ -23,11 +23,11 @@ interface PaletteProps {
 
 /** Searches pages and memories, and jumps to any screen by its name. */
 export function Palette({ onOpen, onClose }: PaletteProps): ReactNode {
-  const colors = useColors();
   const [typed, setTyped] = useState("");
   const [query, setQuery] = useState("");
   const [runLogs, setRunLogs] = useState(false);
   const [position, setPosition] = useState(0);
+  const [submitted, setSubmitted] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setQuery(typed.trim()), PAUSE_MS);
     return () => clearTimeout(timer);
@@ -41,30 +41,37 @@ export function Palette({ onOpen, onClose }: PaletteProps): ReactNode {
   const places = (Object.keys(placeIcons) as Place[]).filter((place) =>
     place.toLowerCase().startsWith(typed.trim().toLowerCase()),
   );
-  const entries = [
+  const entries: Result[] = [
     ...places.map((place) => ({
       id: place,
       icon: placeIcons[place],
       title: place,
-      detail: undefined,
       open: () => onOpen(place),
     })),
-    ...((query && found.data?.items) || []).map(({ id, kind, title, snippet }) => ({
+    ...((query && found.data?.items) || []).map(({ id, kind, title, snippet, marks }) => ({
       id,
       title,
-      detail: snippet,
+      snippet,
+      marks,
       icon: kind === "memory" ? placeIcons.Memory : FileText,
-      open: () => (kind === "memory" ? onOpen("Memory", { tab: "kept" }) : onOpen("Document", { id })),
+      open: () => (kind === "memory" ? onOpen("Memory", { tab: "kept", id }) : onOpen("Document", { id })),
     })),
   ];
-  const choose = (entry: (typeof entries)[number] | undefined): void => {
+  const choose = (entry: Result | undefined): void => {
     if (!entry) return;
     onClose();
     entry.open();
   };
+  // Enter waits for the answer to what was typed, instead of opening a hit of the words before.
+  const answered = query === typed.trim() && !found.isPlaceholderData && !found.isLoading;
+  useEffect(() => {
+    if (!submitted || !(answered || position < places.length)) return;
+    setSubmitted(false);
+    choose(entries[position]);
+  });
   const steps: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 };
   return (
-    <Sheet title="Search" fill width={680} onClose={onClose}>
+    <Sheet title="Search" fill tall width={680} onClose={onClose}>
       <Stack style={{ paddingHorizontal: space.l }}>
         <TextField
           label="Search"
@@ -77,29 +84,27 @@ export function Palette({ onOpen, onClose }: PaletteProps): ReactNode {
           onChangeText={(text) => {
             setTyped(text);
             setPosition(0);
+            setSubmitted(false);
           }}
           onKeyPress={({ nativeEvent: { key } }) =>
             key in steps &&
             setPosition(Math.max(0, Math.min(entries.length - 1, position + (steps[key] ?? 0))))
           }
-          onSubmit={() => choose(entries[position])}
+          onSubmit={() => setSubmitted(true)}
         />
         <Checkbox label="Include run logs" value={runLogs} onChange={setRunLogs} />
         <Problem error={found.error} />
       </Stack>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: space.s }}>
         {entries.map((entry, index) => (
-          <Stack
+          <ResultRow
             key={entry.id}
-            style={[
-              { paddingHorizontal: space.s, borderRadius: radius },
-              index === position && { backgroundColor: colors.actionTint },
-            ]}
-          >
-            <Row icon={entry.icon} title={entry.title} detail={entry.detail} onPress={() => choose(entry)} />
-          </Stack>
+            result={entry}
+            current={index === position}
+            onPress={() => choose(entry)}
+          />
         ))}
-        {entries.length === 0 && found.isSuccess && !found.isFetching && query === typed.trim() && (
+        {entries.length === 0 && found.isSuccess && answered && (
           <Empty text="Nothing matches. Try other words." />
         )}
       </ScrollView>
