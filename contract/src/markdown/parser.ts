@@ -7,13 +7,34 @@ export interface Wikilink {
   embeds: boolean;
 }
 
-const WIKILINK = /(!?)\[\[([^[\]\n]{1,1000})\]\]/y;
+// `[[1]](https://…)` is a citation: an ordinary link labelled "[1]".
+const WIKILINK = /(!?)\[\[([^[\]\n]{1,1000})\]\](?!\(https?:)/y;
+/** A quote counts one level and a list two. */
+const DEEPEST_LEVEL = 32;
+const LONGEST_ADDRESS = 2000;
 const FRONT_MATTER = /^---[ \t]*\n((?:["']?[\p{L}\p{N}_][^\n]*:|#)[\s\S]*?\n|)(?:---|\.\.\.)[ \t]*(?:\n|$)/u;
 
 // Raw HTML is not parsed, so it stays text. Which links may open is decided when one is pressed.
 const parser = markdownIt({ html: false, linkify: true });
 parser.validateLink = () => true;
 parser.inline.ruler.before("link", "wikilink", wikilink);
+
+// At its own nesting limit markdown-it drops the rest of the page, so deeper blocks become paragraphs first.
+const paragraph = parser.block.ruler.getRules("").at(-1);
+parser.block.ruler.before(
+  "table",
+  "too_deep",
+  (state, ...lines) => state.level >= DEEPEST_LEVEL && Boolean(paragraph?.(state, ...lines)),
+);
+
+// GFM links `www.` addresses. Linking every bare domain would catch file names such as README.md.
+parser.linkify.add("www.", {
+  validate: (text, at, linkify) =>
+    Math.max(0, linkify.testSchemaAt(`//${text.slice(at, at + LONGEST_ADDRESS)}`, "http:", 0) - "//".length),
+  normalize: (match) => {
+    match.url = `http://${match.url}`;
+  },
+});
 
 export interface Blocks {
   /** The lines between the two `---`. */

@@ -21,11 +21,12 @@ import { Text } from "../../ui/Text.tsx";
 import { TextField } from "../../ui/TextField.tsx";
 import { space, useColors } from "../../ui/theme.ts";
 import { Answer, Pickup } from "./Answer.tsx";
+import { useCommentEdit } from "./draft.ts";
 
 export function CommentCard({ comment, page }: { comment: Comment; page: Document }): ReactNode {
   const { id, state, instructs } = comment;
   const isMine = comment.authorId === useUser().id;
-  const [typed, setTyped] = useState<string>();
+  const [typed, setTyped] = useCommentEdit(id);
   const [deleting, setDeleting] = useState(false);
   const edit = useAction(editComment, { onSuccess: () => setTyped(undefined) });
   const remove = useAction(deleteComment);

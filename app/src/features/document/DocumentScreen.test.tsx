@@ -15,6 +15,11 @@ test("a page is read and zoomed, and a long press quotes a passage in a comment"
   expect((await ada.api("GET", `/api/documents/${id}/comments`)).items).toMatchObject([
     { body: "add sources", quote: "Sales rose." },
   ]);
+  await fireEvent.press(screen.getByLabelText("Edit comment"));
+  await fireEvent.changeText(screen.getByLabelText("Your comment"), "add two sources");
+  await fireEvent.press(screen.getByLabelText("Close"));
+  await fireEvent.press(screen.getByLabelText("Comments"));
+  expect(await screen.findByLabelText("Your comment")).toHaveDisplayValue("add two sources");
   await fireEvent.press(screen.getByLabelText("Zoom in", { includeHiddenElements: true }));
   expect(screen.getByText("125%", { includeHiddenElements: true })).toBeOnTheScreen();
 });

@@ -14,6 +14,7 @@ import { TableRows } from "./TableRows.tsx";
 const MINOR_HEADING = { fontSize: 20, lineHeight: 28 };
 const CODE = { fontSize: 14, lineHeight: 22 };
 const WARNINGS = /^(warning|caution|danger|error|failure|bug|attention)$/;
+const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/u;
 const SUCCESSES = /^(tip|hint|success|check|done)$/;
 
 /** One row of a page, inside its quotes and list items. `before` is the row above it. */
@@ -25,9 +26,16 @@ export const Block = memo(function Block({ row, before }: { row: Row; before: Ro
   // The gap lies inside the quotes that this row shares with the one above, so that their bars run on.
   const shared =
     row.frames.findLastIndex((frame, depth) => frame.kind === "quote" && frame === before?.frames[depth]) + 1;
+  const mirrored = "text" in row && row.kind !== "code" && STARTS_RIGHT_TO_LEFT.test(row.text);
   const nest = (depth: number): ReactNode => {
     const frame = row.frames[depth];
-    const inner = frame ? <Framed frame={frame}>{nest(depth + 1)}</Framed> : <Content row={row} />;
+    const inner = frame ? (
+      <Framed frame={frame} mirrored={mirrored}>
+        {nest(depth + 1)}
+      </Framed>
+    ) : (
+      <Content row={row} />
+    );
     return depth === shared ? <View style={{ paddingTop: gap }}>{inner}</View> : inner;
   };
   const touch = (): void => onTouchLine?.(row.line, false);
@@ -36,7 +44,16 @@ export const Block = memo(function Block({ row, before }: { row: Row; before: Ro
   );
 });
 
-function Framed({ frame, children }: { frame: Frame; children: ReactNode }): ReactNode {
+/** `mirrored` puts the bar or marker on the right, where right-to-left text starts. */
+function Framed({
+  frame,
+  mirrored,
+  children,
+}: {
+  frame: Frame;
+  mirrored: boolean;
+  children: ReactNode;
+}): ReactNode {
   const colors = useColors();
   const { zoom } = use(ReadingContext);
   if (frame.kind === "quote") {
@@ -46,13 +63,16 @@ function Framed({ frame, children }: { frame: Frame; children: ReactNode }): Rea
     const tinted = tone && {
       backgroundColor: colors[`${tone}Tint`],
       borderColor: colors[tone],
-      paddingRight: space.l,
+      paddingHorizontal: space.l,
       paddingVertical: space.xs,
     };
     return (
       <View
         style={[
-          { borderLeftWidth: 3, borderColor: colors.border, paddingLeft: space.l },
+          { borderColor: colors.border },
+          mirrored
+            ? { borderRightWidth: 3, paddingRight: space.l }
+            : { borderLeftWidth: 3, paddingLeft: space.l },
           tinted || undefined,
         ]}
       >
@@ -63,12 +83,13 @@ function Framed({ frame, children }: { frame: Frame; children: ReactNode }): Rea
   const { marker } = frame;
   const done = marker === "[x]";
   return (
-    <Stack row align="flex-start">
+    <Stack align="flex-start" style={{ flexDirection: mirrored ? "row-reverse" : "row" }}>
       <Stack
         justify="center"
+        align={mirrored ? "flex-end" : "flex-start"}
         style={{
           minWidth: 28 * Math.sqrt(zoom),
-          paddingRight: space.xs,
+          [mirrored ? "paddingLeft" : "paddingRight"]: space.xs,
           height: typography.prose.lineHeight * zoom,
         }}
       >

@@ -30,6 +30,8 @@ export function toRows({ frontMatter, tokens }: Blocks): Row[] {
   const frames: Frame[] = [];
   let table: Extract<Content, { kind: "table" }> | undefined;
   let line = 1;
+  /** By token level. Markdown counts a list on from its first number, whatever the later items say. */
+  const nextNumber: number[] = [];
 
   function add(content: Content, at: number, joined: boolean): void {
     rows.push({
@@ -44,6 +46,11 @@ export function toRows({ frontMatter, tokens }: Blocks): Row[] {
     });
   }
 
+  function addInParts(content: Extract<Content, { text: string }>, at: number, joined: boolean): void {
+    for (const { text, offset, first } of split(content.text, Number.POSITIVE_INFINITY))
+      add({ ...content, text }, at + offset, joined || !first);
+  }
+
   function addParagraph(source: string, tight: boolean, opensQuote: boolean): void {
     let text = source;
     const frame = frames.at(-1);
@@ -54,7 +61,7 @@ export function toRows({ frontMatter, tokens }: Blocks): Row[] {
     if (callout) {
       const [, type = "", title] = callout;
       frames[frames.length - 1] = { kind: "quote", callout: type.toLowerCase() };
-      add(
+      addInParts(
         { kind: "callout", text: title || type.charAt(0).toUpperCase() + type.slice(1).toLowerCase() },
         line++,
         false,
@@ -63,11 +70,11 @@ export function toRows({ frontMatter, tokens }: Blocks): Row[] {
     }
     const joined =
       Boolean(callout) || (tight && Boolean(rows.at(-1)?.frames.some(({ kind }) => kind === "item")));
-    for (const part of split(text, Number.POSITIVE_INFINITY))
-      add({ kind: "text", text: part.text }, line + part.offset, joined || !part.first);
+    addInParts({ kind: "text", text }, line, joined);
   }
 
-  for (const [index, text] of frontMatter.entries()) add({ kind: "property", text }, index + 2, index > 0);
+  for (const [index, text] of frontMatter.entries())
+    addInParts({ kind: "property", text }, index + 2, index > 0);
   for (const [index, token] of tokens.entries()) {
     const opener = tokens[index - 1];
     if (token.map) line = token.map[0] + 1;
@@ -75,9 +82,12 @@ export function toRows({ frontMatter, tokens }: Blocks): Row[] {
       case "blockquote_open":
         frames.push({ kind: "quote" });
         break;
-      case "list_item_open":
-        frames.push({ kind: "item", marker: token.info ? `${token.info}.` : "•" });
+      case "list_item_open": {
+        const number = opener?.nesting === 1 ? Number(token.info) : (nextNumber[token.level] ?? 0);
+        nextNumber[token.level] = number + 1;
+        frames.push({ kind: "item", marker: token.info ? `${number}.` : "•" });
         break;
+      }
       case "list_item_close":
       case "blockquote_close":
         if (opener?.nesting === 1) add({ kind: "text", text: "" }, line, true);
@@ -114,7 +124,11 @@ export function toRows({ frontMatter, tokens }: Blocks): Row[] {
       }
       case "inline":
         if (opener?.type === "heading_open")
-          add({ kind: "heading", text: token.content, level: Number(opener.tag.slice(1)) }, line, false);
+          addInParts(
+            { kind: "heading", text: token.content, level: Number(opener.tag.slice(1)) },
+            line,
+            false,
+          );
         else if (opener?.type === "paragraph_open")
           addParagraph(token.content, opener.hidden, tokens[index - 2]?.type === "blockquote_open");
         else if (table) {
@@ -123,22 +137,6 @@ export function toRows({ frontMatter, tokens }: Blocks): Row[] {
           table.table.longest[column] = Math.max(table.table.longest[column] ?? 0, token.content.length);
         }
     }
-  }
-  return numbered(rows);
-}
-
-/** Markdown counts a list on from its first number, whatever the later items say. */
-function numbered(rows: Row[]): Row[] {
-  let counts: (number | undefined)[] = [];
-  for (const { frames } of rows) {
-    counts = counts.slice(0, frames.length);
-    frames.forEach((frame, depth) => {
-      if (frame.kind !== "item" || !frame.marker) return;
-      const written = Number.parseInt(frame.marker, 10);
-      counts = counts.slice(0, depth + 1);
-      counts[depth] = Number.isNaN(written) ? undefined : (counts[depth] ?? written - 1) + 1;
-      if (counts[depth] !== undefined) frames[depth] = { kind: "item", marker: `${counts[depth]}.` };
-    });
   }
   return rows;
 }
