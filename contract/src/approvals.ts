@@ -9,6 +9,7 @@ import {
   name,
   Paged,
   requiredText,
+  storableText,
   Timestamp,
   text,
 } from "./fields.ts";
@@ -39,12 +40,18 @@ function isReadable(payload: object): boolean {
   return true;
 }
 
+function isStorable(value: unknown): boolean {
+  if (typeof value === "string") return storableText.safeParse(value).success;
+  return !value || typeof value !== "object" || Object.entries(value).flat().every(isStorable);
+}
+
 export const Payload = z
   .record(z.string(), z.unknown())
   .refine(isReadable, {
     error: `The owner must be able to read it: use at most ${approvalLimits.values} values, ${approvalLimits.depth} levels deep.`,
     abort: true,
   })
+  .refine(isStorable, "Remove the NUL or broken Unicode character.")
   .refine((payload) => countBytes(JSON.stringify(payload)) <= approvalLimits.payloadBytes, {
     error: `The payload is over the limit of ${approvalLimits.payloadBytes / KB} KB. Shorten it.`,
     params: { code: "too_large" },

@@ -37,14 +37,16 @@ export function route<Input extends z.ZodType, Output extends z.ZodType>(
 }
 
 /** An agent's operation: an MCP tool, and the same call over plain HTTP. */
-export function tool<Input extends z.ZodType, Output extends z.ZodType>({
+export function tool<Input extends z.ZodObject, Output extends z.ZodType>({
   description,
   input,
   output,
   ...listing
 }: ToolListing & { description: string; input: Input; output: Output }): Route<Input, Output> {
   const path = `/api/agent/${listing.name}` as const;
-  return { method: "POST", path, summary: description, input, output, tool: listing };
+  // A misspelled argument that was ignored would put a page in the wrong place without a word.
+  const strict = input.strict() as unknown as Input;
+  return { method: "POST", path, summary: description, input: strict, output, tool: listing };
 }
 
 export const Bytes = z.custom<Uint8Array>((value) => value instanceof Uint8Array, "Send a file.");

@@ -24,7 +24,12 @@ export const Schedule = z.discriminatedUnion("type", [
   z.object({ type: z.literal("hourly"), time: TimeOfDay.optional(), ...zone }),
   z.object({ type: z.literal("daily"), time: TimeOfDay, ...zone }),
   /** Weekdays count from 1, which is Monday. */
-  z.object({ type: z.literal("weekly"), weekday: z.int().min(1).max(7), time: TimeOfDay, ...zone }),
+  z.object({
+    type: z.literal("weekly"),
+    weekday: z.int("Give a weekday from 1 (Monday) to 7.").min(1).max(7),
+    time: TimeOfDay,
+    ...zone,
+  }),
   /** An `at` without an offset is local time in the zone. */
   z.object({
     type: z.literal("once"),

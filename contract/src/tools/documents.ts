@@ -55,7 +55,7 @@ export const appendToDocumentTool = tool({
   description:
     "Add text at the end of a page, or of the section under a heading. Safe while others write to it.",
   effect: "adds",
-  input: ById.extend({ text: Body.min(1), section: Section, ...InRun.shape }),
+  input: ById.extend({ text: Body.min(1, "Give the text to add."), section: Section, ...InRun.shape }),
   output: Written,
 });
 
@@ -65,7 +65,12 @@ export const editDocumentTool = tool({
   description:
     "Replace the one place where the exact text `find` occurs, or all below the heading `section`.",
   effect: "changes",
-  input: ById.extend({ find: Body.min(1).optional(), section: Section, replace: Body, ...InRun.shape }),
+  input: ById.extend({
+    find: Body.min(1, "Give the text to find.").optional(),
+    section: Section,
+    replace: Body,
+    ...InRun.shape,
+  }),
   output: Written,
 });
 

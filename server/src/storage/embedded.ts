@@ -75,7 +75,7 @@ function requireSameMajor(clusterDir: string): void {
   const major = readFileSync(join(clusterDir, "PG_VERSION"), "utf8").trim();
   if (major === POSTGRES_MAJOR) return;
   throw new StartError(
-    `The data is from Postgres ${major} and this release embeds ${POSTGRES_MAJOR}: restore a backup into an empty DATA_DIR.`,
+    `The data is from Postgres ${major} and this release embeds ${POSTGRES_MAJOR}: open it with the release that stored it.`,
   );
 }
 

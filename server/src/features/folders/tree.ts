@@ -69,6 +69,8 @@ export class FolderTree {
       throw new AppError("forbidden", `This connection may write only inside these folders: ${allowed}.`);
     }
     for (const segment of missing) {
+      if (/^\.\.?$/.test(segment.trim()))
+        throw new AppError("invalid", "folder: Give the whole path from the top, without . or ..");
       const name = FolderName.safeParse(segment);
       if (!name.success) throw new AppError("invalid", `folder: ${invalidInput(name.error).message}`);
       parentId = (await this.make(name.data, parentId)).id;
