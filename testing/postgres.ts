@@ -12,9 +12,9 @@ import { ensurePostgres } from "../scripts/programs.ts";
 const NOBODY = 65_534;
 
 /** A private PostgreSQL. Its URL is for a role that is no superuser, as managed providers give. */
-export async function startPostgres({ durable = true } = {}) {
+export async function startPostgres({ durable = true, parent = tmpdir() } = {}) {
   const programs = await ensurePostgres();
-  const folder = mkdtempSync(join(tmpdir(), "wiki-postgres-"));
+  const folder = mkdtempSync(join(parent, "wiki-postgres-"));
   // PostgreSQL refuses to run as root.
   const user = process.getuid?.() === 0 ? { uid: NOBODY, gid: NOBODY } : undefined;
   if (user) chownSync(folder, NOBODY, NOBODY);
@@ -28,6 +28,7 @@ export async function startPostgres({ durable = true } = {}) {
   const options = `-p ${port} -k "" -h 127.0.0.1 -c max_connections=300 ${durable ? "" : "-F"}`;
   const start = () => run("pg_ctl", "-w", "-l", join(folder, "log"), "-o", options, "start");
   const stop = (mode = "immediate") => run("pg_ctl", "-w", "-m", mode, "stop");
+  const isRunning = () => run("pg_ctl", "status").then(Boolean, () => false);
   await run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync");
   await start();
   await runSql(
@@ -39,8 +40,9 @@ export async function startPostgres({ durable = true } = {}) {
     folder,
     start,
     stop,
+    isRunning,
     async remove() {
-      await stop();
+      if (await isRunning()) await stop();
       rmSync(folder, { recursive: true, force: true });
     },
   };
