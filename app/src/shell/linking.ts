@@ -1,5 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
-import { type ScreenParams, screenPaths } from "../features/frame/screens.ts";
+import { screenPaths } from "../features/frame/paths.ts";
+import type { ScreenParams } from "../features/frame/screens.ts";
 import { useDestination } from "../features/sign-in/destination.ts";
 import { publicScreens } from "./screens.ts";
 

@@ -30,31 +30,6 @@ export type ScreenParams = {
 export type ScreenName = keyof ScreenParams;
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<ScreenParams, Name>;
 
-export const screenPaths: Record<ScreenName, string> = {
-  SignIn: "sign-in",
-  Mailbox: "mailbox",
-  Dashboard: "",
-  Wiki: "wiki",
-  Trash: "trash",
-  Document: "documents/:id",
-  Editor: "documents/:id/edit",
-  History: "documents/:id/history",
-  Instructions: "instructions",
-  Memory: "memory",
-  Connections: "connections",
-  Connection: "connections/:id",
-  Consent: "consent/:id",
-  Tasks: "tasks",
-  Task: "tasks/:id",
-  Run: "runs/:id",
-  Model: "model",
-  Inbox: "inbox",
-  Approvals: "approvals",
-  Sharing: "sharing",
-  Account: "account",
-  Help: "help",
-};
-
 export function useGo(): NativeStackNavigationProp<ScreenParams> {
   return useNavigation();
 }
