@@ -22,23 +22,29 @@ export async function ensurePostgres(): Promise<string> {
   return dirname(await ensureProgram("initdb", { debian: "postgresql", conda: "postgresql" }, debianFolders));
 }
 
+/** The path of Caddy, installing it first if need be. Debian's package would also start it as a service. */
+export function ensureCaddy(): Promise<string> {
+  return ensureProgram(
+    "caddy",
+    findProgram("micromamba") ? { conda: "caddy" } : { debian: "caddy", conda: "caddy" },
+  );
+}
+
 async function ensureProgram(
   program: string,
-  packages: { debian: string; conda: string },
+  packages: { debian?: string; conda: string },
   moreFolders: () => string[] = () => [],
 ): Promise<string> {
   const prefix = join(CONDA_PROGRAMS, packages.conda);
   const find = (): string | undefined => findProgram(program, [...moreFolders(), join(prefix, "bin")]);
-  if (!find()) await installFromDebian(packages.debian);
+  if (!find() && packages.debian) await installFromDebian(packages.debian);
   if (!find() && findProgram("micromamba")) {
     console.log(`Installing ${packages.conda} from conda-forge…`);
     await run("micromamba", ["create", "-qy", "-p", prefix, "-c", "conda-forge", packages.conda]);
   }
   const found = find();
   if (found) return found;
-  throw new Error(
-    `The tests need ${packages.debian}. Install it, or install micromamba, and run them again.`,
-  );
+  throw new Error(`The tests need ${packages.conda}. Install it, or install micromamba, and run them again.`);
 }
 
 async function installFromDebian(name: string): Promise<void> {

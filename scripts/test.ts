@@ -1,7 +1,7 @@
 import { join } from "node:path";
 import { buildWeb } from "./build-web.ts";
 import { root, run } from "./commands.ts";
-import { ensureChromium, ensurePostgres } from "./programs.ts";
+import { ensureCaddy, ensureChromium, ensurePostgres } from "./programs.ts";
 
 const app = join(root, "app");
 
@@ -11,6 +11,7 @@ const steps: Record<string, () => Promise<string>> = {
   "dead-code": () => run("knip", []),
   server: async () => {
     await ensurePostgres();
+    await ensureCaddy();
     return run("vitest", ["run"]);
   },
   app: () => run("jest", [], { cwd: app }),

@@ -24,7 +24,6 @@ export const approvalLimits = {
   depth: 8,
   values: 500,
   note: 2000,
-  waiting: 50,
   days: 7,
 } as const;
 

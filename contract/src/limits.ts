@@ -5,6 +5,7 @@ export const MB = 1024 * KB;
 export const limits = {
   folderName: 80,
   folderDepth: 32,
+  folders: 20_000,
   title: 200,
   bodyBytes: 500 * KB,
   pastedHtmlBytes: 100 * KB,
@@ -21,6 +22,13 @@ export const limits = {
   // A full page of control characters takes six times its size once escaped as JSON.
   requestBytes: 4 * MB,
   pageSize: 50,
+} as const;
+
+/** How many of agents' proposals may wait for the owner. */
+export const reviewLimits = {
+  memories: { fromConnection: 200, inAll: 1000 },
+  suggestions: { fromConnection: 50, inAll: 250 },
+  actions: { fromConnection: 50, inAll: 250 },
 } as const;
 
 export const TOO_LARGE_MESSAGE = "This document is too large – split it or paste plain text.";

@@ -1,10 +1,14 @@
-import { printInboundSecret, sendTestMail } from "./commands/mail.ts";
+import { resolve } from "node:path";
+import { runTask } from "./commands/control.ts";
+import { inboundSecret, sendTestMail } from "./commands/mail.ts";
+import { restore } from "./commands/restore.ts";
 import { serve } from "./commands/serve.ts";
 import { readSettings, type Settings } from "./core/settings.ts";
 import { VERSION } from "./core/version.ts";
 import { StartError } from "./storage/start-error.ts";
 
 interface Command {
+  /** Its name, then a word for each argument that it takes. */
   usage: string;
   summary: string;
   run(settings: Settings, args: string[]): Promise<void>;
@@ -13,6 +17,22 @@ interface Command {
 const commands: Command[] = [
   { usage: "serve", summary: "Run the server (the default)", run: serve },
   {
+    usage: "invite <address>",
+    summary: "Let someone make an account, and mail them",
+    run: (settings, [address]) => runTask(settings, "invite", address).then(console.log),
+  },
+  {
+    usage: "backup [file|folder]",
+    summary: "Write an encrypted backup, also while the server runs",
+    run: (settings, [place]) => runTask(settings, "backup", place && resolve(place)).then(console.log),
+  },
+  { usage: "restore <file> [--replace]", summary: "Restore a backup, with the server stopped", run: restore },
+  {
+    usage: "rotate-key",
+    summary: "Put the data under a new master key",
+    run: (settings) => runTask(settings, "rotate-key").then(console.log),
+  },
+  {
     usage: "send-test-mail <address>",
     summary: "Post a sample mail to a forwarding address",
     run: sendTestMail,
@@ -20,21 +40,29 @@ const commands: Command[] = [
   {
     usage: "inbound-secret",
     summary: "Print the secret of the inbound mail webhook",
-    run: printInboundSecret,
+    run: (settings) => inboundSecret(settings).then(console.log),
   },
 ];
 
 const [name = "serve", ...args] = process.argv.slice(2);
 try {
-  const command = commands.find(({ usage }) => usage.split(" ")[0] === name);
   if (name === "--version") console.log(VERSION);
-  else if ([name, ...args].includes("--help")) console.log(help());
-  else if (command) await command.run(readSettings(process.env), args);
-  else throw new StartError(`There is no command "${name}": see --help.`);
+  else if ([name, ...args].some((word) => ["--help", "-h"].includes(word))) console.log(help());
+  else await commandFor(name, args).run(readSettings(process.env), args);
 } catch (error) {
   if (!(error instanceof StartError)) throw error;
   process.stderr.write(`${error.message}\n`);
   process.exit(1);
+}
+
+function commandFor(name: string, args: string[]): Command {
+  const command = commands.find(({ usage }) => usage.split(" ")[0] === name);
+  if (!command) throw new StartError(`There is no command "${name}": see --help.`);
+  const words = command.usage.split(" ").slice(1);
+  const unknownOption = args.some((arg) => arg.startsWith("--") && !words.includes(`[${arg}]`));
+  if (unknownOption || args.length > words.length)
+    throw new StartError(`Usage: workspace-wiki ${command.usage}`);
+  return command;
 }
 
 function help(): string {
@@ -44,6 +72,6 @@ function help(): string {
     "",
     ...lines,
     "",
-    "Settings are environment variables: see docs/settings.md.",
+    `Settings are environment variables: see ${resolve(import.meta.dirname, "../../docs/settings.md")}.`,
   ].join("\n");
 }

@@ -1,19 +1,23 @@
 import { once } from "node:events";
 import { createServer, type RequestListener, type Server } from "node:http";
 import type { AddressInfo } from "node:net";
+import { join } from "node:path";
 import { getRequestListener } from "@hono/node-server";
 import { type Clock, systemClock } from "./core/clock.ts";
 import type { Log } from "./core/log.ts";
 import type { Services } from "./core/services.ts";
-import { inboundSecretOf, type Settings } from "./core/settings.ts";
+import type { Settings } from "./core/settings.ts";
 import { createHttpApp } from "./entry/http/app.ts";
+import { withSecureHeaders } from "./entry/http/secure-headers.ts";
 import { Jobs } from "./entry/jobs.ts";
 import { serveLiveUpdates } from "./entry/socket.ts";
 import { DevMailbox } from "./outside/dev-mailbox.ts";
 import { smtpMailer } from "./outside/smtp-mailer.ts";
-import { loadKeyFile } from "./storage/master-key.ts";
+import { loadMasterKeys, makeKeyFileIfNew } from "./storage/master-key.ts";
 import { openDatabase } from "./storage/open.ts";
 import { StartError } from "./storage/start-error.ts";
+
+const WEB_BUILD = join(import.meta.dirname, "../../app/dist");
 
 export interface RunningServer {
   services: Services;
@@ -28,10 +32,7 @@ export interface ServerOptions {
   chores?: boolean;
 }
 
-export async function startServer(
-  settings: Settings,
-  { log, clock = systemClock, chores = true }: ServerOptions,
-): Promise<RunningServer> {
+export async function startServer(settings: Settings, options: ServerOptions): Promise<RunningServer> {
   // The port is taken first, so that a clash is reported before anything is written.
   const ready = Promise.withResolvers<RequestListener>();
   const http = createServer(
@@ -40,19 +41,11 @@ export async function startServer(
   const port = await listen(http, settings);
 
   try {
-    const masterKey = settings.masterKey ?? loadKeyFile(settings.dataDir, log.say);
-    const database = await openDatabase(settings, masterKey, (error) =>
-      log.failure("database_failed", error),
-    );
-    const mailer = settings.smtp ? await smtpMailer(settings.smtp) : new DevMailbox();
-    const jobs = new Jobs();
-    const publicUrl = settings.publicUrl ?? `http://localhost:${port}`;
-    const inboundSecret = inboundSecretOf(settings, masterKey);
-    const services: Services = { settings, publicUrl, inboundSecret, database, clock, log, mailer, jobs };
-
+    const services = await openServices(settings, port, options);
+    const { database, jobs } = services;
     const stopLiveUpdates = await serveLiveUpdates(http, services);
-    ready.resolve(getRequestListener(createHttpApp(services).fetch));
-    jobs.start(services, { chores });
+    ready.resolve(withSecureHeaders(services, getRequestListener(createHttpApp(services, WEB_BUILD).fetch)));
+    jobs.start(services, { chores: options.chores ?? true });
     return {
       services,
       port,
@@ -66,6 +59,27 @@ export async function startServer(
     http.close().closeAllConnections();
     throw error;
   }
+}
+
+export async function openServices(
+  settings: Settings,
+  port: number,
+  { log, clock = systemClock }: ServerOptions,
+): Promise<Services & { jobs: Jobs }> {
+  await makeKeyFileIfNew(settings, log.say);
+  const database = await openDatabase(settings, loadMasterKeys(settings), (error) =>
+    log.failure("database_failed", error),
+  );
+  return {
+    settings,
+    publicUrl: settings.publicUrl ?? `http://localhost:${port}`,
+    inboundSecret: settings.inboundSecret ?? database.keyring.inboundSecret,
+    database,
+    clock,
+    log,
+    mailer: settings.smtp ? await smtpMailer(settings.smtp) : new DevMailbox(),
+    jobs: new Jobs(),
+  };
 }
 
 async function listen(http: Server, { port, host }: Settings): Promise<number> {

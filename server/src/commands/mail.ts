@@ -1,13 +1,16 @@
-import { inboundSecretOf, type Settings } from "../core/settings.ts";
+import type { Settings } from "../core/settings.ts";
 import { forwardNameIn } from "../features/inbox/address.ts";
 import { sampleMail } from "../features/inbox/sample.ts";
-import { loadKeyFile } from "../storage/master-key.ts";
 import { StartError } from "../storage/start-error.ts";
+import { runTask } from "./control.ts";
 
 export async function sendTestMail(settings: Settings, [to = ""]: string[]): Promise<void> {
   if (!forwardNameIn(to)) throw new StartError("Give the forwarding address that the Inbox screen shows.");
   const server = settings.publicUrl ?? `http://localhost:${settings.port}`;
-  const headers = { authorization: `Bearer ${secretOf(settings)}`, "content-type": "application/json" };
+  const headers = {
+    authorization: `Bearer ${await inboundSecret(settings)}`,
+    "content-type": "application/json",
+  };
   const body = JSON.stringify({ to, ...sampleMail() });
   const response = await fetch(`${server}/api/inbound-email`, { method: "POST", headers, body }).catch(() => {
     throw new StartError(`No server answers at ${server}: start it first.`);
@@ -17,10 +20,6 @@ export async function sendTestMail(settings: Settings, [to = ""]: string[]): Pro
   console.log(`Sent a sample mail to ${to}.`);
 }
 
-export async function printInboundSecret(settings: Settings): Promise<void> {
-  console.log(secretOf(settings));
-}
-
-function secretOf(settings: Settings): string {
-  return inboundSecretOf(settings, settings.masterKey ?? loadKeyFile(settings.dataDir, console.error));
+export async function inboundSecret(settings: Settings): Promise<string> {
+  return settings.inboundSecret ?? runTask(settings, "inbound-secret");
 }

@@ -14,6 +14,7 @@ export const ModelEnvironment = z
     MISTRAL_BASE_URL: Address.default("https://api.mistral.ai/v1"),
     MODEL_MAX_STEPS: z.coerce.number("must be a number").int().min(1).default(30),
     MODEL_MAX_TOKENS: z.coerce.number("must be a number").int().min(1).default(500_000),
+    MODEL_RUNS_A_DAY: z.coerce.number("must be a number").int().min(1).default(100),
     // pg-boss gives up on a job after 15 minutes.
     MODEL_MAX_SECONDS: z.coerce
       .number("must be a number")
@@ -53,6 +54,7 @@ export const ModelEnvironment = z
         apiKey: env.MODEL_API_KEY,
         baseUrl: env.MODEL_BASE_URL ?? baseUrls[provider],
       },
+      runsADay: env.MODEL_RUNS_A_DAY,
       caps: { steps: env.MODEL_MAX_STEPS, tokens: env.MODEL_MAX_TOKENS, seconds: env.MODEL_MAX_SECONDS },
     };
   });

@@ -1,5 +1,6 @@
 import type { OutputOf, ParsedInputOf, Route } from "@wiki/contract/route";
 import type { Actor } from "./actor.ts";
+import { spendAllowance } from "./allowance.ts";
 import { AppError, invalidInput, toAppError } from "./errors.ts";
 import type { Audience, Call, Operation } from "./operation.ts";
 
@@ -14,6 +15,8 @@ export async function perform<R extends Route>(
   const parsed = operation.route.input.safeParse(input);
   if (!parsed.success) throw invalidInput(parsed.error);
   try {
+    const writes = operation.route.tool?.effect !== "reads";
+    if (call.actor) await spendAllowance(call.services, call.actor, writes ? (input as object) : undefined);
     return await operation.execute(call, parsed.data as ParsedInputOf<R>);
   } catch (error) {
     if (!(error instanceof AppError)) {

@@ -1,10 +1,15 @@
-import { resolve } from "node:path";
+import { join, resolve } from "node:path";
 import envPaths from "env-paths";
+import proxyAddress from "proxy-addr";
 import * as z from "zod";
-import { deriveKey } from "../storage/sealing.ts";
 import { StartError } from "../storage/start-error.ts";
 import { ModelEnvironment, type ModelSettings } from "./model-settings.ts";
 import { isSafePublicUrl } from "./public-url.ts";
+
+const Key = z
+  .base64("must be 32 bytes in base64")
+  .transform((key) => Buffer.from(key, "base64"))
+  .refine((key) => key.length === 32, "must be 32 bytes in base64");
 
 const Environment = z
   .object({
@@ -21,11 +26,11 @@ const Environment = z
       .string()
       .regex(/^postgres(ql)?:\/\//, "must begin with postgres://")
       .optional(),
-    MASTER_KEY: z
-      .base64("must be 32 bytes in base64")
-      .transform((key) => Buffer.from(key, "base64"))
-      .refine((key) => key.length === 32, "must be 32 bytes in base64")
-      .optional(),
+    MASTER_KEY: Key.optional(),
+    OLD_MASTER_KEYS: z.string().default("").transform(wordsIn).pipe(z.array(Key)),
+    BACKUP_DIR: z.string().optional(),
+    IN_CONTAINER: z.string().optional(),
+    TRUSTED_PROXIES: z.string().default("").transform(proxyTest),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp or smtps address" }).optional(),
     MAIL_FROM: z.string().includes("@", "must hold an e-mail address").optional(),
     SIGNUP: z.string().default(""),
@@ -37,9 +42,10 @@ const Environment = z
     HOSTED_IN: z.string().optional(),
     RATE_LIMITS: z.enum(["on", "off"], "must be on or off").default("on"),
   })
-  .refine((env) => !env.DATABASE_URL || env.MASTER_KEY, {
+  // A key file would be lost with the container, and other servers could not read it.
+  .refine((env) => !(env.DATABASE_URL || env.IN_CONTAINER) || env.MASTER_KEY, {
     path: ["MASTER_KEY"],
-    error: "is required with DATABASE_URL (make one with: openssl rand -base64 32)",
+    error: "is required with DATABASE_URL and in a container (make one with: openssl rand -base64 32)",
   })
   .refine((env) => !env.SMTP_URL || env.MAIL_FROM, {
     path: ["MAIL_FROM"],
@@ -52,6 +58,10 @@ const Environment = z
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     masterKey: env.MASTER_KEY,
+    oldMasterKeys: env.OLD_MASTER_KEYS,
+    backupDir: resolve(env.BACKUP_DIR ?? join(env.DATA_DIR, "backups")),
+    backsUp: !env.DATABASE_URL || Boolean(env.BACKUP_DIR),
+    isTrustedProxy: env.TRUSTED_PROXIES,
     smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
     signup: listIn(env.SIGNUP),
     mcpOrigins: listIn(env.MCP_ORIGINS).map((origin) => origin.replace(/\/$/, "")),
@@ -63,19 +73,24 @@ const Environment = z
     rateLimits: env.RATE_LIMITS === "on",
   }));
 
+function wordsIn(setting: string): string[] {
+  return setting.split(/[\s,;]+/).filter(Boolean);
+}
+
 function listIn(setting: string): string[] {
-  return setting
-    .toLowerCase()
-    .split(/[\s,;]+/)
-    .filter(Boolean);
+  return wordsIn(setting.toLowerCase());
+}
+
+function proxyTest(setting: string, context: z.RefinementCtx): (address: string, hop: number) => boolean {
+  try {
+    return proxyAddress.compile(listIn(setting));
+  } catch {
+    context.addIssue("must list addresses, ranges such as 10.0.0.0/8, loopback or uniquelocal");
+    return z.NEVER;
+  }
 }
 
 export type Settings = z.output<typeof Environment> & { models: ModelSettings };
-
-/** Derived from the master key, so that a command can know it without opening the database. */
-export function inboundSecretOf({ inboundSecret }: Settings, masterKey: Buffer): string {
-  return inboundSecret ?? deriveKey(masterKey, "inbound-secret").toString("base64url");
-}
 
 export function readSettings(env: Record<string, string | undefined>): Settings {
   // Compose files and shells pass a setting that was left out as an empty one.

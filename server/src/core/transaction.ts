@@ -5,6 +5,7 @@ import type { Cipher, Sealable } from "../storage/sealing.ts";
 import type { Actor } from "./actor.ts";
 import { encodeHint } from "./hints.ts";
 import type { Services } from "./services.ts";
+import { inTurn } from "./turns.ts";
 
 /** One transaction under row security, as one actor. */
 export interface Tx<Who extends Actor = Actor> {
@@ -35,19 +36,21 @@ export async function transact<Who extends Actor, Result>(
   const { userId } = actor;
   const role = actor.kind === "person" ? "wiki_person" : "wiki_agent";
   const effects: Parameters<Tx["afterCommit"]>[0][] = [];
-  const result = await services.database.asUser({ userId, role, writes: mode === "writes" }, (session, key) =>
-    work({
-      actor,
-      userId,
-      now: services.clock.now(),
-      db: session.db,
-      services,
-      seal: (value) => key.seal(value),
-      hash: (purpose, value) => key.hash(purpose, value),
-      keyOf: session.keyOf,
-      hint: (topic, id = null, to = userId) => session.notify(encodeHint({ userId: to, topic, id })),
-      afterCommit: (effect) => void effects.push(effect),
-    }),
+  const result = await inTurn(services, actor, () =>
+    services.database.asUser({ userId, role, writes: mode === "writes" }, (session, key) =>
+      work({
+        actor,
+        userId,
+        now: services.clock.now(),
+        db: session.db,
+        services,
+        seal: (value) => key.seal(value),
+        hash: (purpose, value) => key.hash(purpose, value),
+        keyOf: session.keyOf,
+        hint: (topic, id = null, to = userId) => session.notify(encodeHint({ userId: to, topic, id })),
+        afterCommit: (effect) => void effects.push(effect),
+      }),
+    ),
   );
   for (const effect of effects) {
     try {

@@ -8,6 +8,7 @@ import type { Services } from "../core/services.ts";
 import { authenticatePerson, stillSignedIn } from "../features/auth/sessions.ts";
 
 const HELLO_WITHIN = 10 * SECOND;
+const MOST_SOCKETS_A_USER = 100;
 const PING_EVERY = 25 * SECOND;
 
 /** Forwards the database's hints to the sockets of the users they concern. Returns a way to stop. */
@@ -26,6 +27,8 @@ export async function serveLiveUpdates(server: Server, services: Services): Prom
     if (!person) return socket.close(LIVE_UNAUTHENTICATED);
     if (socket.readyState !== socket.OPEN) return;
     const own = socketsByUser.get(person.userId) ?? new Map<WebSocket, Person>();
+    // The oldest goes, since it is the likeliest to have been abandoned.
+    if (own.size >= MOST_SOCKETS_A_USER) [...own.keys()].at(-MOST_SOCKETS_A_USER)?.terminate();
     socketsByUser.set(person.userId, own.set(socket, person));
     socket.once("close", () => {
       own.delete(socket);

@@ -3,6 +3,7 @@ import { account } from "./account/index.ts";
 import { approvals } from "./approvals/index.ts";
 import { attachments } from "./attachments/index.ts";
 import { auth } from "./auth/index.ts";
+import { backups } from "./backups/index.ts";
 import { brief } from "./brief/index.ts";
 import { comments } from "./comments/index.ts";
 import { connections } from "./connections/index.ts";
@@ -49,6 +50,7 @@ export const features: readonly Feature[] = [
   notifications,
   account,
   auth,
+  backups,
   server,
 ];
 

@@ -9,6 +9,8 @@ const POSTGRES_MAJOR = "19";
 const UPKEEP_EVERY_MS = 5000;
 const UPKEEP_AFTER_WAL_BYTES = 32 * 1024 * 1024;
 
+export class FolderInUseError extends StartError {}
+
 export function holdsData(dataDir: string): boolean {
   return existsSync(join(dataDir, "postgres", "PG_VERSION"));
 }
@@ -68,14 +70,14 @@ function lockFolder(dataDir: string): number {
   const descriptor = openSync(join(dataDir, "lock"), "a");
   if (tryLock(descriptor)) return descriptor;
   closeSync(descriptor);
-  throw new StartError(`Another process is using ${dataDir}: stop it or set another DATA_DIR.`);
+  throw new FolderInUseError(`Another process is using ${dataDir}: stop it or set another DATA_DIR.`);
 }
 
 function requireSameMajor(clusterDir: string): void {
   const major = readFileSync(join(clusterDir, "PG_VERSION"), "utf8").trim();
   if (major === POSTGRES_MAJOR) return;
   throw new StartError(
-    `The data is from Postgres ${major} and this release embeds ${POSTGRES_MAJOR}: open it with the release that stored it.`,
+    `The data is from Postgres ${major} and this release embeds ${POSTGRES_MAJOR}: move ${clusterDir} away and restore a backup made by the release that stored it.`,
   );
 }
 

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { MINUTE, shifted } from "../clock.ts";
+import { shifted } from "../clock.ts";
 import { AppError } from "../errors.ts";
 import type { Services } from "../services.ts";
 
@@ -7,35 +7,51 @@ export interface RateLimit {
   name: string;
   most: number;
   windowMs: number;
+  /** What is counted, for a refusal that states the limit. */
+  of?: string;
 }
 
 /** Counts in the database, so the limit holds whichever server answers. Call it outside a transaction. */
 export async function countAgainst(services: Services, limit: RateLimit, subject: string): Promise<void> {
   if (!services.settings.rateLimits) return;
-  const now = services.clock.now();
-  const keyHash = services.database.keyring.server.hash(limit.name, subject);
+  const { count, resetsAt } = await addToCount(services, limit, subject, 1);
+  if (count > limit.most) throw tooMany(limit, resetsAt, services.clock.now());
+}
+
+export function addToCount(
+  { database, clock }: Services,
+  limit: RateLimit,
+  subject: string,
+  amount: number,
+): Promise<{ count: number; resetsAt: string }> {
+  const now = clock.now();
+  const keyHash = database.keyring.server.hash(limit.name, subject);
   const lapsed = sql<boolean>`rate_counts.resets_at <= ${now}`;
-  const { count, resetsAt } = await services.database.privilegedQuery((db) =>
+  return database.privilegedQuery((db) =>
     db
       .insertInto("rateCounts")
-      .values({ keyHash, count: 1, resetsAt: shifted(now, limit.windowMs) })
+      .values({ keyHash, count: amount, resetsAt: shifted(now, limit.windowMs) })
       .onConflict((conflict) =>
         conflict.column("keyHash").doUpdateSet({
-          count: sql`case when ${lapsed} then 1 else rate_counts.count + 1 end`,
+          count: sql`excluded.count + case when ${lapsed} then 0 else rate_counts.count end`,
           resetsAt: sql`case when ${lapsed} then excluded.resets_at else rate_counts.resets_at end`,
         }),
       )
       .returning(["count", "resetsAt"])
       .executeTakeFirstOrThrow(),
   );
-  if (count <= limit.most) return;
-  const waitMs = Date.parse(resetsAt) - Date.parse(now);
-  const minutes = Math.ceil(waitMs / MINUTE);
-  throw new AppError(
+}
+
+export function tooMany({ most, of }: RateLimit, resetsAt: string, now: string): AppError {
+  const retryAfterSeconds = Math.ceil((Date.parse(resetsAt) - Date.parse(now)) / 1000);
+  const minutes = Math.ceil(retryAfterSeconds / 60);
+  const [count, unit] = minutes > 120 ? [Math.ceil(minutes / 60), "hour"] : [minutes, "minute"];
+  const reason = of ? `The limit of ${most.toLocaleString("en")} ${of} is reached.` : "Too many tries.";
+  return new AppError(
     "rate_limited",
-    `Too many tries. Wait ${minutes} minute${minutes === 1 ? "" : "s"} and try again.`,
+    `${reason} Wait ${count} ${unit}${count === 1 ? "" : "s"} and try again.`,
     {
-      retryAfterSeconds: Math.ceil(waitMs / 1000),
+      retryAfterSeconds,
     },
   );
 }

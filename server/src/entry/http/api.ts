@@ -42,6 +42,5 @@ function fileResponse(c: Context, { fileName, contentType, content }: FileReply)
     "Content-Type": contentType,
     "Content-Disposition": `attachment; filename*=UTF-8''${encodedName}`,
     "Content-Security-Policy": "default-src 'none'; sandbox",
-    "X-Content-Type-Options": "nosniff",
   });
 }

@@ -12,7 +12,7 @@ import { mountInboundMail } from "./inbound-mail.ts";
 import { openApiDocument } from "./openapi.ts";
 import { mountWebApp } from "./web-app.ts";
 
-export function createHttpApp(services: Services): Hono {
+export function createHttpApp(services: Services, webBuild: string): Hono {
   // Not strict, because clients post to `/mcp/` and a redirect would lose their token.
   const app = new Hono({ strict: false });
   app.use("/api/*", (c, next) => {
@@ -32,7 +32,7 @@ export function createHttpApp(services: Services): Hono {
     c.header("X-Frame-Options", "DENY");
     c.header("Content-Security-Policy", "frame-ancestors 'none'", { append: true });
   });
-  mountWebApp(app);
+  mountWebApp(app, webBuild);
   app.notFound((c) =>
     errorResponse(c, new AppError("not_found", "There is no such route. See /api/openapi.json.")),
   );

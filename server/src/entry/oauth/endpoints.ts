@@ -23,7 +23,11 @@ export function oauthEndpoints(services: Services): Hono {
   const limited =
     (name: string, most: number): MiddlewareHandler =>
     async (c, next) => {
-      await countAgainst(services, { name: `oauth-${name}`, most, windowMs: MINUTE }, originOf(c).address);
+      await countAgainst(
+        services,
+        { name: `oauth-${name}`, most, windowMs: MINUTE },
+        originOf(services, c).address,
+      );
       await next();
     };
 

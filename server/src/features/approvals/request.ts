@@ -1,10 +1,11 @@
-import { approvalLimits, EmailPayload, SEND_EMAIL } from "@wiki/contract/approvals";
+import { EmailPayload, SEND_EMAIL } from "@wiki/contract/approvals";
 import { comparable } from "@wiki/contract/fields";
 import type { ActionRequest } from "@wiki/contract/tools/approvals";
 import { AppError, invalidInput } from "../../core/errors.ts";
 import { newId } from "../../core/ids.ts";
 import type { Tx } from "../../core/transaction.ts";
 import { notifyOwner } from "../notifications/notify.ts";
+import { requireRoomForReview } from "../runs/review-room.ts";
 import { noticeWorker } from "./notice.ts";
 import { awaitsApproval } from "./read.ts";
 
@@ -18,18 +19,14 @@ export async function requestAction(
   const contentHash = tx.hash("action", JSON.stringify([run.connectionId, action, payload]));
   const waiting = await tx.db
     .selectFrom("outboundRequests")
-    .select(["id", "contentHash"])
+    .select(["id", "contentHash", "connectionId"])
     .where("ownerId", "=", tx.userId)
     .where(awaitsApproval(tx))
     .execute();
   const repeated = waiting.find((other) => other.contentHash === contentHash);
   if (repeated) return { id: repeated.id, state: "pending" };
-  if (waiting.length >= approvalLimits.waiting) {
-    throw new AppError(
-      "rate_limited",
-      `${approvalLimits.waiting} actions already wait for approval. Ask again when the owner has decided on some.`,
-    );
-  }
+  const fromConnection = waiting.filter((other) => other.connectionId === run.connectionId).length;
+  requireRoomForReview("actions", { inAll: waiting.length, fromConnection });
 
   const id = newId();
   await tx.db

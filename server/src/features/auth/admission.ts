@@ -1,5 +1,6 @@
 import { sameSecret } from "../../core/ids.ts";
 import type { Services } from "../../core/services.ts";
+import { isInvited } from "../invitations/privileged.ts";
 import { isRecipient } from "../shares/privileged.ts";
 import { findAccount, hasAccounts, hashEmail } from "./privileged.ts";
 
@@ -12,6 +13,7 @@ export async function admissionOf(
   const { smtp, signup } = services.settings;
   const domain = email.slice(email.indexOf("@") + 1);
   if (!smtp || ["open", email, domain, `@${domain}`].some((entry) => signup.includes(entry))) return "owner";
+  if (await isInvited(services, hashEmail(services, email))) return "owner";
   const account = await findAccount(services, email);
   if (account) return account.guest ? "guest" : "owner";
   const isFirst = firstAccountKey && sameSecret(firstAccountKey, keyForFirstAccount(services));

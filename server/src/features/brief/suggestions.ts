@@ -15,10 +15,9 @@ import { type Operation, operation } from "../../core/operation.ts";
 import { newestFirst } from "../../core/paging.ts";
 import type { Tx } from "../../core/transaction.ts";
 import { runOperation } from "../runs/join.ts";
+import { requireRoomForReview } from "../runs/review-room.ts";
 import { currentBrief } from "./current.ts";
 import { writeBrief } from "./write.ts";
-
-const MOST_PENDING = 50;
 
 export const suggestionOperations: Operation[] = [
   runOperation(
@@ -47,12 +46,15 @@ export const suggestionOperations: Operation[] = [
       const patched = applyPatch(brief, patch);
       if ("problem" in patched)
         throw new AppError("invalid", `${patched.problem} Check it against the brief from start_run.`);
-      if ((await own.select("id").where("state", "=", "pending").execute()).length >= MOST_PENDING) {
-        throw new AppError(
-          "rate_limited",
-          `${MOST_PENDING} suggestions already wait for review. Suggest this again later.`,
-        );
-      }
+      const waiting = await own
+        .select(
+          sql<string | null>`(select connection_id from runs
+          where runs.owner_id = suggestions.owner_id and runs.id = run_id)`.as("connectionId"),
+        )
+        .where("state", "=", "pending")
+        .execute();
+      const fromConnection = waiting.filter((other) => other.connectionId === run.connectionId).length;
+      requireRoomForReview("suggestions", { inAll: waiting.length, fromConnection });
       const id = newId();
       await tx.db
         .insertInto("suggestions")

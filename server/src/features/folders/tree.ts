@@ -82,6 +82,8 @@ export class FolderTree {
     const tx = this.#tx;
     const folder = { id: newId(), name, parentId, createdAt: tx.now, updatedAt: tx.now };
     this.#requireRoomFor(folder, 1);
+    if (this.#byId.size >= limits.folders)
+      throw new AppError("invalid", `A wiki has at most ${limits.folders} folders. Use one that exists.`);
     await tx.db
       .insertInto("folders")
       .values({ ...folder, ownerId: tx.userId, ...this.#stored(name) })

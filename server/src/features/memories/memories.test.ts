@@ -30,7 +30,7 @@ test("whatever the owner changes between runs, a run gets exactly the kept memor
   }
 });
 
-test("a run's proposals raise one notification, and stop at 200 waiting", async () => {
+test("a run's proposals raise one notification, and stop when the queue is full", async () => {
   const ada = await workspace.signIn();
   const agent = await ada.connectAgent();
   const propose = (number) => agent.call("propose_memory", { text: `Fact ${number}`, kind: "fact" });
@@ -39,10 +39,10 @@ test("a run's proposals raise one notification, and stop at 200 waiting", async 
   await workspace.sql(
     `insert into memories (owner_id, id, text, text_hash, kind, state, created_at)
      select owner_id, gen_random_uuid(), text, copy, kind, state, created_at
-     from memories, generate_series(1, 198) copy where id = $1`,
+     from memories, generate_series(1, 998) copy where id = $1`,
     [first.id],
   );
-  await expect(propose(2)).rejects.toThrow("200 memories already wait");
+  await expect(propose(2)).rejects.toThrow("1000 memories already wait");
   await ada.post(`/api/memories/${first.id}/discard`);
   expect(await propose(2)).toMatchObject({ state: "pending" });
   expect(await workspace.sql("select event from notifications where owner_id = $1", [ada.id])).toEqual([

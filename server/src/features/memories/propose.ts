@@ -1,13 +1,12 @@
 import { proposeMemoryTool } from "@wiki/contract/tools/memories";
 import { sql } from "kysely";
-import { AppError, found } from "../../core/errors.ts";
+import { found } from "../../core/errors.ts";
 import { newId } from "../../core/ids.ts";
 import { notifyOwner } from "../notifications/notify.ts";
 import { runOperation } from "../runs/join.ts";
+import { requireRoomForReview } from "../runs/review-room.ts";
 import { keptMemories } from "./kept.ts";
 import { findRepeated, insertMemory } from "./write.ts";
-
-const MOST_PENDING = 200;
 
 export const proposeOperation = runOperation(proposeMemoryTool, async (tx, { text, kind, replaces }, run) => {
   const repeated = await findRepeated(tx, text);
@@ -17,16 +16,12 @@ export const proposeOperation = runOperation(proposeMemoryTool, async (tx, { tex
     const kept = tx.actor.readsMemories ? (await keptMemories(tx)).byId.get(replaces) : undefined;
     found(kept, "memory", "Give the id of a memory from start_run, or leave out replaces.");
   }
-  const { rows } = await sql<{
-    pending: number;
-    fromRun: number;
-  }>`select * from count_pending_memories(${run.id})`.execute(tx.db);
-  if ((rows[0]?.pending ?? 0) >= MOST_PENDING) {
-    throw new AppError(
-      "rate_limited",
-      `${MOST_PENDING} memories already wait for review. Propose this again after the owner has reviewed them.`,
-    );
-  }
+  const { rows } = await sql<{ pending: number; fromConnection: number; fromRun: number }>`
+    select * from count_pending_memories(${run.id}, ${tx.actor.connectionId})`.execute(tx.db);
+  requireRoomForReview("memories", {
+    inAll: rows[0]?.pending ?? 0,
+    fromConnection: rows[0]?.fromConnection ?? 0,
+  });
   const id = await insertMemory(tx, {
     text,
     kind,

@@ -1,10 +1,11 @@
 import type { Usage } from "@wiki/contract/models";
 import type { Agent } from "../../core/actor.ts";
-import { SECOND } from "../../core/clock.ts";
+import { DAY, SECOND } from "../../core/clock.ts";
 import { AppError, toAppError } from "../../core/errors.ts";
 import type { Feature } from "../../core/feature.ts";
 import type { JobData } from "../../core/jobs.ts";
 import type { Operation } from "../../core/operation.ts";
+import { countAgainst, type RateLimit } from "../../core/rate-limit/privileged.ts";
 import type { Services } from "../../core/services.ts";
 import { type Tx, transact } from "../../core/transaction.ts";
 import { closeRun } from "../runs/close.ts";
@@ -28,6 +29,15 @@ export function builtinRunner(operations: () => readonly Operation[]): Feature {
     workers: [
       { name: RUN_WORKER, run: (services, job) => doRun(services, new AgentTools(operations()), job) },
     ],
+  };
+}
+
+function operatorsModel({ settings }: Services): RateLimit {
+  return {
+    name: "operators-model",
+    most: settings.models.runsADay,
+    windowMs: DAY,
+    of: "runs a day on this server's model",
   };
 }
 
@@ -62,6 +72,8 @@ async function doRun(services: Services, tools: AgentTools, job: JobData): Promi
     : localRunner(services.publicUrl);
 
   try {
+    if (run.access?.chosenBy === "operator")
+      await countAgainst(services, operatorsModel(services), job.ownerId);
     const result = await runner.run(await gatherInput(services, tools, run, closed.signal));
     await write((tx) => applyResult(tx, tools, run, result));
   } catch (error) {

@@ -23,5 +23,6 @@ export interface AccountTables {
     guest: boolean;
     expiresAt: string;
   };
+  invitations: { emailHash: string; expiresAt: string };
   rateCounts: { keyHash: string; count: number; resetsAt: string };
 }

@@ -1,0 +1,50 @@
+// `node testing/store-backup.ts` stores a small backup of this version, which every later one must open.
+import { randomBytes } from "node:crypto";
+import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { VERSION } from "../server/src/core/version.ts";
+import { runCommand } from "./command.ts";
+import { fillWorkspace } from "./full-workspace.ts";
+import { startProcess } from "./process.ts";
+
+const path = join(import.meta.dirname, `../server/test/stored/${VERSION}.wikibackup`);
+const env = {
+  DATA_DIR: mkdtempSync(join(tmpdir(), "wiki-stored-")),
+  MASTER_KEY: randomBytes(32).toString("base64"),
+};
+const password = "StoredSample";
+const server = await startProcess(env);
+const { owner, agent, ids } = await fillWorkspace(server, password);
+const [, page, , , run] = ids;
+
+const lists = [
+  "folders",
+  "documents",
+  "brief",
+  "brief/versions",
+  "suggestions",
+  "memories?state=kept",
+  "memories?state=pending",
+  "tasks",
+];
+const ofPage = ["", "/comments", "/shares", "/attachments", "/revisions"].map(
+  (part) => `documents/${page}${part}`,
+);
+const answers = {};
+for (const route of [...lists, ...ofPage, `runs/${run}`])
+  answers[`/api/${route}`] = await owner.get(`/api/${route}`);
+
+const inboundSecret = (await runCommand(env, "inbound-secret")).trim();
+await runCommand(env, "backup", path);
+const record = {
+  masterKey: env.MASTER_KEY,
+  inboundSecret,
+  email: owner.email,
+  password,
+  agentToken: agent.token,
+  answers,
+};
+writeFileSync(`${path}.json`, `${JSON.stringify(record, null, 2)}\n`);
+await server.stop();
+rmSync(env.DATA_DIR, { recursive: true });
