@@ -1,7 +1,7 @@
 import { resolve } from "node:path";
-import { runTask } from "./commands/control.ts";
 import { inboundSecret, sendTestMail } from "./commands/mail.ts";
 import { restore } from "./commands/restore.ts";
+import { runTask } from "./commands/run-task.ts";
 import { serve } from "./commands/serve.ts";
 import { readSettings, type Settings } from "./core/settings.ts";
 import { VERSION } from "./core/version.ts";

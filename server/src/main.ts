@@ -7,6 +7,7 @@ import { type Clock, systemClock } from "./core/clock.ts";
 import type { Log } from "./core/log.ts";
 import type { Services } from "./core/services.ts";
 import type { Settings } from "./core/settings.ts";
+import { takeOrders } from "./entry/control.ts";
 import { createHttpApp } from "./entry/http/app.ts";
 import { withSecureHeaders } from "./entry/http/secure-headers.ts";
 import { Jobs } from "./entry/jobs.ts";
@@ -44,6 +45,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
     const services = await openServices(settings, port, options);
     const { database, jobs } = services;
     const stopLiveUpdates = await serveLiveUpdates(http, services);
+    const stopTakingOrders = settings.databaseUrl ? undefined : await takeOrders(services);
     ready.resolve(withSecureHeaders(services, getRequestListener(createHttpApp(services, WEB_BUILD).fetch)));
     jobs.start(services, { chores: options.chores ?? true });
     return {
@@ -51,6 +53,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
       port,
       async stop() {
         stopLiveUpdates();
+        stopTakingOrders?.();
         await Promise.all([close(http), jobs.stop()]);
         await database.engine.close();
       },

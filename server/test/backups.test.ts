@@ -5,10 +5,10 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { httpClient } from "../../testing/clients.ts";
 import { wholeDatabase } from "../../testing/whole-database.ts";
 import { emptyStorage, newWorkspace } from "../../testing/workspace.ts";
-import { operatorTasks } from "../src/commands/operator.ts";
 import { restore } from "../src/commands/restore.ts";
 import { DAY } from "../src/core/clock.ts";
 import { readSettings } from "../src/core/settings.ts";
+import { operatorTasks } from "../src/features/operator/tasks.ts";
 import { backupsIn } from "../src/storage/backup/folder.ts";
 import { retiredKeys } from "../src/storage/master-key.ts";
 

@@ -2,7 +2,7 @@ import type { Settings } from "../core/settings.ts";
 import { forwardNameIn } from "../features/inbox/address.ts";
 import { sampleMail } from "../features/inbox/sample.ts";
 import { StartError } from "../storage/start-error.ts";
-import { runTask } from "./control.ts";
+import { runTask } from "./run-task.ts";
 
 export async function sendTestMail(settings: Settings, [to = ""]: string[]): Promise<void> {
   if (!forwardNameIn(to)) throw new StartError("Give the forwarding address that the Inbox screen shows.");

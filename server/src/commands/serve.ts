@@ -4,12 +4,10 @@ import type { Settings } from "../core/settings.ts";
 import { firstAccountLink } from "../features/auth/admission.ts";
 import { startServer } from "../main.ts";
 import { DevMailbox } from "../outside/dev-mailbox.ts";
-import { takeOrders } from "./control.ts";
 
 export async function serve(settings: Settings): Promise<void> {
   const log = createLog((line) => process.stdout.write(`${line}\n`));
   const server = await startServer(settings, { log });
-  const stopTakingOrders = settings.databaseUrl ? undefined : await takeOrders(server.services);
   // Ctrl+C reaches this process twice: from the terminal, and passed on by the launcher.
   let stopping = false;
   for (const signal of ["SIGINT", "SIGTERM"]) {
@@ -17,7 +15,6 @@ export async function serve(settings: Settings): Promise<void> {
       if (stopping) return;
       stopping = true;
       log.event("stopping", { signal });
-      stopTakingOrders?.();
       void server.stop().then(() => process.exit());
     });
   }

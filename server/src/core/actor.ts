@@ -20,6 +20,12 @@ export interface Agent {
 
 export type Actor = Person | Agent;
 
+/** Whom a token stands for, and until when that holds unless it is revoked. */
+export interface Credential<Who extends Actor = Actor> {
+  actor: Who;
+  checkAgainAt: string;
+}
+
 /** The actor for work that the server does on an owner's behalf. */
 export function onBehalfOf(userId: string): Person {
   return { kind: "person", userId, sessionId: null, guest: false };

@@ -23,7 +23,8 @@ export async function serveLiveUpdates(server: Server, services: Services): Prom
   };
 
   async function admit(socket: WebSocket, hello: string): Promise<void> {
-    const person = await authenticatePerson(services, LiveHello.parse(JSON.parse(hello)).accessToken);
+    const person = (await authenticatePerson(services, LiveHello.parse(JSON.parse(hello)).accessToken))
+      ?.actor;
     if (!person) return socket.close(LIVE_UNAUTHENTICATED);
     if (socket.readyState !== socket.OPEN) return;
     const own = socketsByUser.get(person.userId) ?? new Map<WebSocket, Person>();

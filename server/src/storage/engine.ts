@@ -8,5 +8,7 @@ export interface Engine {
   pool: pg.Pool;
   /** `onGap` is called after any stretch in which notifications may have been missed. */
   listen(onPayload: (payload: string) => void, onGap: () => void): Promise<void>;
+  /** Only the embedded engine has it: there, the listener is called before the change is acknowledged. */
+  onCredentialChange?(listener: () => void): void;
   close(): Promise<void>;
 }

@@ -1,46 +1,57 @@
 import pg from "pg";
+import type { Answer } from "./exchange.ts";
 import { camelCase, type RunQuery } from "./query-builder.ts";
 import { type OwnerKey, ownerHexOf } from "./sealing.ts";
 
 /** Gives the key of the owner whom a sealed value names, or fails if this transaction has no right to it. */
 export type FindKey = (ownerHex: string) => OwnerKey | Promise<OwnerKey>;
 
+interface Column {
+  name: string;
+  /** Null for a sealed value. */
+  parse: ((text: string) => unknown) | null;
+}
+
 const { BYTEA, INT8, TIMESTAMPTZ } = pg.types.builtins;
-const MOST_PREPARED = 1000;
-const statementNames = new Map<string, string>();
+const parseTime = pg.types.getTypeParser(TIMESTAMPTZ);
+const IN_UTC = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d{0,3})\d*\+00$/;
+const columnsOf = new WeakMap<pg.FieldDef[], Column[]>();
 
 /** The one place where sealed values are opened: every bytea in a result comes back plain. */
-export function queryRunner(client: pg.PoolClient, role: string, findKey: FindKey): RunQuery {
+export function queryRunner(
+  send: (text: string, values: readonly unknown[]) => Promise<Answer>,
+  findKey: FindKey,
+): RunQuery {
   return async (text, parameters) => {
-    const { fields, rows, rowCount } = await client.query({
-      name: statementName(role, text),
-      text,
-      values: parameters as unknown[],
-      rowMode: "array",
-    });
+    const { fields, rows, tag } = await send(text, parameters);
+    const columns = columnsOf.get(fields) ?? fields.map(columnOf);
+    columnsOf.set(fields, columns);
     const opened: Record<string, unknown>[] = [];
     for (const values of rows) {
       const row: Record<string, unknown> = {};
-      for (const [index, { name, dataTypeID }] of fields.entries()) {
-        let value = values[index];
-        if (value !== null && dataTypeID === BYTEA) {
-          const key = findKey(ownerHexOf(value));
-          value = (key instanceof Promise ? await key : key).open(value);
-        } else if (value !== null && dataTypeID === TIMESTAMPTZ) value = value.toISOString();
-        else if (value !== null && dataTypeID === INT8) value = Number(value);
-        row[camelCase(name)] = value;
+      let index = 0;
+      for (const { name, parse } of columns) {
+        const value = values[index++] ?? null;
+        if (value === null || parse) row[name] = value === null ? null : parse?.(value);
+        else {
+          const sealed = Buffer.from(value.slice(2), "hex");
+          const key = findKey(ownerHexOf(sealed));
+          row[name] = (key instanceof Promise ? await key : key).open(sealed);
+        }
       }
       opened.push(row);
     }
-    return { rows: opened, numAffectedRows: BigInt(rowCount ?? 0) };
+    return { rows: opened, numAffectedRows: BigInt(/\d*$/.exec(tag)?.[0] ?? 0) };
   };
 }
 
-/** Statements are prepared once for each role, because a change of role discards the plan. */
-function statementName(role: string, text: string): string | undefined {
-  const key = role + text;
-  if (!statementNames.has(key) && statementNames.size < MOST_PREPARED) {
-    statementNames.set(key, `s${statementNames.size}`);
-  }
-  return statementNames.get(key);
+function columnOf({ name, dataTypeID }: pg.FieldDef): Column {
+  const own = { [BYTEA]: null, [INT8]: Number, [TIMESTAMPTZ]: isoTime }[dataTypeID];
+  return { name: camelCase(name), parse: own === undefined ? pg.types.getTypeParser(dataTypeID) : own };
+}
+
+/** A list has a hundred of these, and going through a Date costs five times as much. */
+function isoTime(text: string): string {
+  const [, date, time, milliseconds = ""] = IN_UTC.exec(text) ?? [];
+  return date ? `${date}T${time}.${milliseconds.padEnd(3, "0")}Z` : parseTime(text).toISOString();
 }

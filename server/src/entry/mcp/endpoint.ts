@@ -12,6 +12,7 @@ import { readJson } from "../http/body.ts";
 import { identify } from "../identify.ts";
 import { challenge } from "../oauth/discovery.ts";
 import { checkHostAndOrigin } from "./guard.ts";
+import { answerPlainCall } from "./plain-call.ts";
 import { createMcpServer } from "./server.ts";
 
 const BOTH_TYPES = "application/json, text/event-stream";
@@ -34,6 +35,8 @@ export function mountMcp(app: Hono, services: Services): void {
     if (c.req.method !== "POST") return c.body(null, 405, { Allow: "POST" });
     const call = { services, actor, origin };
     const parsedBody = await readJson(c);
+    const answer = await answerPlainCall(c, call, parsedBody);
+    if (answer) return answer;
     const request = acceptingBoth(c.req.raw);
     if (await isLegacyRequest(request, parsedBody)) return answerLegacy(call, request, parsedBody);
     const authInfo = { token: "", clientId: actor.connectionId, scopes: [], extra: { call } };

@@ -1,5 +1,5 @@
 import { errors, jwtVerify, SignJWT } from "jose";
-import { MINUTE, shifted } from "../../core/clock.ts";
+import { MINUTE, SECOND, shifted } from "../../core/clock.ts";
 import { perServer, type Services } from "../../core/services.ts";
 
 const LIFETIME = 15 * MINUTE;
@@ -29,14 +29,25 @@ export async function signAccessToken(services: Services, { userId, sessionId }:
     .sign(await signingKey(services));
 }
 
-export async function verifyAccessToken(services: Services, token: string): Promise<Claims | null> {
+export async function verifyAccessToken(
+  services: Services,
+  token: string,
+): Promise<(Claims & { expiresAt: string }) | null> {
   try {
-    const { payload } = await jwtVerify<{ sub: string; sid: string }>(token, await signingKey(services), {
-      algorithms: ["HS256"],
-      audience: AUDIENCE,
-      currentDate: new Date(services.clock.now()),
-    });
-    return { userId: payload.sub, sessionId: payload.sid };
+    const { payload } = await jwtVerify<{ sub: string; sid: string; exp: number }>(
+      token,
+      await signingKey(services),
+      {
+        algorithms: ["HS256"],
+        audience: AUDIENCE,
+        currentDate: new Date(services.clock.now()),
+      },
+    );
+    return {
+      userId: payload.sub,
+      sessionId: payload.sid,
+      expiresAt: new Date(payload.exp * SECOND).toISOString(),
+    };
   } catch (error) {
     if (error instanceof errors.JOSEError) return null;
     throw error;

@@ -1,5 +1,5 @@
 import type { SignedIn } from "@wiki/contract/auth";
-import { onBehalfOf, type Person } from "../../core/actor.ts";
+import { type Credential, onBehalfOf, type Person } from "../../core/actor.ts";
 import { AppError } from "../../core/errors.ts";
 import { hashToken, newId, newToken } from "../../core/ids.ts";
 import type { Origin } from "../../core/operation.ts";
@@ -39,9 +39,13 @@ export async function resumeSession(services: Services, refreshToken: string): P
 }
 
 /** Checks the session too, so that revoking a device takes effect before its token expires. */
-export async function authenticatePerson(services: Services, token: string): Promise<Person | null> {
+export async function authenticatePerson(
+  services: Services,
+  token: string,
+): Promise<Credential<Person> | null> {
   const claims = await verifyAccessToken(services, token);
-  return claims && stillSignedIn(services, claims.userId, claims.sessionId);
+  const actor = claims && (await stillSignedIn(services, claims.userId, claims.sessionId));
+  return actor && { actor, checkAgainAt: claims.expiresAt };
 }
 
 export async function stillSignedIn(

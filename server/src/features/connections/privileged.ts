@@ -1,5 +1,6 @@
 import { mcpUrl } from "@wiki/contract/connections";
-import type { Agent } from "../../core/actor.ts";
+import { sql } from "kysely";
+import type { Agent, Credential } from "../../core/actor.ts";
 import { MINUTE, shifted } from "../../core/clock.ts";
 import { encodeHint } from "../../core/hints.ts";
 import { hashToken } from "../../core/ids.ts";
@@ -14,41 +15,39 @@ export function hashGranted({ publicUrl }: Services, token: string): string {
   return hashToken(`${mcpUrl(publicUrl)} ${token}`);
 }
 
-export async function authenticateAgent(services: Services, token: string): Promise<Agent | null> {
+export async function authenticateAgent(
+  services: Services,
+  token: string,
+): Promise<Credential<Agent> | null> {
+  const now = services.clock.now();
   const connection = await services.database.privilegedQuery((db) => {
     const live = db
       .selectFrom("connections")
-      .select([
-        "ownerId as userId",
-        "id as connectionId",
-        "level",
-        "folderIds",
-        "readsMemories",
-        "lastUsedAt",
-      ])
+      .select(["connections.ownerId as userId", "id as connectionId", "level", "folderIds"])
+      .select(["readsMemories", "lastUsedAt"])
       .where("revokedAt", "is", null);
-    if (!token.startsWith(GRANTED_PREFIX))
-      return live.where("tokenHash", "=", hashToken(token)).executeTakeFirst();
+    if (!token.startsWith(GRANTED_PREFIX)) {
+      const expiresAt = sql<string | null>`null`.as("expiresAt");
+      return live.select(expiresAt).where("tokenHash", "=", hashToken(token)).executeTakeFirst();
+    }
     return live
-      .where(({ eb, refTuple, selectFrom }) =>
-        eb(
-          refTuple("ownerId", "id"),
-          "=",
-          selectFrom("oauthTokens")
-            .select(["oauthTokens.ownerId", "connectionId"])
-            .where("oauthTokens.tokenHash", "=", hashGranted(services, token))
-            .where("oauthTokens.kind", "=", "access")
-            .where("expiresAt", ">", services.clock.now())
-            .$asTuple("ownerId", "connectionId"),
-        ),
+      .innerJoin("oauthTokens", (join) =>
+        join.onRef("oauthTokens.ownerId", "=", "connections.ownerId").onRef("connectionId", "=", "id"),
       )
+      .select("expiresAt")
+      .where("oauthTokens.tokenHash", "=", hashGranted(services, token))
+      .where("oauthTokens.kind", "=", "access")
+      .where("expiresAt", ">", now)
       .executeTakeFirst();
   });
   if (!connection) return null;
-  const { lastUsedAt, ...agent } = connection;
+  const { lastUsedAt, expiresAt, ...agent } = connection;
   // Noting every use would turn each read into a write.
-  if (!lastUsedAt || shifted(lastUsedAt, MINUTE) < services.clock.now()) await noteUse(services, agent);
-  return { kind: "agent", ...agent };
+  const noted = lastUsedAt && shifted(lastUsedAt, MINUTE) > now;
+  if (!noted) await noteUse(services, agent);
+  const noteAgainAt = shifted(noted ? lastUsedAt : now, MINUTE);
+  const checkAgainAt = expiresAt && expiresAt < noteAgainAt ? expiresAt : noteAgainAt;
+  return { actor: { kind: "agent", ...agent }, checkAgainAt };
 }
 
 function noteUse(

@@ -1,13 +1,13 @@
 import { existsSync, statSync } from "node:fs";
 import { Email } from "@wiki/contract/fields";
-import type { Services } from "../core/services.ts";
-import { hashEmail } from "../features/auth/privileged.ts";
-import { INVITATION_DAYS, storeInvitation } from "../features/invitations/privileged.ts";
-import { backUpInto } from "../storage/backup/folder.ts";
-import { writeBackup } from "../storage/backup/write.ts";
-import { rewrapKeys } from "../storage/keyring.ts";
-import { keyFileOf, keyId, loadMasterKeys, replaceKeyFile } from "../storage/master-key.ts";
-import { StartError } from "../storage/start-error.ts";
+import type { Services } from "../../core/services.ts";
+import { backUpInto } from "../../storage/backup/folder.ts";
+import { writeBackup } from "../../storage/backup/write.ts";
+import { rewrapKeys } from "../../storage/keyring.ts";
+import { keyFileOf, keyId, loadMasterKeys, replaceKeyFile } from "../../storage/master-key.ts";
+import { StartError } from "../../storage/start-error.ts";
+import { hashEmail } from "../auth/privileged.ts";
+import { INVITATION_DAYS, storeInvitation } from "../invitations/privileged.ts";
 
 /** What an operator can have done with the open database. Each gives the text to print. */
 export const operatorTasks = {
