@@ -45,8 +45,8 @@ export function isLoopback(hostname: string): boolean {
 export const listConnections = route({
   method: "GET",
   path: "/api/connections",
-  summary: "The connections that have not been revoked.",
-  input: Nothing,
+  summary: "The connections in use, or the revoked ones.",
+  input: z.object({ state: z.enum(["active", "revoked"]).default("active") }),
   output: listOf(Connection),
   staleOn: ["connections"],
 });
@@ -76,6 +76,14 @@ export const revokeConnection = route({
   method: "DELETE",
   path: "/api/connections/:id",
   summary: "Revoke a connection at once.",
+  input: ById,
+  output: Nothing,
+});
+
+export const deleteConnection = route({
+  method: "DELETE",
+  path: "/api/connections/:id/record",
+  summary: "Erase a revoked connection. Its runs and what it wrote stay.",
   input: ById,
   output: Nothing,
 });

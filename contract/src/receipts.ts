@@ -14,6 +14,8 @@ export const Proposal = z.object({
   id: Id,
   kind: z.enum(["memory", "suggestion", "action"]),
   text: z.string(),
+  /** What tells one action from another of its name, such as a mail's recipient and subject. */
+  about: z.string().optional(),
   state: z.enum(["pending", "kept", "discarded", "accepted", "rejected", "approved", "denied", "expired"]),
 });
 export type Proposal = z.infer<typeof Proposal>;
@@ -40,6 +42,7 @@ const UndoItem = z.object({
   id: Id,
   kind: z.enum(["page", "folder", "comment", ...Proposal.shape.kind.options]),
   text: z.string(),
+  about: Proposal.shape.about,
 });
 export type UndoItem = z.infer<typeof UndoItem>;
 

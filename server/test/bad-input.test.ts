@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 import { testWorkspace } from "../../testing/workspace.ts";
+import { operations } from "../src/features/index.ts";
 
 const workspace = testWorkspace();
 
@@ -72,4 +73,19 @@ test("the OpenAPI document describes the routes", async () => {
   expect(
     paths["/api/documents/{id}/save"].post.requestBody.content["application/json"].schema.required,
   ).toEqual(["version", "body"]);
+});
+
+test("every list refuses a cursor that it did not hand out", async () => {
+  const ada = await workspace.signIn();
+  const page = await ada.writePage("Plan");
+  const memory = await ada.post("/api/memories", { text: "Known", kind: "fact" });
+  const lists = operations
+    .map(({ route }) => route)
+    .filter(({ method, output }) => method === "GET" && output.shape?.nextCursor);
+  expect(lists.length).toBeGreaterThan(10);
+  for (const { path } of lists) {
+    const id = path.startsWith("/api/memories") ? memory.id : page;
+    const { status } = await ada.request("GET", `${path.replace(":id", id)}?cursor=nonsense`);
+    expect.soft(status, path).toBe(400);
+  }
 });

@@ -36,5 +36,9 @@ export function wholeList<Item>(items: Item[]): List<Item> {
 function parseCursor(cursor: string): z.infer<typeof Cursor> {
   const parsed = Cursor.safeParse(cursor.split("_"));
   if (parsed.success) return parsed.data;
-  throw new AppError("invalid", "That cursor is not valid. Leave it out to start from the beginning.");
+  throw badCursor();
+}
+
+export function badCursor(): AppError {
+  return new AppError("invalid", "That cursor is not valid. Leave it out to start from the beginning.");
 }

@@ -18,6 +18,7 @@ import { Page } from "../frame/Page.tsx";
 import { type Assistant, assistants } from "./assistants.ts";
 import { ConnectionRow } from "./ConnectionRow.tsx";
 import { NewTokenSheet } from "./NewTokenSheet.tsx";
+import { Revoked } from "./Revoked.tsx";
 import { SetupSheet } from "./SetupSheet.tsx";
 
 const kinds = {
@@ -56,6 +57,7 @@ export function ConnectionsScreen(): ReactNode {
                 ))}
               </Stack>
             </Section>
+            <Revoked />
           </>
         )}
       </Loaded>

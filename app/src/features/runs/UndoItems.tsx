@@ -6,6 +6,7 @@ import MessageSquare from "lucide-react-native/icons/message-square";
 import type { ReactNode } from "react";
 import type { Glyph } from "../../ui/Icon.tsx";
 import { Row } from "../../ui/Row.tsx";
+import { revealAsText } from "../approvals/reveal.ts";
 import { titleOf } from "../approvals/wording.ts";
 import { placeIcons } from "../frame/places.ts";
 import { Some } from "./Some.tsx";
@@ -19,8 +20,9 @@ export const itemIcons: Record<UndoItem["kind"], Glyph> = {
   action: placeIcons.Approvals,
 };
 
-export function itemTitle({ kind, text }: UndoItem): string {
-  return kind === "action" ? titleOf({ action: text }) : text;
+export function itemTitle({ kind, text, about }: UndoItem): string {
+  if (kind !== "action") return text;
+  return about ? `${titleOf({ action: text })}: ${revealAsText(about)}` : titleOf({ action: text });
 }
 
 const words: Record<UndoEffect | LeftReason, string> = {
@@ -35,7 +37,7 @@ const words: Record<UndoEffect | LeftReason, string> = {
   name_taken: "The name stays: another folder has the former one.",
   moved_since: "It stays in its folder: it was moved again later.",
   folder_gone: "It stays in its folder: the former one was deleted.",
-  history_purged: "The page's history was purged, so the earlier text is gone.",
+  history_purged: "The page stays as it is: its history was purged.",
   in_trash: "The page is in Trash.",
   used_since: "The page was edited, commented on or shared since.",
   accepted: "You accepted it.",

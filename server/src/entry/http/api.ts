@@ -1,6 +1,8 @@
 import { FileReply, type Route } from "@wiki/contract/route";
 import type { Context, Hono } from "hono";
+import * as z from "zod";
 import type { Operation } from "../../core/operation.ts";
+import { badCursor } from "../../core/paging.ts";
 import { perform, refusalOf } from "../../core/perform.ts";
 import type { Services } from "../../core/services.ts";
 import { identify } from "../identify.ts";
@@ -28,9 +30,15 @@ export function mountApi(app: Hono, services: Services, operations: readonly Ope
 }
 
 async function readInput(c: Context, route: Route): Promise<object> {
+  // A list that comes whole hands out no cursor, and ignoring one would send a script round in circles.
+  if (c.req.query("cursor") && route.method === "GET" && !takesCursor(route)) throw badCursor();
   const input = { ...c.req.query(), ...(route.refreshToken && refreshTokenFromCookie(c)) };
   if (route.upload) return { ...input, ...c.req.param(), bytes: await readBytes(c, route.upload.maxBytes) };
   return { ...input, ...(route.method !== "GET" && (await readJson(c))), ...c.req.param() };
+}
+
+function takesCursor({ input }: Route): boolean {
+  return input instanceof z.ZodObject && "cursor" in input.shape;
 }
 
 function fileResponse(c: Context, { fileName, contentType, content }: FileReply): Response {

@@ -83,3 +83,22 @@ test.each([
   expect(response.resume().statusCode).toBe(status);
   expect(response.headers["access-control-allow-origin"]).toBe(status === 200 ? headers.origin : undefined);
 });
+
+test("a revoked connection can be erased, and its work stays", async () => {
+  const ada = await workspace.signIn();
+  const agent = await ada.connectAgent();
+  const path = `/api/connections/${agent.connectionId}`;
+  const { id } = await agent.call("create_document", { title: "Report", text: "Findings" });
+  await agent.call("request_action", { action: "post", payload: {} });
+  expect((await ada.request("DELETE", `${path}/record`)).status).toBe(404);
+
+  await ada.delete(path);
+  expect((await ada.get("/api/connections?state=revoked")).items).toMatchObject([{ label: "Claude" }]);
+  await ada.delete(`${path}/record`);
+  expect(await workspace.sql("select from connections where owner_id = $1", [ada.id])).toEqual([]);
+  expect(await ada.get(`/api/documents/${id}`)).toMatchObject({ updatedBy: { label: "Claude" } });
+  expect((await ada.get("/api/approvals")).items).toMatchObject([{ performer: "nobody" }]);
+
+  const [run] = (await ada.get("/api/runs")).items;
+  expect(await ada.post(`/api/runs/${run.id}/undo`)).toMatchObject({ left: [], status: "succeeded" });
+});

@@ -1,6 +1,7 @@
 import {
   type Connection,
   createConnection,
+  deleteConnection,
   listConnections,
   mcpUrl,
   revokeConnection,
@@ -18,7 +19,7 @@ import { addConnection, endConnection } from "./write.ts";
 
 export const connections: Feature = {
   operations: [
-    operation(listConnections, "owner", async (tx) => wholeList(await liveConnections(tx))),
+    operation(listConnections, "owner", async (tx, { state }) => wholeList(await connectionsIn(tx, state))),
 
     operation(createConnection, "owner", async (tx, terms) => {
       await requireFolders(tx, terms.folderIds ?? []);
@@ -55,21 +56,28 @@ export const connections: Feature = {
       await endConnection(tx, id);
       return {};
     }),
+
+    operation(deleteConnection, "owner", async (tx, { id }) => {
+      found((await connectionsIn(tx, "revoked", id))[0], "revoked connection");
+      await tx.db.deleteFrom("connections").where("ownerId", "=", tx.userId).where("id", "=", id).execute();
+      for (const topic of ["connections", "runs"] as const) tx.hint(topic);
+      return {};
+    }),
   ],
 };
 
 async function liveConnection(tx: Tx, id: string): Promise<Connection> {
-  return found((await liveConnections(tx, id))[0], "connection");
+  return found((await connectionsIn(tx, "active", id))[0], "connection");
 }
 
-function liveConnections(tx: Tx, id?: string): Promise<Connection[]> {
+function connectionsIn(tx: Tx, state: "active" | "revoked", id?: string): Promise<Connection[]> {
   const all = tx.db
     .selectFrom("connections")
     .select(["id", "kind", "label", "level", "folderIds", "readsMemories", "briefVersion"])
     .select(["createdAt", "lastUsedAt", "revokedAt"])
     .where("ownerId", "=", tx.userId)
     .where("kind", "!=", "builtin")
-    .where("revokedAt", "is", null)
+    .where("revokedAt", state === "active" ? "is" : "is not", null)
     .orderBy("id", "desc")
     .$narrowType<{ kind: Connection["kind"] }>();
   return (id ? all.where("id", "=", id) : all).execute();

@@ -5,6 +5,7 @@ import type { Feature } from "../../core/feature.ts";
 import { operation } from "../../core/operation.ts";
 import { loadDocument, requireDocument } from "../documents/read.ts";
 import { forgetUnusedTitles } from "../links/record.ts";
+import { notePurge } from "../runs/undo-purged.ts";
 import { noteErasure } from "../search/progress.ts";
 import { contentAt } from "./content.ts";
 import { restoreContent } from "./restore.ts";
@@ -60,6 +61,7 @@ export const history: Feature = {
 
     operation(purgeHistory, "owner", async (tx, { id }) => {
       const { version } = await loadDocument(tx, id);
+      await notePurge(tx, id);
       await tx.db
         .deleteFrom("revisions")
         .where("ownerId", "=", tx.userId)

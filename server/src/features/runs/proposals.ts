@@ -1,6 +1,9 @@
+import { type Payload, SEND_EMAIL } from "@wiki/contract/approvals";
 import type { Proposal } from "@wiki/contract/receipts";
 import type { Tx } from "../../core/transaction.ts";
 import { currentState } from "../approvals/read.ts";
+
+const LONGEST_GIST = 200;
 
 /** `actedOn`: an approved action that was sent or claimed. */
 export async function proposalsOf(tx: Tx, runId: string): Promise<(Proposal & { actedOn?: boolean })[]> {
@@ -20,7 +23,7 @@ export async function proposalsOf(tx: Tx, runId: string): Promise<(Proposal & { 
     .execute();
   const actions = await tx.db
     .selectFrom("outboundRequests")
-    .select(["id", "action as text", currentState(tx).as("state"), "outcome"])
+    .select(["id", "action as text", "payload", currentState(tx).as("state"), "outcome"])
     .where("ownerId", "=", tx.userId)
     .where("runId", "=", runId)
     .orderBy("id")
@@ -32,10 +35,17 @@ export async function proposalsOf(tx: Tx, runId: string): Promise<(Proposal & { 
       text: patch.reason,
       kind: "suggestion" as const,
     })),
-    ...actions.map(({ outcome, ...action }) => ({
+    ...actions.map(({ outcome, payload, ...action }) => ({
       ...action,
+      about: gistOf(action.text, payload),
       kind: "action" as const,
       actedOn: outcome !== null,
     })),
   ];
+}
+
+function gistOf(action: string, payload: Payload): string {
+  const values = action === SEND_EMAIL ? [payload.to, payload.subject] : Object.values(payload);
+  const gist = values.filter((value) => typeof value !== "object").join(" · ");
+  return [...gist.replace(/\s+/g, " ")].slice(0, LONGEST_GIST).join("");
 }

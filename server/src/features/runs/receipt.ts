@@ -7,16 +7,17 @@ import type { Tx } from "../../core/transaction.ts";
 import { outputsOf } from "./outputs.ts";
 import { proposalsOf } from "./proposals.ts";
 import { renamesOf } from "./renames.ts";
+import { pagesLeft } from "./undo-purged.ts";
 
 export const receiptOperation = operation(getReceipt, "owner", async (tx, { id }) => {
   const agent = sql<string | null>`(select c.label from connections c
     where c.owner_id = runs.owner_id and c.id = runs.connection_id and c.kind != 'builtin')`;
   const query = tx.db
     .selectFrom("runs")
-    .select(["briefVersion", "memoryIds", "commentIds", agent.as("agent")])
+    .select(["briefVersion", "memoryIds", "commentIds", "undoneAt", agent.as("agent")])
     .where("ownerId", "=", tx.userId)
     .where("id", "=", id);
-  const { memoryIds, commentIds, ...run } = found(await query.executeTakeFirst(), "run");
+  const { memoryIds, commentIds, undoneAt, ...run } = found(await query.executeTakeFirst(), "run");
   const changes = {
     outputs: await outputsOf(tx, id),
     renamedFolders: await renamesOf(tx, id),
@@ -25,7 +26,7 @@ export const receiptOperation = operation(getReceipt, "owner", async (tx, { id }
   return {
     ...run,
     ...changes,
-    left: await leftovers(tx, id, changes),
+    left: undoneAt ? await leftovers(tx, id, changes) : [],
     memories: await tx.db
       .selectFrom("memories")
       .select(["id", "text"])
@@ -59,12 +60,12 @@ export const receiptOperation = operation(getReceipt, "owner", async (tx, { id }
 async function leftovers(
   tx: Tx,
   runId: string,
-  { outputs, renamedFolders, proposals }: Pick<Receipt, "outputs" | "renamedFolders" | "proposals">,
+  { renamedFolders, proposals }: Pick<Receipt, "renamedFolders" | "proposals">,
 ): Promise<Receipt["left"]> {
   const items: UndoItem[] = [
-    ...outputs.map(({ id, title }) => ({ id, kind: "page" as const, text: title })),
+    ...(await pagesLeft(tx, runId)),
     ...renamedFolders.map(({ id, name }) => ({ id, kind: "folder" as const, text: name })),
-    ...proposals.map(({ id, kind, text }) => ({ id, kind, text })),
+    ...proposals.map(({ state: _, ...item }) => item),
   ];
   const rows = await tx.db
     .selectFrom("runLeftovers")

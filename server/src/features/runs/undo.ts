@@ -9,6 +9,7 @@ import { readRun } from "./read.ts";
 import type { Reversal } from "./reversal.ts";
 import { reverseRenames } from "./undo-folders.ts";
 import { reversePage } from "./undo-page.ts";
+import { reversePurged } from "./undo-purged.ts";
 import { reverseAnswers, reverseProposals } from "./undo-review.ts";
 
 export const undoOperations: Operation[] = [
@@ -31,6 +32,7 @@ export const undoOperations: Operation[] = [
       await tx.db
         .insertInto("runLeftovers")
         .values({ ownerId: tx.userId, runId: id, id: left.id, reason: left.reason })
+        .onConflict((conflict) => conflict.doNothing())
         .execute();
     }
     await tx.db
@@ -58,6 +60,7 @@ async function walk(tx: Tx, run: Run, applying: boolean): Promise<UndoPlan> {
 /** One at a time, so that only one page's text is in memory. */
 async function* reversals(tx: Tx, runId: string): AsyncGenerator<Reversal> {
   for (const output of await outputsOf(tx, runId)) yield await reversePage(tx, output);
+  yield* await reversePurged(tx, runId);
   yield* reverseRenames(tx, runId);
   yield* await reverseProposals(tx, runId);
   yield* await reverseAnswers(tx, runId);
