@@ -48,6 +48,7 @@ const [name = "serve", ...args] = process.argv.slice(2);
 try {
   if (name === "--version") console.log(VERSION);
   else if ([name, ...args].some((word) => ["--help", "-h"].includes(word))) console.log(help());
+  else if (name === "--demo") await (await import("./commands/demo.ts")).demo();
   else await commandFor(name, args).run(readSettings(process.env), args);
 } catch (error) {
   if (!(error instanceof StartError)) throw error;
@@ -71,6 +72,7 @@ function help(): string {
     "Usage: workspace-wiki [command]",
     "",
     ...lines,
+    `  ${"--demo".padEnd(28)}Look around a throwaway workspace with sample content`,
     "",
     `Settings are environment variables: see ${resolve(import.meta.dirname, "../../docs/settings.md")}.`,
   ].join("\n");
