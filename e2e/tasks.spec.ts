@@ -34,7 +34,7 @@ test("a task is scheduled, changed and deleted, and typed text is not lost witho
   await page.getByRole("button", { name: "Create task" }).click();
   await page.getByRole("button", { name: "Run now" }).waitFor();
 
-  await page.getByLabel("Time", { exact: true }).fill("4pm");
+  await page.getByLabel("Time", { exact: true }).fill("16:00");
   await page.getByRole("button", { name: "Save" }).click();
   await expect(page.getByText("Fridays at 16:00").filter({ visible: true })).toBeVisible();
   await page.getByRole("button", { name: "Delete task" }).click();

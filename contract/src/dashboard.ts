@@ -57,7 +57,8 @@ export const noteVisit = route({
 export const listWaitingComments = route({
   method: "GET",
   path: "/api/comments",
-  summary: "Open comments, or those that a task's run left unanswered in the last two weeks.",
+  summary:
+    "Open comments, or those that a task's run left unanswered, or declined for want of a model, in the last two weeks.",
   input: Paged.extend({ kind: z.enum(["open", "unanswered"]).default("open") }),
   output: listOf(
     z.object({
@@ -69,4 +70,24 @@ export const listWaitingComments = route({
     }),
   ),
   staleOn: ["comments", "documents"],
+});
+
+export const getFirstSteps = route({
+  method: "GET",
+  path: "/api/dashboard/first-steps",
+  summary: "The first page that a connected agent wrote, and whether the owner has hidden Get started.",
+  input: Nothing,
+  output: z.object({
+    hidden: z.boolean(),
+    firstPage: z.object({ id: Id, title: z.string(), read: z.boolean() }).nullable(),
+  }),
+  staleOn: ["documents", "notifications"],
+});
+
+export const hideFirstSteps = route({
+  method: "DELETE",
+  path: "/api/dashboard/first-steps",
+  summary: "Hide Get started for good.",
+  input: Nothing,
+  output: Nothing,
 });

@@ -110,3 +110,22 @@ export const previewSchedule = route({
   }),
   output: z.object({ runs: z.array(Timestamp) }),
 });
+
+export const listTimeZones = route({
+  method: "GET",
+  path: "/api/time-zones",
+  summary: "The time zones to choose from, west to east. A schedule also takes their other IANA names.",
+  input: Nothing,
+  output: listOf(
+    z.object({
+      id: z.string(),
+      otherIds: z.array(z.string()),
+      country: z.string(),
+      cities: z.array(z.string()),
+      /** Such as "Central European Time". */
+      name: z.string(),
+      /** From UTC today, such as "+01:00". */
+      offset: z.string(),
+    }),
+  ),
+});

@@ -1,4 +1,5 @@
 import type { Comment } from "@wiki/contract/comments";
+import { getModel } from "@wiki/contract/models";
 import { getRun } from "@wiki/contract/runs";
 import { listTasks, type Task } from "@wiki/contract/tasks";
 import { type ReactNode, useState } from "react";
@@ -51,6 +52,9 @@ export function Answer({
       />
       <Text variant="label">{verdict}</Text>
       {reply ? <Text selectable>{reply}</Text> : null}
+      {run?.taskId && run.connectionId === run.taskId && !run.usage && (
+        <Button kind="quiet" label="Set up a model" onPress={() => go.navigate("Model")} style={inLine} />
+      )}
       {change && (
         <Button
           kind="quiet"
@@ -91,12 +95,17 @@ export function Pickup({ folderId }: { folderId: string | null }): ReactNode {
 }
 
 function PickedUpBy({ task }: { task: Task }): ReactNode {
+  const hasNoModel = useRead(getModel, {}).data?.inUse === null;
+  const when = task.nextRunAt
+    ? `“${task.title}” picks this up at ${formatMoment(task.nextRunAt)}.`
+    : `“${task.title}” covers this, but has no run scheduled.`;
   return (
     <Stack row gap="xs">
       <Text variant="detail" tone="secondary" style={{ flex: 1 }}>
-        {task.nextRunAt
-          ? `“${task.title}” picks this up at ${formatMoment(task.nextRunAt)}.`
-          : `“${task.title}” covers this, but has no run scheduled.`}
+        {when}
+        {task.doneBy === "builtin" &&
+          hasNoModel &&
+          " It has no model to act with: to have this done, ask a connected agent to act on your comments."}
       </Text>
       <Button kind="quiet" label="Run now" onPress={useRunNow(task)} />
     </Stack>

@@ -18,6 +18,10 @@ export const START_LINE =
   `Before any work, call start_run on ${NAME} and follow the brief that it returns. ` +
   "Save results to the wiki, and end with finish_run.";
 
+export const FIRST_PROMPT =
+  `Call start_run on ${NAME} and read my brief. ` +
+  "Then write a wiki page with five ways you could help me this week, and call finish_run.";
+
 const address = (value: string): Step["copy"] => ({ label: "Server URL", value });
 const command = (value: string): Step => ({
   text: "Run this in a terminal.",

@@ -4,7 +4,6 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useState } from "react";
 import { useAction, useRead } from "../../data/queries.ts";
 import { Button, IconButton } from "../../ui/Button.tsx";
-import { CopyField } from "../../ui/CopyField.tsx";
 import { Notice } from "../../ui/Notice.tsx";
 import { Row } from "../../ui/Row.tsx";
 import { Section } from "../../ui/Section.tsx";
@@ -18,6 +17,7 @@ import { useGo } from "../frame/screens.ts";
 import { NotificationsOffer } from "../notifications/NotificationsOffer.tsx";
 import { HeldPages } from "../sharing/Release.tsx";
 import { Activity } from "./Activity.tsx";
+import { GetStarted } from "./GetStarted.tsx";
 import { queueKeys, queues } from "./queues.ts";
 import { UnclaimedTasks } from "./UnclaimedTasks.tsx";
 import { OpenComments, UnansweredComments } from "./WaitingComments.tsx";
@@ -38,7 +38,7 @@ export function DashboardScreen(): ReactNode {
       <Loaded query={query}>
         {(dashboard) => (
           <>
-            <GetStarted dashboard={dashboard} />
+            <GetStarted hasBrief={dashboard.hasBrief} />
             <Waiting dashboard={dashboard} />
             <UnansweredComments />
             <HeldPages />
@@ -64,39 +64,6 @@ export function DashboardScreen(): ReactNode {
         )}
       </Loaded>
     </Page>
-  );
-}
-
-function GetStarted({ dashboard: { hasConnection, hasBrief, hasRun } }: { dashboard: Dashboard }): ReactNode {
-  const go = useGo();
-  if (hasConnection && hasBrief && hasRun) return null;
-  return (
-    <Section title="Get started">
-      {!hasConnection && (
-        <Row
-          icon={placeIcons.Connections}
-          tone="action"
-          title="Connect your first agent"
-          detail="Claude, ChatGPT or any other that speaks MCP"
-          onPress={() => go.navigate("Connections")}
-        />
-      )}
-      {!hasBrief && (
-        <Row
-          icon={placeIcons.Instructions}
-          tone="action"
-          title="Write your brief"
-          detail="Every agent reads it before it starts"
-          onPress={() => go.navigate("Instructions")}
-        />
-      )}
-      {hasConnection && !hasRun && (
-        <CopyField
-          label="Say this to your agent"
-          value="Call start_run, write a wiki page on how you could help me, then call finish_run."
-        />
-      )}
-    </Section>
   );
 }
 

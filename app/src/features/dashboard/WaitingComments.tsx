@@ -38,7 +38,10 @@ export function UnansweredComments(): ReactNode {
   const { data: comments, hasMore, loadMore } = useList(listWaitingComments, { kind: "unanswered" });
   if (!comments?.length) return null;
   return (
-    <Section title="Comments that a run did not answer">
+    <Section
+      title="Comments that were not acted on"
+      hint="A run took these and did nothing about them. Reopen one, and the next run gets it, also a connected agent's."
+    >
       <Problem error={reopen.error} />
       {comments.map(({ id, documentId, title, body }) => (
         <Row

@@ -1,17 +1,17 @@
 import { comparable } from "@wiki/contract/fields";
 import Check from "lucide-react-native/icons/check";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import FolderIcon from "lucide-react-native/icons/folder";
 import { type ReactNode, useState } from "react";
 import { Icon } from "../../ui/Icon.tsx";
 import { List } from "../../ui/List.tsx";
+import { PickerField } from "../../ui/PickerField.tsx";
 import { Sheet } from "../../ui/Sheet.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Empty } from "../../ui/States.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { TextField } from "../../ui/TextField.tsx";
 import { Touchable } from "../../ui/Touchable.tsx";
-import { space, useColors, useLayout } from "../../ui/theme.ts";
+import { space } from "../../ui/theme.ts";
 import { TOP_LEVEL, useFolders } from "./useFolders.ts";
 
 const FILTER_FROM = 10;
@@ -31,37 +31,22 @@ interface FolderPickerProps {
 /** A form field for one folder. Its names follow changes made elsewhere. */
 export function FolderPicker(props: FolderPickerProps): ReactNode {
   const { label, hideLabel, value, noneLabel = TOP_LEVEL } = props;
-  const colors = useColors();
-  const { target } = useLayout();
   const folders = useFolders();
   const [open, setOpen] = useState(false);
   const shown =
     value === null ? noneLabel : (folders.byId(value)?.path ?? (folders.data ? "Deleted folder" : "…"));
   return (
-    <Stack gap="xs" style={{ flexShrink: 1 }}>
-      {!hideLabel && <Text variant="label">{label}</Text>}
-      <Touchable
-        aria-label={`${label}: ${shown}`}
-        aria-expanded={open}
+    <>
+      <PickerField
+        label={label}
+        hideLabel={hideLabel}
+        icon={FolderIcon}
+        shown={shown}
+        open={open}
         onPress={() => setOpen(true)}
-        style={{
-          minHeight: target + space.xs,
-          paddingHorizontal: space.m,
-          borderWidth: 1,
-          borderColor: colors.border,
-          backgroundColor: colors.card,
-        }}
-      >
-        <Stack row gap="s">
-          <Icon glyph={FolderIcon} size={18} />
-          <Text numberOfLines={1} ellipsizeMode="head" style={{ flexGrow: 1, flexShrink: 1 }}>
-            {shown}
-          </Text>
-          <Icon glyph={ChevronDown} size={18} />
-        </Stack>
-      </Touchable>
+      />
       {open && <Options {...props} onClose={() => setOpen(false)} />}
-    </Stack>
+    </>
   );
 }
 

@@ -16,7 +16,7 @@ export function ModelNotice(): ReactNode {
       text={
         inUse
           ? `The built-in runner uses ${inUse.model} at ${inUse.host}.`
-          : "With no model, the built-in runner only writes a digest of the folder."
+          : "With no AI model, the built-in runner only lists what is in the folder, and cannot act on comments."
       }
     >
       <Button

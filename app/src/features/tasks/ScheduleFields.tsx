@@ -2,13 +2,14 @@ import { Schedule } from "@wiki/contract/schedule";
 import { previewSchedule } from "@wiki/contract/tasks";
 import type { ReactNode } from "react";
 import { useRead } from "../../data/queries.ts";
+import { DateTimeField } from "../../ui/DateTimeField";
 import { Notice } from "../../ui/Notice.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Choice } from "../../ui/Tabs.tsx";
 import { Text } from "../../ui/Text.tsx";
-import { TextField } from "../../ui/TextField.tsx";
 import { type ScheduleDraft, scheduleOf } from "./schedule-draft.ts";
 import { WEEKDAYS } from "./schedule-text.ts";
+import { ZonePicker } from "./ZonePicker.tsx";
 
 const kinds = [
   { value: "hourly", label: "Hourly" },
@@ -21,22 +22,18 @@ const weekdays = WEEKDAYS.map((day, index) => ({ value: index + 1, label: day.sl
 interface ScheduleFieldsProps {
   value: ScheduleDraft;
   onChange(value: ScheduleDraft): void;
-  errors: Partial<Record<"time" | "at" | "timeZone", { message?: string }>> | undefined;
 }
 
-export function ScheduleFields({ value, onChange, errors }: ScheduleFieldsProps): ReactNode {
+export function ScheduleFields({ value, onChange }: ScheduleFieldsProps): ReactNode {
   const set = (change: Partial<ScheduleDraft>): void => onChange({ ...value, ...change });
   const minutes = [...new Set(["00", "15", "30", "45", value.minute])].sort();
-  const field = (name: "time" | "at" | "timeZone", label: string, width: number): ReactNode => (
-    <Stack style={{ flexGrow: 1, flexBasis: width }}>
-      <TextField
+  const field = (name: "time" | "at", mode: "time" | "date", label: string): ReactNode => (
+    <Stack style={{ flexGrow: 1, flexBasis: 140 }}>
+      <DateTimeField
         label={label}
+        mode={mode}
         value={value[name]}
-        onChangeText={(text) => set({ [name]: text })}
-        error={errors?.[name]?.message}
-        keyboardType={name === "timeZone" ? "default" : "numbers-and-punctuation"}
-        autoCapitalize="none"
-        autoCorrect={false}
+        onChange={(chosen) => set({ [name]: chosen })}
       />
     </Stack>
   );
@@ -61,12 +58,20 @@ export function ScheduleFields({ value, onChange, errors }: ScheduleFieldsProps)
         />
       ) : (
         <Stack row wrap gap="m" align="flex-start">
-          {value.type === "once" && field("at", "Date", 140)}
-          {field("time", "Time", 90)}
-          {field("timeZone", "Time zone", 190)}
+          {value.type === "once" && field("at", "date", "Date")}
+          {field("time", "time", "Time")}
+          <Stack style={{ flexGrow: 1, flexBasis: 170 }}>
+            <ZonePicker value={value.timeZone} onChange={(timeZone) => set({ timeZone })} />
+          </Stack>
         </Stack>
       )}
-      {schedule && <NextRuns schedule={schedule} />}
+      {schedule ? (
+        <NextRuns schedule={schedule} />
+      ) : (
+        <Text variant="detail" tone="danger" role="alert">
+          {value.time ? "Choose a date." : "Choose a time."}
+        </Text>
+      )}
     </Stack>
   );
 }

@@ -123,9 +123,7 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
           <Controller
             control={control}
             name="schedule"
-            render={({ field }) => (
-              <ScheduleFields value={field.value} onChange={field.onChange} errors={errors.schedule} />
-            )}
+            render={({ field }) => <ScheduleFields value={field.value} onChange={field.onChange} />}
           />
         </Section>
       )}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { newPerson } from "../../../test/app.tsx";
 
 test("a task is scheduled from the empty list, and Run now gives it a run", async () => {
@@ -7,16 +8,17 @@ test("a task is scheduled from the empty list, and Run now gives it a run", asyn
   await fireEvent.press(await screen.findByText("Schedule a task"));
   await fireEvent.changeText(await screen.findByLabelText("Title"), "Digest");
   await fireEvent.changeText(screen.getByLabelText("Prompt"), "Sum up the news.");
-  await fireEvent.changeText(screen.getByLabelText("Time"), "soon");
-  await fireEvent.press(screen.getByText("Create task"));
-  expect(await screen.findByText("Enter a time such as 07:30.")).toBeOnTheScreen();
-
-  await fireEvent.changeText(screen.getByLabelText("Time"), "9.15");
+  await fireEvent.press(screen.getByLabelText(/^Time:/));
+  await fireEvent(screen.getByTestId("time-picker"), "valueChange", {}, new Date("2000-01-01T09:15Z"));
+  if (Platform.OS === "ios") await fireEvent.press(screen.getByText("Done"));
+  await fireEvent.press(screen.getByLabelText(/^Time zone:/));
+  await fireEvent.changeText(screen.getByLabelText("Find a time zone"), "mumbai");
+  await fireEvent.press(await screen.findByText("Kolkata, India"));
   await fireEvent.press(screen.getByText("Create task"));
   await fireEvent.press(await screen.findByText("Run now"));
   expect(await screen.findByText("Succeeded")).toBeOnTheScreen();
   expect((await ada.api("GET", "/api/tasks")).items).toMatchObject([
-    { schedule: { type: "daily", time: "09:15" } },
+    { schedule: { type: "daily", time: "09:15", timeZone: "Asia/Kolkata" } },
   ]);
 });
 

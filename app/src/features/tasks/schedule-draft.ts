@@ -3,7 +3,7 @@ import { deviceZone } from "./schedule-text.ts";
 
 const DAY_MS = 86_400_000;
 
-/** Every field of every kind of schedule, as typed, so that switching kinds loses nothing. */
+/** Every field of every kind of schedule, so that switching kinds loses nothing. */
 export interface ScheduleDraft {
   type: Schedule["type"];
   time: string;
@@ -34,22 +34,10 @@ export function draftOf(schedule?: Schedule): ScheduleDraft {
   return { ...usual, type: "once", at: local.slice(0, 10), time: local.slice(11, 16) };
 }
 
-export function scheduleOf({ type, minute, weekday, at, timeZone, ...draft }: ScheduleDraft): Schedule {
-  const time = tidyTime(draft.time);
+export function scheduleOf({ type, minute, weekday, at, time, timeZone }: ScheduleDraft): Schedule {
   if (type === "hourly") return { type, time: `00:${minute}`, timeZone };
   if (type === "daily") return { type, time, timeZone };
-  return type === "weekly"
-    ? { type, weekday, time, timeZone }
-    : { type, at: `${at.trim()}T${time}`, timeZone };
-}
-
-/** Takes 7, 730, 7.30 and 7:30 pm as people mean them. Anything else is left for the schema to name. */
-function tidyTime(typed: string): string {
-  const [, hour, minute = "00", half] =
-    /^(\d\d??)[:.h ]?(\d\d)? *(?:([ap])\.?m\.?)?$/i.exec(typed.trim()) ?? [];
-  if (!hour || (half && Number(hour) > 12)) return typed;
-  const hours = half ? (Number(hour) % 12) + (half.toLowerCase() === "p" ? 12 : 0) : Number(hour);
-  return `${String(hours).padStart(2, "0")}:${minute}`;
+  return type === "weekly" ? { type, weekday, time, timeZone } : { type, at: `${at}T${time}`, timeZone };
 }
 
 /** Swedish writes dates the ISO way: 2027-01-06 07:30. */

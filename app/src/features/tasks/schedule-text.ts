@@ -8,8 +8,13 @@ export function deviceZone(): string {
   return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
+/** "New York" for America/New_York. */
+export function zoneName(timeZone: string): string {
+  return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}
+
 function rhythm(schedule: Schedule): string {
-  const zone = schedule.timeZone === deviceZone() ? "" : ` (${schedule.timeZone})`;
+  const zone = schedule.timeZone === deviceZone() ? "" : ` (${zoneName(schedule.timeZone)})`;
   switch (schedule.type) {
     case "hourly":
       return "Every hour";

@@ -13,6 +13,7 @@ import type { Feature } from "../../core/feature.ts";
 import { operation } from "../../core/operation.ts";
 import { newestFirst } from "../../core/paging.ts";
 import { awaitsApproval } from "../approvals/read.ts";
+import { firstStepsOperations } from "./first-steps.ts";
 
 const DISMISSED_FOR = 6 * HOUR;
 const NEW_VISIT_AFTER = 30 * MINUTE;
@@ -20,6 +21,8 @@ const UNANSWERED_SHOWN_FOR = 14 * DAY;
 
 export const dashboard: Feature = {
   operations: [
+    ...firstStepsOperations,
+
     operation(getDashboard, "owner", async (tx) => {
       const own = sql`owner_id = ${tx.userId}`;
       const { rows } = await sql<Omit<Dashboard, "notices"> & { dismissed: string[] }>`select
@@ -61,19 +64,17 @@ export const dashboard: Feature = {
     }),
 
     operation(listWaitingComments, "owner", (tx, { kind, cursor }) => {
-      const recently = sql<boolean>`exists (select from runs where runs.owner_id = comments.owner_id
-        and runs.id = comments.handled_by_run_id and runs.ended_at > ${shifted(tx.now, -UNANSWERED_SHOWN_FOR)})`;
+      // Without a model the built-in runner declines every comment, which is no real answer.
+      const unanswered = sql<boolean>`exists (select from runs where runs.owner_id = comments.owner_id
+        and runs.id = comments.handled_by_run_id and runs.ended_at > ${shifted(tx.now, -UNANSWERED_SHOWN_FOR)}
+        and (comments.outcome = 'unanswered' or (runs.connection_id = runs.task_id and runs.usage is null)))`;
       const comments = tx.db
         .selectFrom("comments")
         .innerJoin("documents", "documents.id", "comments.documentId")
         .select(["comments.id", "documentId", "documents.title", "comments.body", "comments.createdAt"])
         .where("comments.ownerId", "=", tx.userId)
         .where(reachableDocuments(tx))
-        .where(
-          kind === "open"
-            ? sql<boolean>`comments.state = 'open'`
-            : sql<boolean>`comments.outcome = 'unanswered' and ${recently}`,
-        );
+        .where(kind === "open" ? sql<boolean>`comments.state = 'open'` : unanswered);
       return newestFirst(comments, "comments.createdAt", cursor);
     }),
   ],

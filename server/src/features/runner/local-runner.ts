@@ -5,6 +5,8 @@ const MOST_RELATED = 5;
 const MOST_ANSWERS = 500;
 const LONGEST_QUOTE = 20_000;
 const RULE = "Name the source of each claim, and link related wiki pages.";
+const REPLY =
+  "No model was used, so this was not carried out. Reopen it, then ask a connected agent to act on your comments, or set up a model and run the task again.";
 
 /** What runs when no model is set up: a digest of what is there, which says so. It needs no network. */
 export function localRunner(publicUrl: string): ModelRunner {
@@ -13,7 +15,6 @@ export function localRunner(publicUrl: string): ModelRunner {
     async run(input) {
       const { task, brief, comments } = input;
       const note = `> [!note] No model was used\n> This page lists what is in your workspace. Nothing was researched. ${setUp} to have the task carried out.`;
-      const reply = `No model was used, so this was not carried out. ${setUp}, then reopen this comment.`;
       const subject = task.quoted_mail ? "Research on forwarded mail" : `The task “${task.title}”`;
       const reason =
         "A starter rule from the built-in runner; no model was used. Sources make a result quick to check.";
@@ -25,7 +26,7 @@ export function localRunner(publicUrl: string): ModelRunner {
         ],
         answers: comments
           .slice(0, MOST_ANSWERS)
-          .map(({ id }) => ({ comment_id: id, outcome: "declined", reply })),
+          .map(({ id }) => ({ comment_id: id, outcome: "declined", reply: REPLY })),
         memories: [
           {
             kind: "fact",

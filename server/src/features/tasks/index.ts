@@ -12,12 +12,14 @@ import { readTask, selectTasks } from "./read.ts";
 import { retryOperation } from "./retry.ts";
 import { createOperation, firstRun, updateOperation } from "./save.ts";
 import { scanTasks } from "./scan.ts";
+import { timeZonesOperation } from "./time-zones.ts";
 
 export const tasks: Feature = {
   operations: [
     createOperation,
     updateOperation,
     retryOperation,
+    timeZonesOperation,
     operation(getTask, "owner", (tx, { id }) => readTask(tx, id)),
     operation(runTask, "owner", async (tx, { id }) =>
       readRun(tx, await queueRun(tx, await readTask(tx, id))),

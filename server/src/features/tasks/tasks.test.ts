@@ -52,6 +52,7 @@ test("with no model, a run says so and repeats no proposal", async () => {
     outcome: "declined",
     reply: expect.stringContaining("No model was used"),
   });
+  expect((await ada.get("/api/comments?kind=unanswered")).items).toMatchObject([{ body: "add sources" }]);
   const pages = (await ada.get("/api/documents")).items.filter(
     (page) => page.folderId === folder.id && page.authorKind === "agent",
   );

@@ -1,0 +1,47 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import type { ReactNode } from "react";
+import { type Glyph, Icon } from "./Icon.tsx";
+import { Stack } from "./Stack.tsx";
+import { Text } from "./Text.tsx";
+import { Touchable } from "./Touchable.tsx";
+import { space, useColors, useLayout } from "./theme.ts";
+
+interface PickerFieldProps {
+  label: string;
+  hideLabel?: boolean;
+  icon: Glyph;
+  shown: string;
+  open: boolean;
+  onPress(): void;
+}
+
+/** A form field that shows its value, and opens a picker to change it. */
+export function PickerField({ label, hideLabel, icon, shown, open, onPress }: PickerFieldProps): ReactNode {
+  const colors = useColors();
+  const { target } = useLayout();
+  return (
+    <Stack gap="xs" style={{ flexShrink: 1 }}>
+      {!hideLabel && <Text variant="label">{label}</Text>}
+      <Touchable
+        aria-label={`${label}: ${shown}`}
+        aria-expanded={open}
+        onPress={onPress}
+        style={{
+          minHeight: target + space.xs,
+          paddingHorizontal: space.m,
+          borderWidth: 1,
+          borderColor: colors.border,
+          backgroundColor: colors.card,
+        }}
+      >
+        <Stack row gap="s">
+          <Icon glyph={icon} size={18} />
+          <Text numberOfLines={1} ellipsizeMode="head" style={{ flexGrow: 1, flexShrink: 1 }}>
+            {shown}
+          </Text>
+          <Icon glyph={ChevronDown} size={18} />
+        </Stack>
+      </Touchable>
+    </Stack>
+  );
+}
