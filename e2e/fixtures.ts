@@ -13,7 +13,7 @@ export const test = base.extend({
   server: [
     async ({ browserName: _ }, use) => {
       const folder = mkdtempSync(join(tmpdir(), "wiki-e2e-"));
-      const server = await startProcess({ DATA_DIR: join(folder, "data") });
+      const server = await startProcess({ DATA_DIR: join(folder, "data"), INBOUND_SECRET: "webhook" });
       await use(server);
       await server.stop("SIGKILL");
       rmSync(folder, { recursive: true, force: true });

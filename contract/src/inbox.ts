@@ -40,8 +40,12 @@ export const getMail = route({
   path: "/api/inbox/:id",
   summary: "One forwarded mail with its text.",
   input: ById,
-  output: InboundEmail.extend({ content: MailContent }),
-  staleOn: ["inbox", "tasks"],
+  output: InboundEmail.extend({
+    content: MailContent,
+    /** The first page that its task's latest run wrote. */
+    resultId: Id.nullable(),
+  }),
+  staleOn: ["inbox", "tasks", "runs"],
 });
 
 export const convertMail = route({

@@ -30,10 +30,15 @@ export function MailSheet({ id, title, onClose }: { id: string; title: string; o
   const go = useGo();
   const mail = useRead(getMail, { id });
   const taskId = mail.data?.taskId;
+  const resultId = mail.data?.resultId;
   const [deleting, setDeleting] = useState(false);
   const openTask = (): void => {
     onClose();
     if (taskId) go.navigate("Task", { id: taskId });
+  };
+  const openResult = (): void => {
+    onClose();
+    if (resultId) go.navigate("Document", { id: resultId });
   };
   const remove = useAction(deleteMail, { onSuccess: onClose });
   const handOver = useAction(handOverMail, { onSuccess: openTask });
@@ -60,7 +65,8 @@ export function MailSheet({ id, title, onClose }: { id: string; title: string; o
           onPress={() => handOver.mutate({ id })}
         />
       )}
-      {taskId && <Button kind="filled" label="Open its task" onPress={openTask} />}
+      {taskId && <Button kind={resultId ? "outlined" : "filled"} label="Open its task" onPress={openTask} />}
+      {resultId && <Button kind="filled" label="Read the result" onPress={openResult} />}
     </>
   );
   return (

@@ -12,6 +12,7 @@ import type { Feature } from "../../core/feature.ts";
 import { operation, stagedOperation } from "../../core/operation.ts";
 import { newestFirst } from "../../core/paging.ts";
 import type { Tx } from "../../core/transaction.ts";
+import { outputsOf } from "../runs/outputs.ts";
 import { dropQueuedRun, queueRun } from "../tasks/queue.ts";
 import { readTask } from "../tasks/read.ts";
 import { newForwardName } from "./address.ts";
@@ -41,10 +42,13 @@ export const inbox: Feature = {
 
     operation(getMail, "owner", async (tx, { id }) => {
       const query = tx.db.selectFrom("inboundEmails").select(COLUMNS).select("content");
-      return found(
+      const mail = found(
         await query.where("ownerId", "=", tx.userId).where("id", "=", id).executeTakeFirst(),
         "mail",
       );
+      const run = mail.taskId ? (await readTask(tx, mail.taskId)).lastRun : null;
+      const result = run ? (await outputsOf(tx, run.id)).find(({ inTrash }) => !inTrash) : null;
+      return { ...mail, resultId: result?.id ?? null };
     }),
 
     operation(convertMail, "owner", async (tx, { id }) => {
