@@ -23,6 +23,7 @@ export async function buildServiceWorker(folder: string): Promise<void> {
     ],
     navigateFallback: "index.html",
     navigateFallbackDenylist: [/^\/(api|mcp|oauth|\.well-known)([/?]|$)/],
+    importScripts: ["notifications.js"],
     skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,

@@ -1,4 +1,5 @@
-import { render } from "@testing-library/react-native";
+import { act, render } from "@testing-library/react-native";
+import { AppState, DeviceEventEmitter } from "react-native";
 import { beginSession, forgetSession, useSession } from "../src/data/session.ts";
 import { useDestination } from "../src/features/sign-in/destination.ts";
 import { App } from "../src/shell/App.tsx";
@@ -49,4 +50,9 @@ export async function newPerson(email = newEmail()) {
 export async function openSignedOut() {
   await forgetSession();
   return render(<App />);
+}
+
+export function setAppState(state) {
+  AppState.currentState = state;
+  return act(() => DeviceEventEmitter.emit("appState:change", state));
 }

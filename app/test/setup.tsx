@@ -13,6 +13,10 @@ const node = require("node:vm").runInThisContext("globalThis");
 for (const name of ["fetch", "WebSocket", "AbortController"])
   Object.defineProperty(globalThis, name, { value: node[name], configurable: true, writable: true });
 
+const { AppState, DeviceEventEmitter } = require("react-native");
+AppState.currentState = "active";
+AppState.addEventListener = (type, listener) => DeviceEventEmitter.addListener(`appState:${type}`, listener);
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -47,12 +51,6 @@ jest.mock("@legendapp/list/react-native", () => ({
     return <FlatList initialNumToRender={200} {...props} />;
   },
 }));
-jest.mock("expo-notifications", () => ({
-  getPermissionsAsync: async () => ({ status: "granted" }),
-  scheduleNotificationAsync: jest.fn(),
-  getLastNotificationResponse: () => null,
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
-}));
+jest.mock("expo-notifications", () => require("./notification-tray.ts"));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
 jest.mock("expo-background-task", () => ({ registerTaskAsync: async () => undefined }));

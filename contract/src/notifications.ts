@@ -41,6 +41,14 @@ export const markNotificationsRead = route({
   output: Nothing,
 });
 
+export const markNotificationRead = route({
+  method: "POST",
+  path: "/api/notifications/:id/read",
+  summary: "Mark one notification as read.",
+  input: z.object({ id: Id }),
+  output: Nothing,
+});
+
 export const clearNotifications = route({
   method: "DELETE",
   path: "/api/notifications",

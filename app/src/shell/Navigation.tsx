@@ -26,11 +26,14 @@ export function Navigation({ signedIn }: { signedIn: boolean }): ReactNode {
   const container = useNavigationContainerRef<ScreenParams>();
   const linking = useMemo(() => linkingFor(signedIn), [signedIn]);
   const [initialState] = useState(() => (signedIn ? takeDestination() : undefined));
+  // Until then it ignores where it is sent, as by the notification that launched the app.
+  const [ready, setReady] = useState(false);
   const guest = useSession((session) => session.user?.guest);
   const screens = signedIn ? { ...(guest ? guestScreens : privateScreens), ...publicScreens } : publicScreens;
   return (
     <NavigationContainer
       ref={container}
+      onReady={() => setReady(true)}
       linking={linking}
       initialState={initialState}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
@@ -44,8 +47,11 @@ export function Navigation({ signedIn }: { signedIn: boolean }): ReactNode {
             onOpen={(name) => container.resetRoot({ index: 0, routes: [{ name }] })}
           >
             {children}
-            {signedIn && !guest && (
-              <OwnerTools onOpen={(name, params) => container.dispatch(StackActions.push(name, params))} />
+            {ready && signedIn && !guest && (
+              <OwnerTools
+                route={state.routes[state.index]}
+                onOpen={(name, params) => container.dispatch(StackActions.push(name, params))}
+              />
             )}
           </Chrome>
         )}

@@ -1,5 +1,7 @@
+import type { Route } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import type { ScreenName } from "../features/frame/screens.ts";
+import { useMarkSeen } from "../features/notifications/useMarkSeen.ts";
 import { useNotifications } from "../features/notifications/useNotifications.ts";
 import { openPalette, usePalette } from "../features/search/open-palette.ts";
 import { Palette } from "../features/search/Palette.tsx";
@@ -21,13 +23,20 @@ const KEYS = {
   Close: "Esc",
 };
 
+interface OwnerToolsProps {
+  /** The screen that is showing. */
+  route: Route<string> | undefined;
+  onOpen(screen: ScreenName, params?: object): void;
+}
+
 /** What works from every screen: search, the list of keys, and notifications. */
-export function OwnerTools({ onOpen }: { onOpen(screen: ScreenName, params?: object): void }): ReactNode {
+export function OwnerTools({ route, onOpen }: OwnerToolsProps): ReactNode {
   const searching = usePalette((palette) => palette.open);
   const [showsKeys, setShowsKeys] = useState(false);
   useShortcut("mod+k", openPalette);
   useShortcut("?", () => setShowsKeys(true));
-  useNotifications(({ screen, id }) => onOpen(screen, screen === "Run" ? { id } : undefined));
+  useNotifications(onOpen);
+  useMarkSeen(route);
   if (searching) return <Palette onOpen={onOpen} onClose={() => usePalette.setState({ open: false })} />;
   return showsKeys ? (
     <Sheet title="Keyboard" width={440} onClose={() => setShowsKeys(false)}>

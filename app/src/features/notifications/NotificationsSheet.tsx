@@ -1,3 +1,4 @@
+import { StackActions } from "@react-navigation/native";
 import { clearNotifications, listNotifications } from "@wiki/contract/notifications";
 import type { ReactNode } from "react";
 import { useAction, useList } from "../../data/queries.ts";
@@ -9,10 +10,13 @@ import { Sheet } from "../../ui/Sheet.tsx";
 import { Empty } from "../../ui/States.tsx";
 import { space } from "../../ui/theme.ts";
 import { formatMoment } from "../../ui/time.ts";
+import { useGo } from "../frame/screens.ts";
 import { NotificationsOffer } from "./NotificationsOffer.tsx";
+import { routeOf } from "./route.ts";
 
 export function NotificationsSheet({ onClose }: { onClose(): void }): ReactNode {
   const notifications = useList(listNotifications, { include: "read" });
+  const go = useGo();
   const clear = useAction(clearNotifications);
   const footer = (
     <>
@@ -33,8 +37,16 @@ export function NotificationsSheet({ onClose }: { onClose(): void }): ReactNode 
         gutter={space.xl}
         header={<NotificationsOffer />}
         empty={<Empty text="None yet. They are kept for 30 days after you have seen them." />}
-        renderItem={({ title, body, createdAt }) => (
-          <Row title={title} detail={`${formatMoment(createdAt)} · ${body}`} />
+        renderItem={({ title, body, data, createdAt }) => (
+          <Row
+            title={title}
+            detail={`${formatMoment(createdAt)} · ${body}`}
+            onPress={() => {
+              onClose();
+              const { name, params } = routeOf(data);
+              go.dispatch(StackActions.push(name, params));
+            }}
+          />
         )}
       />
     </Sheet>

@@ -2,7 +2,7 @@ import type { Notification } from "@wiki/contract/notifications";
 import { registerTaskAsync } from "expo-background-task";
 import * as Notifications from "expo-notifications";
 import { defineTask } from "expo-task-manager";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 
 const TASK = "fetch-notifications";
 const CHANNEL = "events";
@@ -15,20 +15,31 @@ export async function permission(): Promise<Permission> {
 
 export async function askPermission(): Promise<Permission> {
   // Android 13 and later ask only once the app has a channel.
-  if (Platform.OS === "android")
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: "Runs and reviews",
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
+  await ensureChannel();
   return (await Notifications.requestPermissionsAsync()).status;
 }
 
-export async function show({ id, title, body, data }: Notification): Promise<void> {
+async function ensureChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: "Runs and reviews",
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+export async function showUnlessInFront({ id, title, body, data }: Notification): Promise<void> {
+  if (AppState.currentState === "active") return;
+  await ensureChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
     content: { title, body, data },
     trigger: Platform.OS === "android" ? { channelId: CHANNEL } : null,
   });
+}
+
+export async function withdrawAllBut(ids: string[]): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync())
+    if (!ids.includes(request.identifier)) await Notifications.dismissNotificationAsync(request.identifier);
 }
 
 /** Calls `open` for each pressed notification, the one that launched the app included. */

@@ -1,8 +1,14 @@
-import { clearNotifications, listNotifications, markNotificationsRead } from "@wiki/contract/notifications";
-import { sql } from "kysely";
+import {
+  clearNotifications,
+  listNotifications,
+  markNotificationRead,
+  markNotificationsRead,
+} from "@wiki/contract/notifications";
+import { found } from "../../core/errors.ts";
 import type { Feature } from "../../core/feature.ts";
 import { operation } from "../../core/operation.ts";
 import { newestFirst } from "../../core/paging.ts";
+import type { Tx } from "../../core/transaction.ts";
 import { pruneNotifications } from "./privileged.ts";
 
 export const notifications: Feature = {
@@ -26,12 +32,29 @@ export const notifications: Feature = {
       return {};
     }),
 
-    operation(markNotificationsRead, "owner", async (tx, { upTo }) => {
-      await sql`update notifications set read_at = ${tx.now} where owner_id = ${tx.userId} and read_at is null and id <= ${upTo}`.execute(
-        tx.db,
-      );
-      return {};
+    operation(markNotificationsRead, "owner", (tx, { upTo }) => markRead(tx, "<=", upTo)),
+    operation(markNotificationRead, "owner", async (tx, { id }) => {
+      const row = await tx.db
+        .selectFrom("notifications")
+        .select("id")
+        .where("ownerId", "=", tx.userId)
+        .where("id", "=", id)
+        .executeTakeFirst();
+      return markRead(tx, "=", found(row, "notification").id);
     }),
   ],
   chores: [{ name: "prune-notifications", cron: "17 3 * * *", run: pruneNotifications }],
 };
+
+/** The hint lets the owner's other devices take back what they are showing. */
+async function markRead(tx: Tx, comparison: "=" | "<=", id: string): Promise<Record<string, never>> {
+  await tx.db
+    .updateTable("notifications")
+    .set({ readAt: tx.now })
+    .where("ownerId", "=", tx.userId)
+    .where("readAt", "is", null)
+    .where("id", comparison, id)
+    .execute();
+  tx.hint("notifications");
+  return {};
+}
