@@ -35,7 +35,9 @@ async function trayOf(page) {
         const [notification] = await registration.getNotifications();
         // Only an event of the browser's own can be extended.
         dispatchEvent(
-          Object.assign(new NotificationEvent("notificationclick", { notification }), { waitUntil: () => undefined }),
+          Object.assign(new NotificationEvent("notificationclick", { notification }), {
+            waitUntil: () => undefined,
+          }),
         );
       }),
     opened: () => worker.evaluate(() => self.opened),
