@@ -23,7 +23,7 @@ export type Proposal = z.infer<typeof Proposal>;
 const UndoEffect = z.enum(["reverted", "trashed", "renamed_back", "withdrawn", "reopened"]);
 export type UndoEffect = z.infer<typeof UndoEffect>;
 
-const LeftReason = z.enum([
+export const LeftReason = z.enum([
   "text_overlaps",
   "too_large",
   "renamed_since",

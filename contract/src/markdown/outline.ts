@@ -1,3 +1,4 @@
+import { attachmentNameOf } from "../attachments.ts";
 import { type Blocks, parseBlocks, parseInline, plainText, wikilinkOf } from "./parser.ts";
 
 export interface Heading {
@@ -23,16 +24,26 @@ export function headings(page: string | Blocks): Heading[] {
   );
 }
 
-/** The distinct titles or paths that the page's wikilinks name. Code holds none. */
-export function wikilinkTargets(body: string): string[] {
-  if (!body.includes("[[")) return [];
+const RELATIVE_PAGE = /^(?![a-z][\w+.-]*:|\/\/)[^#]+\.md(?=#|$)/i;
+
+/** The distinct titles or paths that the page's wikilinks and relative `.md` links name. Code holds none. */
+export function linkTargets(body: string): string[] {
   const { tokens, env, frontMatter } = parseBlocks(body);
-  const texts = [
+  const inline = [
     ...frontMatter,
     ...tokens.filter(({ type }) => type === "inline").map(({ content }) => content),
+  ]
+    .filter((text) => /\[\[|\.md/i.test(text))
+    .flatMap((text) => parseInline(text, env));
+  const addresses = [
+    ...inline.filter(({ type }) => type === "link_open").map((token) => String(token.attrGet("href"))),
+    ...Object.values(env.references ?? {}).map(({ href }) => href),
   ];
-  const links = texts
-    .filter((text) => text.includes("[["))
-    .flatMap((text) => parseInline(text, env).filter(({ type }) => type === "wikilink"));
-  return [...new Set(links.map((token) => wikilinkOf(token).target))].filter(Boolean);
+  const targets = [
+    ...inline.filter(({ type }) => type === "wikilink").map((token) => wikilinkOf(token).target),
+    ...addresses.map((address) =>
+      (RELATIVE_PAGE.exec(address)?.[0] ?? "").split("/").map(attachmentNameOf).join("/"),
+    ),
+  ];
+  return [...new Set(targets)].filter(Boolean);
 }

@@ -16,13 +16,13 @@ const LONGEST_SEND = 2 * MINUTE;
 
 /** The rows of `outbound_requests` that wait for the owner. Every count of them uses this. */
 export function awaitsApproval(tx: Tx): RawBuilder<boolean> {
-  return sql`(state = 'pending' and created_at > ${shifted(tx.now, -LIFETIME)})`;
+  return sql`(state = 'pending' and not imported and created_at > ${shifted(tx.now, -LIFETIME)})`;
 }
 
-/** A request lapses seven days after it was made, and an unused approval seven days after it was given. */
+/** A request lapses seven days after it was made, and an unused approval seven days after it was given. An import ends both. */
 export function currentState(tx: Tx): RawBuilder<ApprovalState> {
   return sql`(case when state != 'denied' and outcome is null
-    and coalesce(decided_at, created_at) <= ${shifted(tx.now, -LIFETIME)} then 'expired' else state end)`;
+    and (imported or coalesce(decided_at, created_at) <= ${shifted(tx.now, -LIFETIME)}) then 'expired' else state end)`;
 }
 
 /** A send that never recorded its end was cut off, and nobody knows whether the mail left. */

@@ -25,10 +25,7 @@ export const suggestionOperations: Operation[] = [
     async (tx, { reason, add_rule: addRule, remove_rule: removeRule, behaviour }, run) => {
       if ([addRule, removeRule, behaviour].every((part) => part === undefined))
         throw new AppError("invalid", "Give add_rule, remove_rule or behaviour.");
-      const patchHash = tx.hash(
-        "suggestion",
-        JSON.stringify([addRule, removeRule, behaviour].map((part) => part && comparable(part))),
-      );
+      const patchHash = hashChange(tx, [addRule, removeRule, behaviour]);
       const own = tx.db.selectFrom("suggestions").where("ownerId", "=", tx.userId);
       const repeated = await own
         .select(["id", "state"])
@@ -118,6 +115,11 @@ export const suggestionOperations: Operation[] = [
     return {};
   }),
 ];
+
+/** Of the rule to add, the rule to remove and the new behaviour. */
+export function hashChange(tx: Tx, parts: (string | undefined)[]): string {
+  return tx.hash("suggestion", JSON.stringify(parts.map((part) => part && comparable(part))));
+}
 
 async function decide(tx: Tx, id: string, state: "accepted" | "rejected"): Promise<BriefPatch> {
   const pending = tx.db

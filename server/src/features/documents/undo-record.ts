@@ -1,4 +1,5 @@
 import { deflateRawSync, inflateRawSync } from "node:zlib";
+import { limits } from "@wiki/contract/limits";
 
 const HEADER_BYTES = 9;
 const WORTH_COMPRESSING = 200;
@@ -33,6 +34,21 @@ export function applyUndos(later: string, undos: readonly Uint8Array[]): string 
     ]);
   }
   return text.toString();
+}
+
+/** The size of the text that an untrusted record leads back to, or null if it does not fit a text of `laterBytes`. */
+export function checkUndo(record: Buffer, laterBytes: number): number | null {
+  try {
+    const stored = record.subarray(HEADER_BYTES);
+    const middle = record.readUInt8(0)
+      ? inflateRawSync(stored, { maxOutputLength: limits.bodyBytes })
+      : stored;
+    const shared = record.readUInt32BE(1) + record.readUInt32BE(5);
+    const size = shared + middle.length;
+    return shared <= laterBytes && size <= limits.bodyBytes && !middle.includes(0) ? size : null;
+  } catch {
+    return null;
+  }
 }
 
 /** How many bytes two texts have in common at their start, and then at their end. */

@@ -21,7 +21,7 @@ export const setAsideOperations: Operation[] = [
         title: tx.seal(title),
         body: tx.seal(body),
         folderId,
-        contentHash: tx.hash("draft", JSON.stringify([title, body, folderId])),
+        contentHash: hashDraft(tx, { title, body, folderId }),
         createdAt: tx.now,
       })
       .onConflict((conflict) => conflict.doNothing())
@@ -46,6 +46,10 @@ export const setAsideOperations: Operation[] = [
     restoreContent(tx, id, await readDraft(tx, id, draftId)),
   ),
 ];
+
+export function hashDraft(tx: Tx, { title, body, folderId }: Content): string {
+  return tx.hash("draft", JSON.stringify([title, body, folderId]));
+}
 
 async function readDraft(tx: Tx, documentId: string, id: string): Promise<Content> {
   const draft = await tx.db

@@ -24,6 +24,7 @@ export async function ownersWithWaitingMail({ database }: Services): Promise<str
       .distinct()
       .where("state", "=", "received")
       .where("isConfirmation", "=", false)
+      .where("imported", "=", false)
       .execute(),
   );
   return rows.map(({ ownerId }) => ownerId);

@@ -62,6 +62,7 @@ async function convertWithinCap(tx: Tx): Promise<void> {
     .where("ownerId", "=", tx.userId)
     .where("state", "=", "received")
     .where("isConfirmation", "=", false)
+    .where("imported", "=", false)
     .orderBy("id")
     .limit(Math.max(0, mailLimits.tasksPerDay - (await countMail(tx)).convertedToday))
     .execute();

@@ -55,7 +55,7 @@ export async function linkResolver(
 }
 
 /** A slash may end a folder or be part of the title, and so may `.md`. Longer titles come first. */
-function readingsOf(tx: Tx, target: string): { folder: string; titleHash: string }[] {
+export function readingsOf(tx: Tx, target: string): { folder: string; title: string; titleHash: string }[] {
   return [...new Set([target, withoutExtension(target)])].flatMap((spelling) => {
     const parts = spelling.split("/");
     return [...parts.keys()].slice(-1 - MOST_SLASHES_IN_TITLE).map((start) => ({
@@ -64,6 +64,7 @@ function readingsOf(tx: Tx, target: string): { folder: string; titleHash: string
         .map(comparable)
         .filter((part) => !/^\.{0,2}$/.test(part))
         .join("/"),
+      title: parts.slice(start).join("/").trim(),
       titleHash: hashTitle(tx, parts.slice(start).join("/")),
     }));
   });

@@ -1,17 +1,21 @@
+import { hash } from "node:crypto";
 import { posix } from "node:path";
+import { setImmediate as letOthersIn } from "node:timers/promises";
 import { sql } from "kysely";
 import type { Person } from "../../core/actor.ts";
 import type { Call } from "../../core/operation.ts";
 import { type Tx, transact } from "../../core/transaction.ts";
 import { camelCase } from "../../storage/query-builder.ts";
-import { readUser } from "../account/user.ts";
 import { FolderTree } from "../folders/tree.ts";
+import { formerTitles } from "../links/former-titles.ts";
+import { accountRecord } from "./account-record.ts";
 import { FileNames } from "./file-names.ts";
 import { MANIFEST, type Manifest, RECORDS } from "./manifest.ts";
 
 const PAGES_AT_A_TIME = 50;
 const ROWS_AT_A_TIME = 1000;
-const SECRET_COLUMN = /Hash$|^sessionId$/;
+/** Secrets, and what means something only on this server. */
+const PRIVATE_COLUMN = /Hash$|^(sessionId|openUntil|changeNumber|imported)$/;
 
 /** Each table of records, with the columns that order it. */
 const RECORD_TABLES = {
@@ -25,6 +29,7 @@ const RECORD_TABLES = {
   tasks: "id",
   runs: "id",
   run_pages: "run_id, document_id",
+  run_leftovers: "run_id, id, reason",
   connections: "id",
   inbound_emails: "id",
   outbound_requests: "id",
@@ -38,7 +43,10 @@ export type ExportedFile = [path: string, content?: Uint8Array | AsyncIterable<U
 
 /** Reads in short transactions, so that a slow download holds no connection. */
 export async function* exportedFiles({ services, actor }: Call<Person>): AsyncGenerator<ExportedFile> {
-  const read: Read = (work) => transact(services, actor, "reads", work);
+  const read: Read = async (work) => {
+    await letOthersIn();
+    return transact(services, actor, "reads", work);
+  };
   const names = new FileNames();
   const manifest: Manifest = { format: 1, folders: [], pages: [] };
   const tree = await read(FolderTree.load);
@@ -63,6 +71,7 @@ export async function* exportedFiles({ services, actor }: Call<Person>): AsyncGe
     const entry: Manifest["pages"][number] = {
       ...page,
       path: names.claim(folder, page.title, ".md"),
+      sha256: hash("sha256", body),
       files: [],
     };
     yield [entry.path, Buffer.from(body)];
@@ -86,8 +95,8 @@ export async function* exportedFiles({ services, actor }: Call<Person>): AsyncGe
   }
 
   yield [MANIFEST, Buffer.from(JSON.stringify(manifest))];
-  const { forwardAddress: _, ...account } = await read(readUser);
-  yield [`${RECORDS}/account.json`, Buffer.from(JSON.stringify(account))];
+  yield [`${RECORDS}/account.json`, Buffer.from(JSON.stringify(await read(accountRecord)))];
+  yield [`${RECORDS}/aliases.json`, Buffer.from(JSON.stringify(await read(formerTitles)))];
   for (const [table, order] of Object.entries(RECORD_TABLES))
     yield [`${RECORDS}/${table}.json`, records(read, table, order)];
 }
@@ -113,6 +122,9 @@ async function* pages(read: Read): AsyncGenerator<PageRow> {
           "createdAt",
           "updatedAt",
           "deletedAt",
+          "createdByConnectionId",
+          "version",
+          "seenVersion",
         ])
         .where("ownerId", "=", userId)
         .$if(from !== "", (query) => query.where("id", ">", from))
@@ -152,7 +164,7 @@ async function* records(read: Read, table: string, order: string): AsyncGenerato
 }
 
 function withoutSecrets(row: object): string {
-  const fields = Object.entries(row).filter(([column]) => !SECRET_COLUMN.test(column));
+  const fields = Object.entries(row).filter(([column]) => !PRIVATE_COLUMN.test(column));
   return JSON.stringify(
     Object.fromEntries(
       fields.map(([column, value]) => [column, Buffer.isBuffer(value) ? value.toString("base64") : value]),

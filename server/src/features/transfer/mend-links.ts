@@ -1,7 +1,7 @@
 import { posix } from "node:path";
 import { attachmentNameOf } from "@wiki/contract/attachments";
 import { comparable } from "@wiki/contract/fields";
-import type { PlannedPage } from "./plan.ts";
+import type { PlannedPage, PreparedPage } from "./plan.ts";
 
 type Place = Pick<PlannedPage, "path" | "folder" | "title">;
 
@@ -23,7 +23,7 @@ export class LinkMender {
     this.#filesByName = new Map(files.map((path) => [comparable(posix.basename(path)), path]));
   }
 
-  mend(pagePath: string, text: string): ReturnType<PlannedPage["prepare"]> {
+  mend(pagePath: string, text: string): PreparedPage {
     const files = new Map<string, string>();
     const body = text.replace(TARGET, (target, at: number) => {
       if (/^[a-z][\w+.-]*:|^\/\//i.test(target)) return target;

@@ -42,7 +42,7 @@ export function planMarkdown(archive: Archive): Plan {
     paths.filter((path) => !MARKDOWN.test(path)),
   );
   const pages = places.map(
-    (place): PlannedPage => ({ ...place, prepare: (bytes) => links.mend(place.path, decode(bytes)) }),
+    (place): PlannedPage => ({ ...place, prepare: (bytes) => links.mend(place.path, decodeText(bytes)) }),
   );
   // A folder that holds only attachments has nothing to show.
   const withFiles = new Set(
@@ -71,7 +71,7 @@ function nameOf(part: string, longest: number): string {
   );
 }
 
-function decode(bytes: Uint8Array): string {
+export function decodeText(bytes: Uint8Array): string {
   const text = legacyHookDecode(bytes, "utf-8");
   if (text.includes("\0") || (text.includes("\uFFFD") && !isUtf8(bytes))) {
     throw new Skip("It is not UTF-8 or UTF-16 text. Save it as UTF-8 and import it again.");

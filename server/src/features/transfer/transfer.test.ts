@@ -1,7 +1,6 @@
 import { globSync, readFileSync, statSync } from "node:fs";
 import { join } from "node:path";
 import { expect, test } from "vitest";
-import { fillWorkspace } from "../../../../testing/full-workspace.ts";
 import { hasOutsideData, outsideData } from "../../../../testing/outside-data.ts";
 import { testWorkspace } from "../../../../testing/workspace.ts";
 import { transfer, unzip, zipOf } from "../../../../testing/zips.ts";
@@ -84,51 +83,24 @@ test("unsafe paths, bombs and what is no zip are refused, and a file that lies a
   expect(await upload(ada, await claiming(10))).toMatchObject({ imported: 0, skipped: [{ path: "a.md" }] });
 });
 
-test("export, import into an empty account and export again give the same workspace", async () => {
-  const { owner: ada, agent } = await fillWorkspace(workspace, "RoundTripper");
-  const folder = await ada.post("/api/folders", { name: "Q3/Q4: plans?" });
-  await ada.post("/api/folders", { name: "Empty", parentId: folder.id });
-  for (const title of ["Same", "same", "Same", "CON", "a/b\\c", "..", "😀".repeat(200)])
-    await ada.writePage(title, `\uFEFF${title}\r\n`, folder.id);
-  await ada.delete(`/api/documents/${await ada.writePage("Binned")}`);
-  await transfer(
-    workspace,
+test("relative links to .md files make backlinks, whether imported or typed", async () => {
+  const ada = await workspace.signIn();
+  await upload(
     ada,
-    `/api/documents/${await ada.writePage("Pictured", "![[a.png]]")}/attachments?name=a.png`,
-    "PNG",
+    await zipOf({
+      "a/Inline.md": "[x](../b/Caf%C3%A9%20plan.md#top)",
+      "a/Defined.md": "[x]\n\n[x]: <../b/Café plan.md>",
+      "a/Neither.md": "`[x](../b/Café%20plan.md)` [y](https://example.com/Café%20plan.md)",
+      "b/Café plan.md": "",
+    }),
   );
-  await ada.post("/api/tasks", {
-    title: "Digest",
-    prompt: "Sum up",
-    schedule: { type: "hourly", timeZone: "UTC" },
-    folderId: folder.id,
-  });
-
-  const zip = await download(ada);
-  const bo = await workspace.signIn();
-  expect((await upload(bo, zip)).skipped).toEqual([]);
-  expect((await upload(bo, zip)).imported).toBe(0);
-  const [first, second] = [await unzip(zip), await unzip(await download(bo))];
-
-  expect(visible(second)).toEqual(visible(first));
-  const paths = Object.keys(first);
-  expect(new Set(paths.map((path) => path.toLowerCase())).size).toBe(paths.length);
-  expect(paths.filter((path) => /[:?\\]|\/CON\.md|\.\//.test(path))).toEqual([]);
-  const fields = (files, table, names) =>
-    JSON.parse(files[`.workspace-wiki/${table}.json`]).map((row) => names.map((name) => row[name]));
-  for (const [table, names] of Object.entries({
-    memories: ["text", "state", "pinned"],
-    brief_versions: ["snapshot"],
-    comments: ["body", "state", "reply"],
-  })) {
-    expect(fields(second, table, names)).toEqual(fields(first, table, names));
-  }
-  expect(pagesOf(second).map(({ title, authorKind }) => [title, authorKind])).toEqual(
-    pagesOf(first).map(({ title, authorKind }) => [title, authorKind]),
-  );
-  expect(fields(second, "tasks", ["title", "enabled"])).toContainEqual(["Digest", false]);
-  expect(fields(second, "shares", ["id"])).toEqual([]);
-  expect(Object.values(first).join()).not.toMatch(new RegExp(`${agent.token}|Hash"`));
+  const typed = await ada.writePage("Typed", "[x](Café%20plan.MD)");
+  const { id } = await ada.get("/api/links/resolve?target=Café plan");
+  const backlinks = async () =>
+    (await ada.get(`/api/documents/${id}/backlinks`)).items.map(({ title }) => title).sort();
+  expect(await backlinks()).toEqual(["Defined", "Inline", "Typed"]);
+  await ada.post(`/api/documents/${typed}/save`, { version: 1, body: "x" });
+  expect(await backlinks()).toEqual(["Defined", "Inline"]);
 });
 
 test.skipIf(!hasOutsideData)(

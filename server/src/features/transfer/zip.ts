@@ -1,4 +1,5 @@
 import { posix } from "node:path";
+import { setImmediate as letOthersIn } from "node:timers/promises";
 import { crc32, deflateRawSync } from "node:zlib";
 import { MB } from "@wiki/contract/limits";
 import { type ImportReport, importLimits } from "@wiki/contract/transfer";
@@ -17,6 +18,7 @@ configure({ useWebWorkers: false });
 
 const SMALL_BYTES = MB / 8;
 const DEFLATE = 8;
+const ENTRIES_AT_A_TIME = 500;
 const SYSTEM_FILE = /(^|\/)(__MACOSX\/|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/i;
 const UNSAFE_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)|\0/i;
 
@@ -76,6 +78,16 @@ export async function openArchive(bytes: Uint8Array): Promise<Archive> {
   return list(inner);
 }
 
+/** What lies under `prefix`, as an archive of its own. */
+export function within({ files, skipped }: Archive, prefix: string): Archive {
+  const inside: Archive = { files: new Map(), folders: [], skipped };
+  for (const [path, file] of files) {
+    if (path.startsWith(prefix)) inside.files.set(path.slice(prefix.length), file);
+    else skipped.push({ path, reason: "It is not part of the export. Import it by itself." });
+  }
+  return inside;
+}
+
 async function list(zips: Uint8Array[]): Promise<Archive> {
   const archive: Archive = { files: new Map(), folders: [], skipped: [] };
   let [count, unpacked] = [0, 0];
@@ -83,6 +95,7 @@ async function list(zips: Uint8Array[]): Promise<Archive> {
     for (const zip of zips) {
       for await (const entry of new ZipReader(new Uint8ArrayReader(zip)).getEntriesGenerator()) {
         count += 1;
+        if (count % ENTRIES_AT_A_TIME === 0) await letOthersIn();
         unpacked += entry.uncompressedSize;
         if (count > importLimits.files || unpacked > importLimits.unpackedBytes) throw tooLarge();
         // Some Windows tools write backslashes, and macOS decomposes accents.

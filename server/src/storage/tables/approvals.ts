@@ -14,6 +14,7 @@ export interface ApprovalTables {
     outcome: ActionOutcome | null;
     detail: SealedOrNull<string>;
     told: Generated<boolean>;
+    imported: Generated<boolean>;
     decidedAt: string | null;
   };
   approvalNotices: { ownerId: string; lastSentAt: string | null };

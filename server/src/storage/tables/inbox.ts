@@ -1,4 +1,5 @@
 import type { InboundEmail, MailContent } from "@wiki/contract/inbox";
+import type { Generated } from "kysely";
 import type { OwnedRow, Sealed } from "./columns.ts";
 
 export interface InboxTables {
@@ -11,6 +12,7 @@ export interface InboxTables {
     state: InboundEmail["state"];
     isConfirmation: boolean;
     taskId: string | null;
+    imported: Generated<boolean>;
     convertedAt: string | null;
   };
   spentWebhookTokens: { tokenHash: string; expiresAt: string };
