@@ -84,7 +84,7 @@ function rowsOf(tx: Tx, { ids }: Restoring, page: Page, history: History): Omit<
       authorKind,
       createdAt,
       updatedAt,
-      deletedAt: deletedAt && (deletedAt < earliestDeletion ? earliestDeletion : deletedAt),
+      deletedAt: deletedAt && [deletedAt, earliestDeletion].sort().at(-1),
       createdByConnectionId: ids.orNull(page.createdByConnectionId),
       updatedByKind: last?.authorKind ?? authorKind,
       updatedByRunId: ids.stored("runs", last?.runId ?? null),
