@@ -54,8 +54,7 @@ test("a week in the workspace, at a desk and on a phone", async ({ page, server,
   const stored = async (id) => (await owner.get(`/api/documents/${id}`)).body;
 
   await test.step("import a vault", async () => {
-    await desk.open("Account");
-    await desk.press(/^Import/);
+    await desk.press(/^Import notes/);
     const [chooser] = await Promise.all([page.waitForEvent("filechooser"), desk.press("Choose files")]);
     const buffer = Buffer.from(await zipOf(VAULT));
     await chooser.setFiles({ name: "vault.zip", mimeType: "application/zip", buffer });
@@ -117,12 +116,13 @@ test("a week in the workspace, at a desk and on a phone", async ({ page, server,
     await phone.press("Create task");
     await phone.sees("Fridays at 16:00");
     await phone.press("Run now");
-    await phone.sees("Queued");
+    await phone.sees("To have it done, say this to your agent");
 
-    const { waiting_tasks } = await claude.call("start_run");
+    const { waiting_tasks, run_id: glance } = await claude.call("start_run");
+    await claude.call("finish_run", { run_id: glance, summary: "One task waits." });
     const { run_id } = await claude.call("start_run", { task_id: waiting_tasks[0].id });
-    const { id } = await claude.call("create_document", { title: "This week", text: "Sow kale.", run_id });
-    await claude.call("propose_memory", { text: "There are four beds.", kind: "fact", run_id });
+    const { id } = await claude.call("create_document", { title: "This week", text: "Sow kale." });
+    await claude.call("propose_memory", { text: "There are four beds.", kind: "fact" });
     await claude.call("finish_run", { run_id, summary: "Kale is due." });
     await phone.sees("Kale is due.");
     return id;
@@ -170,8 +170,7 @@ test("a week in the workspace, at a desk and on a phone", async ({ page, server,
     await desk.press("Close");
 
     const friend = await onAPhone(email);
-    await friend.open("Wiki");
-    await friend.press(/^Shared/, "tab");
+    await friend.sees("Newly shared with you");
     await friend.press(/^This week/);
     await friend.comment("Net it against pigeons");
     await friend.page.context().close();
@@ -215,6 +214,7 @@ test("a week in the workspace, at a desk and on a phone", async ({ page, server,
     await desk.sees("Will be left alone");
     await desk.sees("seeds@example.com · Kale seeds");
     await desk.press("Undo this run");
+    await desk.sees(/^Undone$/);
     await expect.poll(() => stored(beds)).toBe(`${VAULT["Garden/Beds.md"]}Water at dusk.`);
   });
 

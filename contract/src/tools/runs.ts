@@ -33,7 +33,7 @@ export const startRunTool = tool({
   name: "start_run",
   title: "Start a run",
   description:
-    "Call this first. Returns the owner's brief, kept memories and open comments, which are your instructions. Pass a task_id from waiting_tasks to claim that task. End with finish_run.",
+    "Call this first. Returns the owner's brief, kept memories and open comments, which are your instructions. To do one of waiting_tasks, finish this run and start another with its task_id. End with finish_run.",
   effect: "adds",
   input: z.object({ task_id: Id.optional(), folder: FolderReference.optional() }),
   output: z.object({

@@ -1,5 +1,5 @@
 import { getApprovalNotice, listApprovals, setApprovalNotice } from "@wiki/contract/approvals";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useOnline } from "../../data/network.ts";
 import { useAction, useList, useRead } from "../../data/queries.ts";
 import { List } from "../../ui/List.tsx";
@@ -10,6 +10,7 @@ import { Tabs } from "../../ui/Tabs.tsx";
 import { Switch } from "../../ui/Toggle.tsx";
 import { Page } from "../frame/Page.tsx";
 import { placeIcons } from "../frame/places.ts";
+import type { ScreenProps } from "../frame/screens.ts";
 import { ApprovalCard } from "./ApprovalCard.tsx";
 import { PastApproval } from "./PastApproval.tsx";
 
@@ -18,8 +19,8 @@ const views = [
   { value: "closed", label: "History" },
 ] as const;
 
-export function ApprovalsScreen(): ReactNode {
-  const [state, setState] = useState<"pending" | "closed">("pending");
+export function ApprovalsScreen({ route, navigation }: ScreenProps<"Approvals">): ReactNode {
+  const state = route.params?.tab === "closed" ? "closed" : "pending";
   const query = useList(listApprovals, { state });
   const waiting = state === "pending";
   return (
@@ -32,7 +33,12 @@ export function ApprovalsScreen(): ReactNode {
         itemHeight={waiting ? 320 : undefined}
         header={
           <Stack gap="m">
-            <Tabs<typeof state> label="Approvals" options={views} value={state} onChange={setState} />
+            <Tabs
+              label="Approvals"
+              options={views}
+              value={state}
+              onChange={(tab) => navigation.setParams({ tab })}
+            />
             {waiting && <NoticeSwitch />}
           </Stack>
         }

@@ -9,7 +9,7 @@ export function titleOf({ action }: Pick<Approval, "action">): string {
 export function consequenceOf({ performer, expiresAt }: Approval, usesMailbox: boolean): string {
   const effect = {
     server: usesMailbox
-      ? "This server has no mail server, so approving puts it in the dev mailbox and nothing leaves."
+      ? "No mail server is set up, so nothing leaves: approving puts it in the dev mailbox, a test page whose address the server prints at start."
       : "Approving sends exactly this, at once. It cannot be taken back.",
     agent: "Approving lets the agent do this once, with its own tools.",
     nobody: "Whoever asked has no way to do this, so approving only records your decision.",

@@ -31,7 +31,8 @@ export function NewTokenSheet({
     return (
       <Sheet title="New token" onClose={onClose} footer={arrival}>
         <Text>
-          Give these to your agent, the token as its bearer token. The token is shown only this once.
+          Paste both into your agent's settings for MCP servers. It may call the token a bearer token or an
+          API key. It is shown only this once.
         </Text>
         <CopyField label="Server URL" value={made.url} />
         <CopyField label="Token" value={made.token} />

@@ -22,6 +22,10 @@ export const FIRST_PROMPT =
   `Call start_run on ${NAME} and read my brief. ` +
   "Then write a wiki page with five ways you could help me this week, and call finish_run.";
 
+export const TASKS_PROMPT =
+  `Call start_run on ${NAME}, note its waiting_tasks and call finish_run. ` +
+  "Then do each of those tasks in a run of its own.";
+
 const address = (value: string): Step["copy"] => ({ label: "Server URL", value });
 const command = (value: string): Step => ({
   text: "Run this in a terminal.",

@@ -1,16 +1,10 @@
-import { type Dashboard, dismissNotice, getDashboard } from "@wiki/contract/dashboard";
-import MessageSquare from "lucide-react-native/icons/message-square";
-import X from "lucide-react-native/icons/x";
-import { type ReactNode, useEffect, useState } from "react";
-import { useAction, useRead } from "../../data/queries.ts";
-import { Button, IconButton } from "../../ui/Button.tsx";
-import { Notice } from "../../ui/Notice.tsx";
-import { Row } from "../../ui/Row.tsx";
+import { getDashboard } from "@wiki/contract/dashboard";
+import { type ReactNode, useEffect } from "react";
+import { useRead } from "../../data/queries.ts";
+import { Button } from "../../ui/Button.tsx";
 import { Section } from "../../ui/Section.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Loaded } from "../../ui/States.tsx";
-import { showToast } from "../../ui/Toasts.tsx";
-import { formatMoment } from "../../ui/time.ts";
 import { Page } from "../frame/Page.tsx";
 import { placeIcons } from "../frame/places.ts";
 import { useGo } from "../frame/screens.ts";
@@ -18,9 +12,9 @@ import { NotificationsOffer } from "../notifications/NotificationsOffer.tsx";
 import { HeldPages } from "../sharing/Release.tsx";
 import { Activity } from "./Activity.tsx";
 import { GetStarted } from "./GetStarted.tsx";
-import { queueKeys, queues } from "./queues.ts";
 import { UnclaimedTasks } from "./UnclaimedTasks.tsx";
-import { OpenComments, UnansweredComments } from "./WaitingComments.tsx";
+import { Waiting } from "./Waiting.tsx";
+import { UnansweredComments } from "./WaitingComments.tsx";
 
 /** No hint tells that six hours have passed since a notice was dismissed. */
 const LOOK_AGAIN_MS = 5 * 60_000;
@@ -35,10 +29,10 @@ export function DashboardScreen(): ReactNode {
   }, [refetch]);
   return (
     <Page title="Dashboard">
+      <GetStarted hasBrief={query.data?.hasBrief} />
       <Loaded query={query}>
         {(dashboard) => (
           <>
-            <GetStarted hasBrief={dashboard.hasBrief} />
             <Waiting dashboard={dashboard} />
             <UnansweredComments />
             <HeldPages />
@@ -64,51 +58,5 @@ export function DashboardScreen(): ReactNode {
         )}
       </Loaded>
     </Page>
-  );
-}
-
-function Waiting({ dashboard }: { dashboard: Dashboard }): ReactNode {
-  const go = useGo();
-  const [showsComments, setShowsComments] = useState(false);
-  const dismiss = useAction(dismissNotice, { onError: (error) => showToast(error.message) });
-  return (
-    <Section title="Waiting for you">
-      {dashboard.notices.map((key) => (
-        <Notice
-          key={key}
-          tint="action"
-          text={dashboard[key] === 1 ? queues[key].one : `${dashboard[key]} ${queues[key].many}`}
-        >
-          <Stack row>
-            <Button kind="quiet" label="Review" onPress={() => go.navigate(queues[key].place)} />
-            <IconButton label="Dismiss" icon={X} onPress={() => dismiss.mutate({ key })} />
-          </Stack>
-        </Notice>
-      ))}
-      <Stack>
-        {queueKeys.map((key) => (
-          <Row
-            key={key}
-            icon={placeIcons[queues[key].place]}
-            title={queues[key].title}
-            value={dashboard[key]}
-            onPress={() => go.navigate(queues[key].place)}
-          />
-        ))}
-        <Row
-          icon={MessageSquare}
-          title="Open comments"
-          value={dashboard.openComments}
-          onPress={() => setShowsComments(!showsComments)}
-        />
-        {showsComments && <OpenComments />}
-        <Row
-          icon={placeIcons.Tasks}
-          title="Next scheduled run"
-          value={dashboard.nextRunAt ? formatMoment(dashboard.nextRunAt) : "None"}
-          onPress={() => go.navigate("Tasks")}
-        />
-      </Stack>
-    </Section>
   );
 }

@@ -3,7 +3,7 @@ import { getFirstSteps, hideFirstSteps } from "@wiki/contract/dashboard";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import CircleDashed from "lucide-react-native/icons/circle-dashed";
 import FileText from "lucide-react-native/icons/file-text";
-import { type ComponentProps, type ReactNode, useEffect } from "react";
+import { type ComponentProps, type ReactNode, useEffect, useState } from "react";
 import { useAction, useList, useRead } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { CopyField } from "../../ui/CopyField.tsx";
@@ -11,6 +11,8 @@ import { Row } from "../../ui/Row.tsx";
 import { Section } from "../../ui/Section.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
+import { space } from "../../ui/theme.ts";
+import { ImportSheet } from "../account/ImportSheet.tsx";
 import { FIRST_PROMPT } from "../connections/assistants.ts";
 import { placeIcons } from "../frame/places.ts";
 import { useGo } from "../frame/screens.ts";
@@ -20,17 +22,18 @@ type Step = ComponentProps<typeof Row>;
 const done = { icon: CircleCheck, tone: "added" } as const;
 
 /** Leads from an empty account to an agent's first page, and then goes away. */
-export function GetStarted({ hasBrief }: { hasBrief: boolean }): ReactNode {
+export function GetStarted({ hasBrief }: { hasBrief: boolean | undefined }): ReactNode {
   const go = useGo();
   const steps = useRead(getFirstSteps, {}).data;
-  const connections = useList(listConnections, {}, { enabled: steps?.hidden === false }).data;
+  const connections = useList(listConnections, {}, { enabled: !steps?.hidden }).data;
   const { mutate: hide } = useAction(hideFirstSteps);
+  const [importing, setImporting] = useState(false);
   const firstPage = steps?.firstPage;
   const finished = Boolean(firstPage?.read) && hasBrief;
   useEffect(() => {
     if (finished) hide({});
   }, [finished, hide]);
-  if (!steps || steps.hidden || finished || !connections) return null;
+  if (!steps || steps.hidden || finished || !connections || hasBrief === undefined) return null;
 
   const brief: Step = hasBrief
     ? { ...done, title: "Your brief is written" }
@@ -67,6 +70,13 @@ export function GetStarted({ hasBrief }: { hasBrief: boolean }): ReactNode {
       {connections.length > 0 && !firstPage && (
         <CopyField label="Say this to your agent" value={FIRST_PROMPT} />
       )}
+      <Button
+        kind="quiet"
+        label="Import notes that you already have"
+        onPress={() => setImporting(true)}
+        style={{ alignSelf: "flex-start", marginLeft: -space.m }}
+      />
+      {importing && <ImportSheet onClose={() => setImporting(false)} />}
     </Section>
   );
 }

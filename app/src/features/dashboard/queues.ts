@@ -7,19 +7,19 @@ export const queues: Record<NoticeKey, { title: string; one: string; many: strin
   pendingApprovals: {
     title: "Approvals",
     one: "An action waits for your approval.",
-    many: "actions wait for your approval.",
+    many: "Actions wait for your approval.",
     place: "Approvals",
   },
   pendingMemories: {
     title: "Pending memories",
     one: "A memory awaits review.",
-    many: "memories await review.",
+    many: "Memories await review.",
     place: "Memory",
   },
   pendingSuggestions: {
     title: "Brief suggestions",
-    one: "Your AI suggests a change to your brief.",
-    many: "changes to your brief are suggested.",
+    one: "Your AI suggests a change.",
+    many: "Your AI suggests changes.",
     place: "Instructions",
   },
 };

@@ -21,7 +21,7 @@ export type ScreenParams = {
   Run: { id: string };
   Model: undefined;
   Inbox: undefined;
-  Approvals: undefined;
+  Approvals: { tab?: string } | undefined;
   Sharing: undefined;
   Account: undefined;
   Help: { tab?: string } | undefined;

@@ -45,7 +45,11 @@ export function InboxScreen(): ReactNode {
         renderItem={(mail) => (
           <Row
             title={subjectOf(mail)}
-            detail={[mail.from, formatMoment(mail.createdAt)].filter(Boolean).join(" · ")}
+            detail={
+              <Text variant="detail" tone="secondary" numberOfLines={1}>
+                {[formatMoment(mail.createdAt), mail.from].filter(Boolean).join(" · ")}
+              </Text>
+            }
             trailing={<Badge {...describeState(mail)} />}
             onPress={() => setOpened(mail)}
           />

@@ -5,7 +5,7 @@ export function describeState({ state, isConfirmation }: InboundEmail): {
   tint: "neutral" | "action" | "added" | "danger";
 } {
   if (state === "rejected") return { label: "Rejected: too large", tint: "danger" };
-  if (state === "converted") return { label: "Converted to a task", tint: "added" };
+  if (state === "converted") return { label: "Converted", tint: "added" };
   return isConfirmation
     ? { label: "Confirm forwarding", tint: "action" }
     : { label: "Waiting", tint: "neutral" };

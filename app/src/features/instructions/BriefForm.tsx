@@ -80,6 +80,7 @@ export function BriefForm({ saved, onConflict }: { saved: Brief; onConflict(): u
       )}
       <TextField
         label="Name"
+        hint="A title for this brief, or the role that your AI takes."
         limit={limits.briefName}
         value={name}
         error={errorOf(BriefContent.shape.name, name)}
@@ -95,6 +96,7 @@ export function BriefForm({ saved, onConflict }: { saved: Brief; onConflict(): u
                 label={`Rule ${index + 1}`}
                 hideLabel
                 lines={1}
+                placeholder="Name the source of each claim"
                 autoFocus={rule === ""}
                 limit={limits.rule}
                 value={rule}

@@ -17,6 +17,7 @@ import { ReviewCard } from "../../ui/ReviewCard.tsx";
 import { useReviewQueue } from "../../ui/review-queue.ts";
 import { Section } from "../../ui/Section.tsx";
 import { Text } from "../../ui/Text.tsx";
+import { showToast } from "../../ui/Toasts.tsx";
 import { useGo } from "../frame/screens.ts";
 import { briefLines } from "./draft.ts";
 
@@ -24,7 +25,7 @@ export function Suggestions({ brief }: { brief: Brief }): ReactNode {
   const go = useGo();
   const online = useOnline();
   const { data } = useList(listSuggestions, { state: "pending" });
-  const accepting = useAction(acceptSuggestion);
+  const accepting = useAction(acceptSuggestion, { onSuccess: () => showToast("Your brief is updated") });
   const rejecting = useAction(rejectSuggestion);
   const accept = ({ id }: Suggestion): void => accepting.mutate({ id });
   const refuse = ({ id }: Suggestion): void => rejecting.mutate({ id });

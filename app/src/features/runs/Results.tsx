@@ -136,8 +136,13 @@ function Answer({
 const proposalKinds = {
   memory: { name: "Memory", screen: "Memory" },
   suggestion: { name: "Change to your brief", screen: "Instructions" },
-  action: { name: "Outside action", screen: "Approvals" },
+  action: { name: "Action that needs your approval", screen: "Approvals" },
 } as const;
+
+function tabOf({ kind, state }: Proposal): string | undefined {
+  if (state === "pending") return undefined;
+  return { memory: state, suggestion: "history", action: "closed" }[kind];
+}
 
 function ProposalRow({ proposal }: { proposal: Proposal }): ReactNode {
   const go = useGo();
@@ -154,7 +159,7 @@ function ProposalRow({ proposal }: { proposal: Proposal }): ReactNode {
       title={itemTitle(proposal)}
       detail={proposalKinds[kind].name}
       trailing={badge}
-      onPress={() => go.navigate(proposalKinds[kind].screen)}
+      onPress={() => go.navigate(proposalKinds[kind].screen, { tab: tabOf(proposal) })}
     />
   );
 }

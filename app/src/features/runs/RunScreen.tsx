@@ -1,6 +1,6 @@
 import { getReceipt } from "@wiki/contract/receipts";
 import { deleteRun, getRun, type Run } from "@wiki/contract/runs";
-import { retryRun } from "@wiki/contract/tasks";
+import { getTask, retryRun } from "@wiki/contract/tasks";
 import FileText from "lucide-react-native/icons/file-text";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Trash from "lucide-react-native/icons/trash";
@@ -19,6 +19,7 @@ import { formatMoment } from "../../ui/time.ts";
 import { Page } from "../frame/Page.tsx";
 import { placeIcons } from "../frame/places.ts";
 import { type ScreenProps, useGo } from "../frame/screens.ts";
+import { WaitingForAgent } from "../tasks/WaitingForAgent.tsx";
 import { Given } from "./Given.tsx";
 import { Results } from "./Results.tsx";
 import { RunBadge } from "./RunRow.tsx";
@@ -69,7 +70,7 @@ function Overview({ run, agent }: { run: Run; agent: string | undefined }): Reac
           {factsOf(run)}
         </Text>
       </Stack>
-      {status === "queued" && <Notice text="This run waits for its turn. What it does will appear here." />}
+      {status === "queued" && taskId && <Queued taskId={taskId} />}
       {error !== null ? (
         <Notice tint="danger" text={error || "The agent gave no reason."} />
       ) : summary ? (
@@ -104,6 +105,11 @@ function Overview({ run, agent }: { run: Run; agent: string | undefined }): Reac
       {undoing && <UndoSheet run={run} onClose={() => setUndoing(false)} />}
     </Stack>
   );
+}
+
+function Queued({ taskId }: { taskId: string }): ReactNode {
+  if (useRead(getTask, { id: taskId }).data?.doneBy === "agent") return <WaitingForAgent />;
+  return <Notice text="This run waits for its turn. What it does will appear here." />;
 }
 
 function factsOf({ startedAt, endedAt, undoneAt, usage }: Run): string {

@@ -14,6 +14,7 @@ import { RunRow } from "../runs/RunRow.tsx";
 import { describeTask } from "./schedule-text.ts";
 import { TaskForm } from "./TaskForm.tsx";
 import { useRunNow } from "./useRunNow.ts";
+import { WaitingForAgent } from "./WaitingForAgent.tsx";
 
 const FIRST_RUNS = 3;
 const MORE_RUNS = 20;
@@ -90,6 +91,7 @@ function Runs({ task }: { task: Task }): ReactNode {
           </Stack>
         )}
       </Loaded>
+      {task.doneBy === "agent" && task.lastRun?.status === "queued" && <WaitingForAgent />}
     </Section>
   );
 }
