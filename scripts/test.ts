@@ -14,6 +14,10 @@ const steps: Record<string, () => Promise<string>> = {
     await ensureCaddy();
     return run("vitest", ["run"]);
   },
+  faults: async () => {
+    await ensurePostgres();
+    return run("vitest", ["run", "--config", "faults/vitest.config.ts"], { env: { FAULTS: "quick" } });
+  },
   app: () => run("jest", [], { cwd: app }),
   // Catches imports that only the web accepts. It needs no native SDK.
   phones: () =>

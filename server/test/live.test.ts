@@ -1,20 +1,10 @@
-import { once } from "node:events";
 import { expect, test } from "vitest";
-import { WebSocket } from "ws";
+import { openSocket } from "../../testing/socket.ts";
 import { testWorkspace } from "../../testing/workspace.ts";
 
 const workspace = testWorkspace();
 
-async function listen(accessToken) {
-  const socket = new WebSocket(`${workspace.url.replace("http", "ws")}/api/live`);
-  const messages = [];
-  const closed = once(socket, "close").then(([code]) => code);
-  socket.on("message", (data) => messages.push(JSON.parse(String(data))));
-  await once(socket, "open");
-  socket.send(JSON.stringify({ accessToken }));
-  await Promise.race([once(socket, "message"), closed]);
-  return { messages, closed };
-}
+const listen = (accessToken) => openSocket(workspace, accessToken);
 
 test("folder, page and comment changes reach their owner's sockets and nobody else's", async () => {
   const [owner, other] = [await workspace.signIn(), await workspace.signIn()];

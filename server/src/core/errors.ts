@@ -2,6 +2,7 @@ import type { ErrorCode } from "@wiki/contract/errors";
 import pg from "pg";
 import type { ZodError } from "zod";
 import { UnknownUserError } from "../storage/database.ts";
+import { NO_ROOM } from "../storage/engine.ts";
 
 /** The one error that callers see. Its message says what happened and what to do next. */
 export class AppError extends Error {
@@ -34,24 +35,27 @@ export function invalidInput({ issues }: ZodError): AppError {
   return new AppError("invalid", problems.join(" "));
 }
 
-const DISK_FULL = "53100";
-const CONNECTION_STATES = /^(08|57P|53300)/;
-const CONNECTION_FAILURES =
-  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|not queryable|timeout exceeded/;
+const DISK_FULL = /^(53100|ENOSPC|EDQUOT|EFBIG)$/;
+/** Lost or refused connections, a database that is out of something or stopping, a standby, a deadlock. */
+const PASSING_STATES = /^(08|53|57|25006|25P03|40)/;
+const NETWORK_FAILURES = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH)/;
+/** pg gives these no code. */
+const DRIVER_FAILURES = /^Connection terminated|is not queryable$|^timeout (exceeded|expired)/;
 
 /** Turns whatever was thrown into what the caller may be told. */
 export function toAppError(error: unknown): AppError {
   if (error instanceof AppError) return error;
   if (error instanceof UnknownUserError)
     return new AppError("unauthenticated", "This account no longer exists.");
-  const state = error instanceof pg.DatabaseError ? (error.code ?? "") : "";
-  if (state === DISK_FULL) {
+  const { code = "", message = "" } = Object(error);
+  const fromPostgres = error instanceof pg.DatabaseError;
+  if (DISK_FULL.test(code) || (fromPostgres && NO_ROOM.test(message))) {
     return new AppError(
       "storage_full",
       "The server's disk is full, so nothing was saved. Tell its operator.",
     );
   }
-  if (CONNECTION_STATES.test(state) || CONNECTION_FAILURES.test(String(error))) {
+  if ((fromPostgres ? PASSING_STATES : NETWORK_FAILURES).test(code) || DRIVER_FAILURES.test(message)) {
     return new AppError("unavailable", "The database cannot be reached. Try again in a moment.");
   }
   return new AppError("internal", "Something went wrong on the server. Try again.");

@@ -7,6 +7,11 @@ export interface Hint {
   id: string | null;
 }
 
+/** An account hint names a record only when the account itself is erased. */
+export function erasureOf(userId: string): string {
+  return encodeHint({ userId, topic: "account", id: userId });
+}
+
 export function encodeHint({ userId, topic, id }: Hint): string {
   return JSON.stringify([userId, topic, id]);
 }

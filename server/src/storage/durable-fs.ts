@@ -11,6 +11,8 @@ interface EmscriptenModule {
   NODEFS: {
     stream_ops: { fsync?: (stream: EmscriptenStream) => number };
     realPath(node: unknown): string;
+    /** Turns Node's error into the errno that Postgres expects. */
+    tryFSOperation(operation: () => void): void;
   };
 }
 
@@ -26,8 +28,9 @@ export class DurableFS extends NodeFS {
 function passOnFsync(module: unknown): void {
   const { NODEFS } = module as EmscriptenModule;
   NODEFS.stream_ops.fsync = (stream) => {
-    if (stream.nfd === undefined) syncDirectory(NODEFS.realPath(stream.node));
-    else fdatasyncSync(stream.nfd);
+    NODEFS.tryFSOperation(() =>
+      stream.nfd === undefined ? syncDirectory(NODEFS.realPath(stream.node)) : fdatasyncSync(stream.nfd),
+    );
     return 0;
   };
 }

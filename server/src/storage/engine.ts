@@ -1,6 +1,8 @@
 import type pg from "pg";
 
 export const HINT_CHANNEL = "wiki_hints";
+/** How Postgres and Node word a write that found no room. */
+export const NO_ROOM = /No space left on device|quota exceeded|File too large/i;
 
 /** What differs between embedded Postgres and a PostgreSQL server. */
 export interface Engine {

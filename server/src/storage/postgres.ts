@@ -1,58 +1,58 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import pg from "pg";
-import { type Engine, HINT_CHANNEL } from "./engine.ts";
+import type { Engine } from "./engine.ts";
+import { PostgresListener } from "./postgres-listener.ts";
 import { StartError } from "./start-error.ts";
 
 const OLDEST_VERSION = 150_000;
-const RECONNECT_MS = 500;
 
 export async function openPostgres(url: string, onError: (error: unknown) => void): Promise<Engine> {
-  const config = { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };
-  const pool = new pg.Pool({ ...config, max: 10 }).on("error", onError);
-  // A connection that drops between two queries of a transaction emits an error of its own.
-  pool.on("connect", (client) => client.on("error", onError));
-  await requireUsable(pool);
+  const config = {
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
+  const clients = new Set<pg.PoolClient>();
+  const pool = new pg.Pool({
+    ...config,
+    max: 10,
+    async onConnect(client) {
+      // A connection that drops between two queries of a transaction emits an error of its own.
+      client.on("error", onError);
+      // A server that vanishes in the middle of a write would otherwise keep its owner's turn for hours.
+      await client.query("set idle_in_transaction_session_timeout = '30s'");
+    },
+  });
+  pool.on("error", onError);
+  pool.on("connect", (client) => clients.add(client)).on("remove", (client) => clients.delete(client));
+  await requireUsable(pool).catch((error) => pool.end().then(() => Promise.reject(error)));
 
-  let listener: pg.Client | undefined;
-  let closed = false;
-
-  async function listen(onPayload: (payload: string) => void, onGap: () => void): Promise<void> {
-    const client = new pg.Client(config).on("error", onError);
-    listener = client;
-    client.on("notification", ({ payload }) => onPayload(payload ?? ""));
-    await client.connect();
-    await client.query(`listen ${HINT_CHANNEL}`);
-    client.once("end", () => void listenAgain(onPayload, onGap));
-  }
-
-  async function listenAgain(onPayload: (payload: string) => void, onGap: () => void): Promise<void> {
-    while (!closed) {
-      try {
-        await listen(onPayload, onGap);
-        return onGap();
-      } catch (error) {
-        onError(error);
-        await sleep(RECONNECT_MS);
-      }
-    }
-  }
+  const listener = new PostgresListener(config).on("failure", onError).on("silence", () => {
+    for (const client of clients) client.connection.stream.destroy();
+  });
 
   return {
     kind: "postgres",
     pool,
-    listen,
-    async close() {
-      closed = true;
-      await Promise.all([listener?.end(), pool.end()]);
+    listen: (onPayload, onGap) => listener.on("payload", onPayload).on("gap", onGap).start(),
+    close() {
+      listener.close();
+      return pool.end();
     },
   };
 }
 
 async function requireUsable(pool: pg.Pool): Promise<void> {
-  const { rows } = await pool.query("show server_version_num").catch((cause) => {
-    throw new StartError(`The database in DATABASE_URL cannot be used: ${cause.message || cause.code}.`);
-  });
-  if (Number(rows[0].server_version_num) < OLDEST_VERSION) {
+  const { rows } = await pool
+    .query(`select current_setting('server_version_num')::int as version,
+      has_schema_privilege(current_schema(), 'create') as creates`)
+    .catch((cause) => {
+      throw new StartError(`The database in DATABASE_URL cannot be used: ${cause.message || cause.code}.`);
+    });
+  if (rows[0].version < OLDEST_VERSION) {
     throw new StartError("The database in DATABASE_URL is too old: use PostgreSQL 15 or later.");
+  }
+  if (!rows[0].creates) {
+    throw new StartError("The role in DATABASE_URL may not make tables: make it the database's owner.");
   }
 }

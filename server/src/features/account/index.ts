@@ -3,8 +3,6 @@ import type { Feature } from "../../core/feature.ts";
 import { operation, stagedOperation } from "../../core/operation.ts";
 import { transact } from "../../core/transaction.ts";
 import { hashPassword } from "../auth/passwords.ts";
-import { keptByOwner } from "../memories/kept.ts";
-import { pageIndexes } from "../search/page-index.ts";
 import { deviceOperations } from "./devices.ts";
 import { eraseAccount } from "./privileged.ts";
 import { readUser } from "./user.ts";
@@ -17,7 +15,6 @@ export const account: Feature = {
 
     stagedOperation(deleteAccount, "person", async ({ services, actor }) => {
       await eraseAccount(services, actor.userId);
-      for (const cache of [pageIndexes, keptByOwner]) cache(services).delete(actor.userId);
       return {};
     }),
 

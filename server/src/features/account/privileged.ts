@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { encodeHint } from "../../core/hints.ts";
+import { erasureOf } from "../../core/hints.ts";
 import type { Services } from "../../core/services.ts";
 
 /** Every table cascades from `users`, and the account's key goes with that row. */
@@ -17,6 +17,6 @@ export function eraseAccount({ database }: Services, userId: string): Promise<vo
       started: boolean;
     }>`select to_regclass('pgboss.job') is not null as started`.execute(db);
     if (rows[0]?.started) await sql`delete from pgboss.job where data->>'ownerId' = ${userId}`.execute(db);
-    notify(encodeHint({ userId, topic: "account", id: null }));
+    notify(erasureOf(userId));
   });
 }

@@ -1,20 +1,25 @@
 import { comparable } from "@wiki/contract/fields";
+import { MB } from "@wiki/contract/limits";
 import type { LinkedPage } from "@wiki/contract/links";
-import { perServer } from "../../core/services.ts";
 import type { Tx } from "../../core/transaction.ts";
 import { FolderTree } from "../folders/tree.ts";
+import { ownerCaches } from "../search/owner-cache.ts";
 
 const MOST_OFFERED = 10;
-const MOST_OWNERS_REMEMBERED = 50;
+const BYTES_A_TITLE = 400;
 
-interface Titles {
+class Titles {
   /** The last change taken in. */
-  changeNumber: number;
-  pages: Map<string, LinkedPage & { plain: string; changeNumber: number }>;
+  changeNumber = 0;
+  readonly pages = new Map<string, LinkedPage & { plain: string; changeNumber: number }>();
+
+  get weight(): number {
+    return this.pages.size * BYTES_A_TITLE;
+  }
 }
 
 /** Titles are sealed, so each server opens them once and afterwards reads only what changed. */
-const titlesByOwner = perServer(() => new Map<string, Titles>());
+const titlesByOwner = ownerCaches(64 * MB, () => new Titles());
 
 export async function completions(tx: Tx, query: string): Promise<(LinkedPage & { target: string })[]> {
   const { pages } = await currentTitles(tx);
@@ -44,10 +49,7 @@ export async function completions(tx: Tx, query: string): Promise<(LinkedPage & 
 
 async function currentTitles(tx: Tx): Promise<Titles> {
   const owners = titlesByOwner(tx.services);
-  const titles: Titles = owners.get(tx.userId) ?? { changeNumber: 0, pages: new Map() };
-  owners.delete(tx.userId);
-  owners.set(tx.userId, titles);
-  for (const idle of [...owners.keys()].slice(0, -MOST_OWNERS_REMEMBERED)) owners.delete(idle);
+  const titles = owners.of(tx.userId);
 
   const changed = await tx.db
     .selectFrom("documents")
@@ -64,6 +66,7 @@ async function currentTitles(tx: Tx): Promise<Titles> {
     if (deletedAt) titles.pages.delete(page.id);
     else titles.pages.set(page.id, { ...page, plain: plain(page.title) });
   }
+  owners.reweigh(tx.userId);
   return titles;
 }
 

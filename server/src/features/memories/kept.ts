@@ -1,9 +1,8 @@
 import { countCodePoints } from "@wiki/contract/fields";
 import { MB } from "@wiki/contract/limits";
 import type { MemoryKind } from "@wiki/contract/memories";
-import { perServer } from "../../core/services.ts";
 import type { Tx } from "../../core/transaction.ts";
-import { OwnerCache } from "../search/owner-cache.ts";
+import { ownerCaches } from "../search/owner-cache.ts";
 import { type Progress, readProgress } from "../search/progress.ts";
 import { TextIndex } from "../search/text-index.ts";
 
@@ -55,7 +54,7 @@ interface Changes {
   stillKept: Set<string> | undefined;
 }
 
-export const keptByOwner = perServer(() => new OwnerCache(32 * MB, () => new KeptMemories()));
+export const keptByOwner = ownerCaches(32 * MB, () => new KeptMemories());
 
 /** The owner's kept memories. Only those that changed since the last call are read and opened. */
 export async function keptMemories(tx: Tx, progress?: Progress): Promise<KeptMemories> {

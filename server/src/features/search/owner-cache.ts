@@ -1,8 +1,28 @@
 import { LRUCache } from "lru-cache";
 import { MINUTE } from "../../core/clock.ts";
+import { decodeHint, erasureOf } from "../../core/hints.ts";
+import { perServer, type Services } from "../../core/services.ts";
 
 const IDLE = 30 * MINUTE;
 const EMPTY_ENTRY_BYTES = 4096;
+
+/** A cache on each server. It holds plain text, so an erased account leaves every one of them at once. */
+export function ownerCaches<Entry extends { readonly weight: number }>(
+  mostBytes: number,
+  create: () => Entry,
+): (services: Services) => OwnerCache<Entry> {
+  return perServer(({ database, log }) => {
+    const cache = new OwnerCache(mostBytes, create);
+    const dropIfErased = (payload: string): void => {
+      const { userId } = decodeHint(payload);
+      if (payload === erasureOf(userId)) cache.delete(userId);
+    };
+    database.engine
+      .listen(dropIfErased, () => cache.clear())
+      .catch((error) => log.failure("listen_failed", error));
+    return cache;
+  });
+}
 
 /** One entry an owner. Idle ones are dropped, and so are the least recently used past `mostBytes`. */
 export class OwnerCache<Entry extends { readonly weight: number }> {
@@ -38,5 +58,9 @@ export class OwnerCache<Entry extends { readonly weight: number }> {
 
   delete(ownerId: string): void {
     this.#entries.delete(ownerId);
+  }
+
+  clear(): void {
+    this.#entries.clear();
   }
 }

@@ -2,9 +2,9 @@ import { setImmediate as letOthersIn } from "node:timers/promises";
 import { MB } from "@wiki/contract/limits";
 import { sql } from "kysely";
 import { onBehalfOf } from "../../core/actor.ts";
-import { perServer, type Services } from "../../core/services.ts";
+import type { Services } from "../../core/services.ts";
 import { type Tx, transact } from "../../core/transaction.ts";
-import { OwnerCache } from "./owner-cache.ts";
+import { ownerCaches } from "./owner-cache.ts";
 import { paced } from "./pace.ts";
 import { placeOf } from "./places.ts";
 import { type Progress, readProgress } from "./progress.ts";
@@ -17,7 +17,7 @@ const SNAPSHOT_AFTER_CHANGES = 500;
 
 type Read = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
 
-export const pageIndexes = perServer(() => new OwnerCache(128 * MB, () => new PageIndex()));
+export const pageIndexes = ownerCaches(128 * MB, () => new PageIndex());
 
 /** One owner's pages. It exists only in memory, and on disk only sealed. */
 export class PageIndex {
