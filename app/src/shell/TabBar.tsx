@@ -27,7 +27,7 @@ export function TabBar({ current, onOpen }: { current: Place; onOpen(place: Plac
       {phoneTabs
         .filter(({ places }) => !guest || guestPlaces.includes(places[0]))
         .map(({ label, icon, places }) => {
-          const selected = places.includes(current);
+          const selected = places.includes(current === "Approvals" ? "Dashboard" : current);
           const tone = selected ? "action" : "secondary";
           return (
             <Touchable

@@ -3,8 +3,10 @@ import { View } from "react-native";
 import { Stack } from "./Stack.tsx";
 import { Text } from "./Text.tsx";
 import { Touchable } from "./Touchable.tsx";
-import { useColors } from "./theme.ts";
+import { useColors, useLayout } from "./theme.ts";
 import { formatMoment } from "./time.ts";
+
+const LINE_HEIGHT = 32;
 
 /** Marks AI work, as in "AI · Morning digest · 07:00". `onPress` opens the run. */
 export function AiByline({
@@ -17,6 +19,7 @@ export function AiByline({
   onPress?: () => void;
 }): ReactNode {
   const colors = useColors();
+  const { target } = useLayout();
   const line = (
     <Stack row gap="s" style={{ flexShrink: 1 }}>
       <View
@@ -38,8 +41,13 @@ export function AiByline({
     <Touchable
       role="link"
       onPress={onPress}
-      hitSlop={8}
-      style={{ minHeight: 32, alignSelf: "flex-start", maxWidth: "100%", backgroundColor: "transparent" }}
+      // The target is as tall as any other, and overlaps the space around the line.
+      style={{
+        marginVertical: (LINE_HEIGHT - target) / 2,
+        alignSelf: "flex-start",
+        maxWidth: "100%",
+        backgroundColor: "transparent",
+      }}
     >
       {line}
     </Touchable>
@@ -69,10 +77,10 @@ export function Initial({ name, size }: { name: string; size: number }): ReactNo
       <Text
         variant="label"
         tone="action"
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ fontSize: size * 0.55, lineHeight: size }}
       >
-        {[...name][0]?.toUpperCase()}
+        {(/\p{L}/u.exec(name) ?? [...name])[0]?.toUpperCase()}
       </Text>
     </Stack>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import type { DateTimeFieldProps } from "./date-time.ts";
 import { Stack } from "./Stack.tsx";
 import { Text } from "./Text.tsx";
+import { browserTextScale } from "./text-size.ts";
 import { radius, space, typography, useColors, useLayout } from "./theme.ts";
 
 export function DateTimeField({ label, mode, value, onChange }: DateTimeFieldProps): ReactNode {
@@ -18,7 +19,7 @@ export function DateTimeField({ label, mode, value, onChange }: DateTimeFieldPro
         onChange={(event) => onChange(event.target.value)}
         style={{
           fontFamily,
-          fontSize,
+          fontSize: fontSize * browserTextScale,
           boxSizing: "border-box",
           width: "100%",
           minHeight: target + space.xs,

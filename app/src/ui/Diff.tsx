@@ -3,6 +3,7 @@ import { Button } from "./Button.tsx";
 import { type DiffLine, diffLines } from "./diff-lines.ts";
 import { Stack } from "./Stack.tsx";
 import { Span, Text } from "./Text.tsx";
+import { useTextScale } from "./text-size.ts";
 import { radius, space, useColors } from "./theme.ts";
 
 const LINES_AT_A_TIME = 200;
@@ -34,6 +35,7 @@ export function Diff({ before, after }: { before: string; after: string }): Reac
 
 function Line({ line }: { line: DiffLine }): ReactNode {
   const colors = useColors();
+  const textScale = useTextScale();
   if (line.kind === "gap") {
     return (
       <Text
@@ -58,7 +60,7 @@ function Line({ line }: { line: DiffLine }): ReactNode {
       align="flex-start"
       style={{ backgroundColor: tint, paddingHorizontal: space.s, paddingVertical: 2 }}
     >
-      <Text variant="code" tone={tone} style={{ width: space.l }}>
+      <Text variant="code" tone={tone} style={{ width: space.l * textScale }}>
         {sign}
       </Text>
       <Text variant="code" tone={tint ? "text" : "secondary"} selectable style={{ flex: 1, minHeight: 20 }}>

@@ -1,7 +1,16 @@
-import { LegendList } from "@legendapp/list/react-native";
-import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { View } from "react-native";
 import { type Fetching, Loaded } from "./States.tsx";
+import { useSteadyScroll } from "./steady-scroll.ts";
 import { type Space, space, useLayout, widths } from "./theme.ts";
 
 export interface Paging<Item> extends Fetching<Item[]> {
@@ -18,6 +27,8 @@ interface ListProps<Item> {
   gutter?: number;
   /** Whatever `renderItem` reads besides its item, so that rows redraw when it changes. */
   extraData?: unknown;
+  /** The id of an item to scroll to, once. Pages are loaded until it is found. */
+  reveal?: string;
 }
 
 /** A long list that fills its parent, draws only what is near, and asks for pages as it scrolls. */
@@ -30,10 +41,12 @@ export function List<Item extends { id: string }>({
   itemHeight = 56,
   gutter,
   extraData,
+  reveal,
 }: ListProps<Item>): ReactNode {
   const layout = useLayout();
   const column = useColumn(gutter ?? layout.gutter);
   const redrawOn = useMemo(() => [extraData, column.maxWidth], [extraData, column.maxWidth]);
+  const list = useReveal(query, reveal);
   const [refreshing, setRefreshing] = useState(false);
   const refresh = (): void => {
     setRefreshing(true);
@@ -41,6 +54,8 @@ export function List<Item extends { id: string }>({
   };
   return (
     <LegendList
+      ref={list}
+      {...useSteadyScroll()}
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom: space.huge }}
       data={query.data ?? []}
@@ -66,6 +81,22 @@ export function List<Item extends { id: string }>({
       }
     />
   );
+}
+
+function useReveal(
+  { data, loadMore }: Paging<{ id: string }>,
+  id: string | undefined,
+): RefObject<LegendListRef | null> {
+  const list = useRef<LegendListRef>(null);
+  const revealed = useRef<string>(undefined);
+  useEffect(() => {
+    if (!data || !id || revealed.current === id) return;
+    const index = data.findIndex((item) => item.id === id);
+    if (index < 0) return void loadMore?.();
+    revealed.current = id;
+    void list.current?.scrollToIndex({ index, animated: false });
+  }, [data, loadMore, id]);
+  return list;
 }
 
 /** The centred column that a screen's header and content share. */

@@ -23,15 +23,26 @@ export function Notice({
   const surface = {
     backgroundColor: useTint(tint),
     borderRadius: radius,
-    paddingHorizontal: space.m,
     paddingVertical: space.xs,
   };
   return (
-    <Stack row wrap gap="xs" role={tint === "danger" ? "alert" : undefined} style={surface}>
-      <Text style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150, fontSize: 15, paddingVertical: space.s }}>
+    <Stack row wrap role={tint === "danger" ? "alert" : undefined} style={surface}>
+      <Text
+        style={{
+          flexGrow: 1,
+          flexShrink: 1,
+          flexBasis: 170,
+          fontSize: 15,
+          paddingVertical: space.s,
+          paddingHorizontal: space.m,
+        }}
+      >
         {text}
       </Text>
-      {children}
+      {/* The actions wrap together, and their labels then line up with the text. */}
+      <Stack row wrap style={{ flexShrink: 1 }}>
+        {children}
+      </Stack>
     </Stack>
   );
 }

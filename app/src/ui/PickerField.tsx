@@ -8,7 +8,8 @@ import { space, useColors, useLayout } from "./theme.ts";
 
 interface PickerFieldProps {
   label: string;
-  hideLabel?: boolean;
+  /** With no label or frame, for a toolbar. */
+  quiet?: boolean;
   icon: Glyph;
   shown: string;
   open: boolean;
@@ -16,23 +17,27 @@ interface PickerFieldProps {
 }
 
 /** A form field that shows its value, and opens a picker to change it. */
-export function PickerField({ label, hideLabel, icon, shown, open, onPress }: PickerFieldProps): ReactNode {
+export function PickerField({ label, quiet, icon, shown, open, onPress }: PickerFieldProps): ReactNode {
   const colors = useColors();
   const { target } = useLayout();
   return (
     <Stack gap="xs" style={{ flexShrink: 1 }}>
-      {!hideLabel && <Text variant="label">{label}</Text>}
+      {!quiet && <Text variant="label">{label}</Text>}
       <Touchable
         aria-label={`${label}: ${shown}`}
         aria-expanded={open}
         onPress={onPress}
-        style={{
-          minHeight: target + space.xs,
-          paddingHorizontal: space.m,
-          borderWidth: 1,
-          borderColor: colors.border,
-          backgroundColor: colors.card,
-        }}
+        style={
+          quiet
+            ? { alignSelf: "flex-start", maxWidth: "100%", marginLeft: -space.s, paddingHorizontal: space.s }
+            : {
+                minHeight: target + space.xs,
+                paddingHorizontal: space.m,
+                borderWidth: 1,
+                borderColor: colors.border,
+                backgroundColor: colors.card,
+              }
+        }
       >
         <Stack row gap="s">
           <Icon glyph={icon} size={18} />

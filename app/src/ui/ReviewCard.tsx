@@ -1,6 +1,8 @@
 import { type ComponentRef, type ReactNode, useEffect, useRef } from "react";
-import { Platform, type View } from "react-native";
+import type { View } from "react-native";
 import { Card } from "./Card.tsx";
+import { offerFocus, usePassFocus } from "./keyboard";
+import { Leaving } from "./motion";
 import { Stack } from "./Stack.tsx";
 import { Text } from "./Text.tsx";
 import { useColors, useLayout } from "./theme.ts";
@@ -19,25 +21,27 @@ interface ReviewCardProps {
 /** One card for memories, suggestions and approvals. */
 export function ReviewCard({ source, children, consequence, actions, current }: ReviewCardProps): ReactNode {
   const colors = useColors();
-  const { wide } = useLayout();
+  const isCursor = useLayout().hasKeys && current;
   const card = useRef<ComponentRef<typeof View>>(null);
-  // Focus follows the queue, which also scrolls the card into view. It is never taken from a field.
+  usePassFocus(card);
+  // Focus follows the queue, which also scrolls the card into view.
   useEffect(() => {
-    if (current && wide && Platform.OS === "web" && !document.activeElement?.matches("input, textarea"))
-      card.current?.focus();
-  }, [current, wide]);
+    if (isCursor) offerFocus(card);
+  }, [isCursor]);
   return (
-    <Card ref={card} tabIndex={-1} role="article" style={current && wide && { borderColor: colors.action }}>
-      {source}
-      {children}
-      {consequence ? (
-        <Text variant="detail" tone="secondary">
-          {consequence}
-        </Text>
-      ) : null}
-      <Stack row wrap gap="s">
-        {actions}
-      </Stack>
-    </Card>
+    <Leaving>
+      <Card ref={card} tabIndex={-1} role="article" style={isCursor && { borderColor: colors.action }}>
+        {source}
+        {children}
+        {consequence ? (
+          <Text variant="detail" tone="secondary">
+            {consequence}
+          </Text>
+        ) : null}
+        <Stack row wrap gap="s">
+          {actions}
+        </Stack>
+      </Card>
+    </Leaving>
   );
 }

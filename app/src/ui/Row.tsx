@@ -34,7 +34,8 @@ export function Row({
     <Stack row gap="m" style={{ paddingVertical: space.s }}>
       {icon && <Icon glyph={icon} tone={tone} />}
       <Stack grow>
-        <Text tone={tone === "danger" ? tone : "text"} numberOfLines={2}>
+        {/* A right-to-left title too stays beside its icon and above its detail. */}
+        <Text tone={tone === "danger" ? tone : "text"} numberOfLines={2} style={{ textAlign: "left" }}>
           {title}
         </Text>
         {typeof detail === "string" ? (
@@ -46,7 +47,7 @@ export function Row({
         )}
       </Stack>
       {value !== undefined && (
-        <Text tone="secondary" style={{ fontVariant: ["tabular-nums"] }}>
+        <Text tone="secondary" style={{ fontVariant: ["tabular-nums"], maxWidth: "50%", textAlign: "right" }}>
           {value}
         </Text>
       )}

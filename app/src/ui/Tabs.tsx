@@ -1,10 +1,15 @@
-import type { ReactNode } from "react";
+import { type ComponentRef, type ReactNode, useEffect, useRef, useState } from "react";
+import type { ScrollView } from "react-native";
+import { movedByArrows, tabStop } from "./keyboard";
+import { Sideways } from "./Sideways.tsx";
 import { Stack } from "./Stack.tsx";
 import { Text } from "./Text.tsx";
 import { Touchable } from "./Touchable.tsx";
-import { space, useColors } from "./theme.ts";
+import { radius, space, useColors, useLayout } from "./theme.ts";
 
-interface OptionsProps<Value> {
+const CROWDED = 5;
+
+export interface OptionsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
@@ -19,13 +24,34 @@ export function Tabs<Value extends string>({
   onChange,
 }: OptionsProps<Value>): ReactNode {
   const colors = useColors();
+  const { wide, gutter } = useLayout();
+  // On phones they run to the screen's edge, where a tab that is cut off shows that there are more.
+  const bleed = wide ? 0 : gutter;
+  const strip = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [starts, setStarts] = useState<Partial<Record<Value, number>>>({});
+  const start = starts[value] ?? 0;
+  // Where they overflow, the selected tab stays in view with a part of the one before it.
+  useEffect(
+    () => strip.current?.scrollTo({ x: Math.max(0, start - 3 * space.huge), animated: false }),
+    [start],
+  );
   return (
-    <Stack
-      row
-      wrap
+    <Sideways
+      ref={strip}
       role="tablist"
       aria-label={label}
-      style={{ columnGap: space.xl, borderBottomWidth: 1, borderColor: colors.divider }}
+      showsHorizontalScrollIndicator={false}
+      {...movedByArrows}
+      style={{
+        flexGrow: 0,
+        flexShrink: 0,
+        marginHorizontal: -bleed,
+        boxShadow: `inset 0 -1px 0 ${colors.divider}`,
+      }}
+      contentContainerStyle={{
+        columnGap: wide || options.length < CROWDED ? space.xl : space.l,
+        paddingHorizontal: bleed,
+      }}
     >
       {options.map((option) => {
         const selected = option.value === value;
@@ -35,11 +61,12 @@ export function Tabs<Value extends string>({
             key={option.value}
             role="tab"
             aria-selected={selected}
+            {...tabStop(selected)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setStarts((known) => ({ ...known, [option.value]: layout.x }))
+            }
             onPress={() => onChange(option.value)}
-            style={[
-              underline,
-              { borderRadius: 0, marginBottom: -1, backgroundColor: "transparent", alignItems: "center" },
-            ]}
+            style={[underline, { borderRadius: 0, backgroundColor: "transparent", alignItems: "center" }]}
           >
             <Text variant="strong" tone={selected ? "text" : "secondary"} style={{ fontSize: 15 }}>
               {option.label}
@@ -47,7 +74,7 @@ export function Tabs<Value extends string>({
           </Touchable>
         );
       })}
-    </Stack>
+    </Sideways>
   );
 }
 
@@ -60,28 +87,42 @@ export function Choice<Value extends string | number>({
 }: OptionsProps<Value>): ReactNode {
   const colors = useColors();
   return (
-    <Stack row wrap gap="xs" role="radiogroup" aria-label={label}>
-      {options.map((option) => {
+    <Stack row wrap gap="xs" role="radiogroup" aria-label={label} {...movedByArrows}>
+      {options.map((option, index) => {
         const checked = option.value === value;
         return (
           <Touchable
             key={option.value}
             role="radio"
             aria-checked={checked}
+            {...tabStop(
+              index ===
+                Math.max(
+                  0,
+                  options.findIndex((other) => other.value === value),
+                ),
+            )}
             onPress={() => onChange(option.value)}
-            style={[
-              {
-                paddingHorizontal: space.m,
-                alignItems: "center",
-                borderWidth: 1,
-                borderColor: checked ? colors.action : colors.divider,
-              },
-              checked && { backgroundColor: colors.actionTint },
-            ]}
+            style={{ backgroundColor: "transparent", maxWidth: "100%" }}
           >
-            <Text tone={checked ? "action" : "text"} style={{ fontSize: 15 }}>
-              {option.label}
-            </Text>
+            {/* Slimmer than its target, so that a row of them stays quiet on a phone. */}
+            <Stack
+              align="center"
+              style={[
+                {
+                  paddingHorizontal: space.m,
+                  paddingVertical: 6,
+                  borderRadius: radius,
+                  borderWidth: 1,
+                  borderColor: colors.divider,
+                },
+                checked && { backgroundColor: colors.actionTint, borderColor: colors.action },
+              ]}
+            >
+              <Text tone={checked ? "action" : "text"} style={{ fontSize: 15 }}>
+                {option.label}
+              </Text>
+            </Stack>
           </Touchable>
         );
       })}

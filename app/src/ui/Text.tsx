@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { atReadersSize } from "./text-size.ts";
 import { typography, useColors } from "./theme.ts";
 
 export type Tone = "text" | "secondary" | "action" | "ai" | "added" | "danger" | "onFill";
@@ -13,13 +14,21 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = "row", tone = "text", heading, style, ...props }: TextProps): ReactNode {
   const colors = useColors();
   const headingProps = heading && ({ role: "heading", "aria-level": heading } as const);
+  // Without `minWidth` a browser widens a row for a long word, where a phone breaks the word.
   return (
-    <NativeText {...headingProps} {...props} style={[typography[variant], { color: colors[tone] }, style]} />
+    <NativeText
+      {...headingProps}
+      {...props}
+      style={atReadersSize(
+        [typography[variant], { color: colors[tone], minWidth: 0 }, style],
+        props.maxFontSizeMultiplier,
+      )}
+    />
   );
 }
 
 /** A stretch inside a `Text`, which keeps that text's style except where told otherwise. */
 export function Span({ tone, style, ...props }: NativeTextProps & { tone?: Tone }): ReactNode {
   const colors = useColors();
-  return <NativeText {...props} style={[tone && { color: colors[tone] }, style]} />;
+  return <NativeText {...props} style={atReadersSize([tone && { color: colors[tone] }, style])} />;
 }

@@ -1,9 +1,10 @@
 import { countCodePoints } from "@wiki/contract/fields";
-import { type ComponentRef, type ReactNode, type Ref, useState } from "react";
+import { type ComponentRef, type ReactNode, type Ref, useId, useState } from "react";
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 import { TextInput, type TextInputProps } from "react-native";
 import { Stack } from "./Stack.tsx";
 import { Text } from "./Text.tsx";
+import { atReadersSize } from "./text-size.ts";
 import { radius, space, typography, useColors, useLayout } from "./theme.ts";
 
 const COUNT_FROM = 0.8;
@@ -38,6 +39,7 @@ export function TextField({
   const colors = useColors();
   const { target } = useLayout();
   const [contentHeight, setContentHeight] = useState(0);
+  const noteId = useId();
   const count = limit ? countCodePoints(props.value ?? "") : 0;
   const showsCount = limit !== undefined && count >= limit * COUNT_FROM;
   const least = Math.max(target + space.xs, (lines ?? 1) * typography.row.lineHeight + 2 * space.m);
@@ -46,6 +48,7 @@ export function TextField({
       {!hideLabel && <Text variant="label">{label}</Text>}
       <TextInput
         aria-label={label}
+        aria-describedby={error || hint ? noteId : undefined}
         aria-invalid={Boolean(error)}
         multiline={lines !== undefined}
         placeholderTextColor={colors.secondary}
@@ -58,7 +61,7 @@ export function TextField({
         }}
         onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
         {...props}
-        style={[
+        style={atReadersSize([
           typography.row,
           {
             minHeight: lines && props.value ? Math.max(least, Math.min(contentHeight, TALLEST)) : least,
@@ -72,11 +75,12 @@ export function TextField({
             borderRadius: radius,
           },
           style,
-        ]}
+        ])}
       />
       {Boolean(error || hint || showsCount) && (
         <Stack row gap="m" align="flex-start">
           <Text
+            id={noteId}
             variant="detail"
             tone={error ? "danger" : "secondary"}
             role={error ? "alert" : undefined}

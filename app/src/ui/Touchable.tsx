@@ -1,6 +1,14 @@
 import { type ComponentRef, type ReactNode, type Ref, useState } from "react";
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from "react-native";
-import { radius, useColors, useLayout } from "./theme.ts";
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from "react-native";
+import { pressedBySpace } from "./keyboard";
+import { durations, radius, useColors, useLayout } from "./theme.ts";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
   style?: StyleProp<ViewStyle>;
@@ -8,6 +16,14 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "children
   onPress?: () => unknown;
   ref?: Ref<ComponentRef<typeof View>>;
 }
+
+const easing = Platform.select<object>({
+  web: {
+    transitionProperty: "opacity, background-color",
+    transitionDuration: `${durations.press}ms`,
+    transitionTimingFunction: "ease-out",
+  },
+});
 
 /** Anything that can be pressed: large enough for a thumb, and visibly hovered and pressed. */
 export function Touchable({ style, disabled, onPress, ...props }: TouchableProps): ReactNode {
@@ -21,12 +37,14 @@ export function Touchable({ style, disabled, onPress, ...props }: TouchableProps
       onPress={() => onPress?.()}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
+      {...(!disabled && pressedBySpace(() => onPress?.()))}
       {...props}
       style={({ pressed }) => [
         { minHeight: target, minWidth: target, borderRadius: radius, justifyContent: "center" },
+        easing,
         (hovered || pressed) && !disabled && { backgroundColor: colors.hover },
         style,
-        { opacity: disabled ? 0.45 : pressed ? 0.7 : 1 },
+        { opacity: disabled ? 0.45 : pressed ? 0.7 : hovered ? 0.9 : 1 },
       ]}
     />
   );

@@ -1,11 +1,11 @@
 import { NavigationContext } from "@react-navigation/native";
 import { use, useEffect, useEffectEvent } from "react";
+import { InsideLayer } from "./Layer.tsx";
 import { usePreferences } from "./preferences.ts";
-import { InsideSheet } from "./Sheet.tsx";
 
 export function useShortcut(keys: string, action: (() => void) | undefined): void {
   const navigation = use(NavigationContext);
-  const insideSheet = use(InsideSheet);
+  const insideSheet = use(InsideLayer);
   const onKey = useEffectEvent((event: KeyboardEvent) => {
     const withModifier = event.metaKey || event.ctrlKey;
     if (!action || event.altKey || `${withModifier ? "mod+" : ""}${event.key?.toLowerCase()}` !== keys)

@@ -7,6 +7,8 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, huge: 48 } as
 export type Space = keyof typeof space;
 
 export const radius = 10;
+/** In milliseconds, all easing out. */
+export const durations = { press: 100, card: 180, sheet: 240 } as const;
 export const widths = { reading: 620, column: 720, sidebar: 248, pane: 320 } as const;
 
 export const typography = {
@@ -39,6 +41,8 @@ export interface Layout {
   /** The least size of anything that can be pressed. */
   target: number;
   gutter: number;
+  /** A keyboard is likely at hand. */
+  hasKeys: boolean;
 }
 
 const hasPointer = Platform.OS === "web" && matchMedia("(pointer: fine)").matches;
@@ -50,6 +54,7 @@ export function useLayout(): Layout {
     wide,
     hasPane: width >= 1280,
     target: wide && hasPointer ? 36 : 48,
+    hasKeys: Platform.OS === "web" && (wide || hasPointer),
     gutter: wide ? space.xxl : space.l,
   };
 }

@@ -23,7 +23,14 @@ import { space, useColors } from "../../ui/theme.ts";
 import { Answer, Pickup } from "./Answer.tsx";
 import { useCommentEdit } from "./draft.ts";
 
-export function CommentCard({ comment, page }: { comment: Comment; page: Document }): ReactNode {
+interface CommentCardProps {
+  comment: Comment;
+  page: Document;
+  linked: boolean;
+}
+
+export function CommentCard({ comment, page, linked }: CommentCardProps): ReactNode {
+  const colors = useColors();
   const { id, state, instructs } = comment;
   const isMine = comment.authorId === useUser().id;
   const [typed, setTyped] = useCommentEdit(id);
@@ -34,7 +41,13 @@ export function CommentCard({ comment, page }: { comment: Comment; page: Documen
   const send = useAction(sendCommentToAi);
   const save = (): void => edit.mutate({ id, body: typed ?? "" });
   return (
-    <Card role="article" gap="s" padding="m">
+    <Card
+      role="article"
+      gap="s"
+      padding="m"
+      aria-current={linked}
+      style={linked && { borderColor: colors.action }}
+    >
       <Stack row gap="s" justify="space-between">
         <PersonByline name={isMine ? "You" : (comment.authorEmail ?? "A recipient")} at={comment.createdAt} />
         {!page.shared && (

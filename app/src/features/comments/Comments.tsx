@@ -2,7 +2,7 @@ import { CommentBody, createComment, listComments } from "@wiki/contract/comment
 import type { Document } from "@wiki/contract/documents";
 import { limits } from "@wiki/contract/limits";
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { useOnline } from "../../data/network.ts";
 import { useAction, useList } from "../../data/queries.ts";
 import { Button, IconButton } from "../../ui/Button.tsx";
@@ -14,8 +14,15 @@ import { space } from "../../ui/theme.ts";
 import { CommentCard, Quoted } from "./CommentCard.tsx";
 import { changeCommentDraft, useCommentDraft } from "./draft.ts";
 
-/** `composing` rises each time the reader asks to write, which puts the cursor in the field. */
-export function Comments({ page, composing }: { page: Document; composing: number }): ReactNode {
+interface CommentsProps {
+  page: Document;
+  /** Rises each time the reader asks to write, which puts the cursor in the field. */
+  composing: number;
+  /** The comment that a link led to. */
+  linkedId: string | undefined;
+}
+
+export function Comments({ page, composing, linkedId }: CommentsProps): ReactNode {
   const empty = page.shared ? "No comments yet." : "A comment here becomes an instruction for the next run.";
   return (
     <Stack grow gap="m">
@@ -25,9 +32,12 @@ export function Comments({ page, composing }: { page: Document; composing: numbe
         gutter={space.l}
         gap="m"
         itemHeight={140}
-        extraData={page}
+        extraData={useMemo(() => [page, linkedId], [page, linkedId])}
+        reveal={linkedId}
         empty={<Text tone="secondary">{empty}</Text>}
-        renderItem={(comment) => <CommentCard comment={comment} page={page} />}
+        renderItem={(comment) => (
+          <CommentCard comment={comment} page={page} linked={comment.id === linkedId} />
+        )}
       />
     </Stack>
   );

@@ -75,7 +75,7 @@ function Tile({ assistant, onPress }: { assistant: Assistant; onPress(): void })
   const kind = kinds[assistant.runs];
   return (
     <Touchable
-      aria-label={`Connect ${assistant.name}`}
+      aria-label={`Connect ${assistant.name}, ${kind.name}`}
       onPress={onPress}
       style={{
         flexGrow: 1,

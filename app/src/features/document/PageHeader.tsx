@@ -1,29 +1,43 @@
 import { type Document, markRead } from "@wiki/contract/documents";
 import { listBacklinks } from "@wiki/contract/links";
 import FileText from "lucide-react-native/icons/file-text";
+import FolderIcon from "lucide-react-native/icons/folder";
 import { type ReactNode, useEffect, useState } from "react";
 import { api } from "../../data/api.ts";
 import { useList } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { AiByline, PersonByline } from "../../ui/Byline.tsx";
+import { Icon } from "../../ui/Icon.tsx";
 import { Notice } from "../../ui/Notice.tsx";
 import { Row } from "../../ui/Row.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
-import { typography } from "../../ui/theme.ts";
+import { Touchable } from "../../ui/Touchable.tsx";
+import { space, typography, useLayout } from "../../ui/theme.ts";
 import { useFolders } from "../folders/useFolders.ts";
 import { useGo } from "../frame/screens.ts";
 import { zoomed } from "../markdown/reading.ts";
 import { ReleaseNotice } from "../sharing/Release.tsx";
 
+/** A longer one would fill a phone's first screen. */
+const LONG_TITLE = 60;
+
 export function PageHeader({ page, zoom }: { page: Document; zoom: number }): ReactNode {
   const go = useGo();
+  const { wide } = useLayout();
   const { kind, label, runId } = page.updatedBy;
   const stored = !page.shared && page.version > 0;
   return (
     <Stack gap="s">
       {!page.shared && page.folderId && <FolderPath id={page.folderId} />}
-      <Text variant="heading1" heading={1} style={zoomed(typography.heading1, zoom)}>
+      <Text
+        variant="heading1"
+        heading={1}
+        style={zoomed(
+          !wide && page.title.length > LONG_TITLE ? typography.heading2 : typography.heading1,
+          zoom,
+        )}
+      >
         {page.title}
       </Text>
       {kind === "agent" ? (
@@ -42,10 +56,32 @@ export function PageHeader({ page, zoom }: { page: Document; zoom: number }): Re
 }
 
 function FolderPath({ id }: { id: string }): ReactNode {
+  const go = useGo();
+  const path = useFolders().byId(id)?.path ?? "Folder";
   return (
-    <Text variant="detail" tone="secondary" numberOfLines={1}>
-      {useFolders().byId(id)?.path ?? " "}
-    </Text>
+    <Touchable
+      role="link"
+      onPress={() => go.push("Wiki", { folderId: id })}
+      style={{
+        alignSelf: "flex-start",
+        maxWidth: "100%",
+        marginVertical: -space.s,
+        backgroundColor: "transparent",
+      }}
+    >
+      <Stack row gap="s">
+        <Icon glyph={FolderIcon} size={14} />
+        <Text
+          variant="detail"
+          tone="secondary"
+          numberOfLines={1}
+          ellipsizeMode="head"
+          style={{ flexShrink: 1 }}
+        >
+          {path}
+        </Text>
+      </Stack>
+    </Touchable>
   );
 }
 

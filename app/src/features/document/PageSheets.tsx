@@ -20,6 +20,8 @@ import { useGo } from "../frame/screens.ts";
 import { ShareSheet } from "../sharing/ShareSheet.tsx";
 import { useTrashPage } from "../wiki/useTrashPage.ts";
 
+const LONG_OUTLINE = 30;
+
 export type PageSheet = "menu" | "outline" | "share" | "files" | "move" | "comments";
 
 interface PageSheetsProps {
@@ -50,23 +52,26 @@ export function PageSheets({ page, outline, sheet, onSheet, onHeading }: PageShe
   if (sheet === "files") return <FilesSheet id={id} onClose={close} />;
   if (sheet === "outline") {
     const data = outline.map((heading) => ({ ...heading, id: String(heading.lines[0]) }));
-    return (
-      <Sheet title="Outline" fill onClose={close}>
-        <List
-          gutter={space.xl}
-          query={{ data, error: null, refetch: () => data }}
-          renderItem={(heading) => (
-            <Stack style={{ paddingLeft: (heading.level - 1) * space.l }}>
-              <Row
-                title={heading.text}
-                onPress={() => {
-                  close();
-                  onHeading(heading);
-                }}
-              />
-            </Stack>
-          )}
+    const top = outline.reduce((least, { level }) => Math.min(least, level), Number.POSITIVE_INFINITY);
+    const row = (heading: (typeof data)[number]): ReactNode => (
+      <Stack key={heading.id} style={{ paddingLeft: (heading.level - top) * space.l }}>
+        <Row
+          title={heading.text}
+          onPress={() => {
+            close();
+            onHeading(heading);
+          }}
         />
+      </Stack>
+    );
+    const isLong = data.length > LONG_OUTLINE;
+    return (
+      <Sheet title="Outline" fill={isLong} onClose={close}>
+        {isLong ? (
+          <List gutter={space.xl} query={{ data, error: null, refetch: () => data }} renderItem={row} />
+        ) : (
+          <Stack>{data.map(row)}</Stack>
+        )}
       </Sheet>
     );
   }

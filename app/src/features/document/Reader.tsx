@@ -7,6 +7,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from "react-native-gesture-handler";
+import { useSteadyScroll } from "../../ui/steady-scroll.ts";
 import { space, useLayout, widths } from "../../ui/theme.ts";
 import { Block } from "../markdown/Block.tsx";
 import { type Reading, ReadingContext } from "../markdown/reading.ts";
@@ -81,6 +82,7 @@ export function Reader({
         <View testID="page" collapsable={false} style={{ flex: 1 }}>
           <LegendList
             ref={ref}
+            {...useSteadyScroll()}
             tabIndex={0}
             style={{ flex: 1 }}
             data={rows}

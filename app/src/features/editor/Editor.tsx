@@ -14,6 +14,7 @@ import { Switch } from "../../ui/Toggle.tsx";
 import { space, typography, useColors, useLayout } from "../../ui/theme.ts";
 import { useAttach } from "../attachments/useAttach.ts";
 import { FolderPicker } from "../folders/FolderPicker.tsx";
+import { Screen } from "../frame/Screen.tsx";
 import { useGo } from "../frame/screens.ts";
 import { BodyEditor } from "./BodyEditor";
 import type { BodyHandle } from "./body-editor.ts";
@@ -46,7 +47,6 @@ export function Editor({
   const isOnServer = Boolean(page.entry?.base.version || fetched.version);
 
   useShortcut("mod+s", page.save);
-  useEffect(() => go.setOptions({ title: title.trim() || UNTITLED }), [go, title]);
   // So that reloading the address opens the saved page, not a blank one.
   useEffect(() => {
     if (isOnServer) go.setParams({ isNew: undefined, folderId: undefined });
@@ -74,8 +74,8 @@ export function Editor({
     />
   );
   return (
-    <Stack grow role="main">
-      <Stack gap="s" style={[column, { paddingTop: wide ? space.l : space.xs }]}>
+    <Screen title={title.trim() || UNTITLED}>
+      <Stack gap={wide ? "s" : undefined} style={[column, { paddingTop: wide ? space.l : space.s }]}>
         <EditorToolbar id={id} page={page} status={pasteRefused ? "Too large" : page.status} />
         {pasteRefused ? (
           <Notice tint="danger" text={TOO_LARGE_MESSAGE}>
@@ -95,17 +95,26 @@ export function Editor({
           returnKeyType="next"
           onSubmit={() => bodyEditor.current?.focus()}
           blurOnSubmit={false}
-          style={[typography.heading2, { minHeight: 48 }]}
+          style={[
+            typography.heading2,
+            {
+              minHeight: 48,
+              marginHorizontal: -space.s,
+              paddingHorizontal: space.s,
+              borderWidth: 0,
+              backgroundColor: "transparent",
+            },
+          ]}
         />
         <Stack
           row
           gap="m"
-          style={{ paddingBottom: space.s, borderBottomWidth: 1, borderColor: colors.divider }}
+          style={{ paddingBottom: wide ? space.s : 0, borderBottomWidth: 1, borderColor: colors.divider }}
         >
           <Stack grow>
             <FolderPicker
               label="Folder"
-              hideLabel
+              quiet
               value={folderId}
               onChange={(chosen) => page.edit({ folderId: chosen })}
             />
@@ -126,11 +135,7 @@ export function Editor({
         onFiles={attach}
         onRefusedPaste={() => setPasteRefused(true)}
       />
-      {!wide && (
-        <Stack align="center" style={{ backgroundColor: colors.sidebar }}>
-          {formatBar}
-        </Stack>
-      )}
-    </Stack>
+      {!wide && <Stack style={{ backgroundColor: colors.sidebar }}>{formatBar}</Stack>}
+    </Screen>
   );
 }

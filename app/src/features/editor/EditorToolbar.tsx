@@ -32,7 +32,7 @@ export function EditorToolbar({
   }
 
   return (
-    <Stack row gap="m" style={{ minHeight: 48 }}>
+    <Stack row gap="s" style={{ minHeight: 48 }}>
       <IconButton
         label="Back"
         icon={ChevronLeft}
@@ -40,17 +40,19 @@ export function EditorToolbar({
         onPress={leave}
         style={{ marginLeft: -space.m }}
       />
-      <Stack grow align="flex-end">
-        <Text
-          role="status"
-          testID="save-status"
-          variant="detail"
-          tone={needsAttention ? "danger" : "secondary"}
-          style={{ width: STATUS_WIDTH, textAlign: "right" }}
-        >
-          {status}
-        </Text>
-      </Stack>
+      <Text variant="strong" heading={1} numberOfLines={1} maxFontSizeMultiplier={1.3} style={{ flex: 1 }}>
+        Edit
+      </Text>
+      <Text
+        role="status"
+        testID="save-status"
+        variant="detail"
+        tone={needsAttention ? "danger" : "secondary"}
+        maxFontSizeMultiplier={1.3}
+        style={{ width: STATUS_WIDTH, textAlign: "right" }}
+      >
+        {status}
+      </Text>
       <Button label="Save" kind="filled" onPress={page.save} />
     </Stack>
   );

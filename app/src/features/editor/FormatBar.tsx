@@ -7,19 +7,21 @@ import List from "lucide-react-native/icons/list";
 import ListTodo from "lucide-react-native/icons/list-todo";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { IconButton } from "../../ui/Button.tsx";
+import { Stack } from "../../ui/Stack.tsx";
+import { useLayout } from "../../ui/theme.ts";
 import { markLines, wrap } from "./commands.ts";
 import type { Command } from "./text-edits.ts";
 
 const formats = [
-  { label: "Heading", icon: Heading, command: markLines("## ") },
-  { label: "Bold", icon: Bold, command: wrap("**") },
-  { label: "Italic", icon: Italic, command: wrap("_") },
-  { label: "List", icon: List, command: markLines("- ") },
-  { label: "Checklist", icon: ListTodo, command: markLines("- [ ] ") },
-  { label: "Code", icon: Code, command: wrap("`") },
-  { label: "Link to a page", icon: Link, command: wrap("[[", "]]") },
+  { label: "Heading", rank: 1, icon: Heading, command: markLines("## ") },
+  { label: "Bold", rank: 2, icon: Bold, command: wrap("**") },
+  { label: "Italic", rank: 6, icon: Italic, command: wrap("_") },
+  { label: "List", rank: 4, icon: List, command: markLines("- ") },
+  { label: "Checklist", rank: 3, icon: ListTodo, command: markLines("- [ ] ") },
+  { label: "Code", rank: 7, icon: Code, command: wrap("`") },
+  { label: "Link to a page", rank: 5, icon: Link, command: wrap("[[", "]]") },
 ];
 
 export function FormatBar({
@@ -29,19 +31,17 @@ export function FormatBar({
   onCommand(command: Command): void;
   onAttach(): void;
 }): ReactNode {
+  const { width } = useWindowDimensions();
+  const { target } = useLayout();
+  // Where not all fit at a thumb's size, the rarest go first. They are also the easiest to type.
+  const room = Math.floor(width / target) - 1;
+  const shown = formats.filter(({ rank }) => rank <= room);
   return (
-    <ScrollView
-      horizontal
-      role="toolbar"
-      aria-label="Formatting"
-      keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
-      style={{ flexGrow: 0 }}
-    >
-      {formats.map(({ label, icon, command }) => (
+    <Stack row role="toolbar" aria-label="Formatting" justify="space-evenly">
+      {shown.map(({ label, icon, command }) => (
         <IconButton key={label} label={label} icon={icon} onPress={() => onCommand(command)} />
       ))}
       <IconButton label="Attach a file" icon={Paperclip} onPress={onAttach} />
-    </ScrollView>
+    </Stack>
   );
 }

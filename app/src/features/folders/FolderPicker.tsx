@@ -19,7 +19,7 @@ const DEEPEST_INDENT = 6;
 
 interface FolderPickerProps {
   label: string;
-  hideLabel?: boolean;
+  quiet?: boolean;
   value: string | null;
   onChange(folderId: string | null): void;
   /** What having no folder is called. */
@@ -30,7 +30,7 @@ interface FolderPickerProps {
 
 /** A form field for one folder. Its names follow changes made elsewhere. */
 export function FolderPicker(props: FolderPickerProps): ReactNode {
-  const { label, hideLabel, value, noneLabel = TOP_LEVEL } = props;
+  const { label, quiet, value, noneLabel = TOP_LEVEL } = props;
   const folders = useFolders();
   const [open, setOpen] = useState(false);
   const shown =
@@ -39,7 +39,7 @@ export function FolderPicker(props: FolderPickerProps): ReactNode {
     <>
       <PickerField
         label={label}
-        hideLabel={hideLabel}
+        quiet={quiet}
         icon={FolderIcon}
         shown={shown}
         open={open}

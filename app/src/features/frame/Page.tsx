@@ -2,13 +2,14 @@ import { useRoute } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { useColumn } from "../../ui/List.tsx";
+import { Segments } from "../../ui/Segments.tsx";
 import { Stack } from "../../ui/Stack.tsx";
-import { Tabs } from "../../ui/Tabs.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { space, useLayout } from "../../ui/theme.ts";
 import { AvatarMenu } from "./AvatarMenu.tsx";
 import { BackButton } from "./BackButton.tsx";
 import { type Place, phoneTabOf, placeIcons } from "./places.ts";
+import { Screen } from "./Screen.tsx";
 import { type ScreenName, useGo } from "./screens.ts";
 
 interface PageProps {
@@ -17,29 +18,34 @@ interface PageProps {
   actions?: ReactNode;
   /** The content is a `List`, or otherwise scrolls by itself. */
   fill?: boolean;
+  /** The selected item, as a `Detail`. */
+  detail?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of a screen: its header, and a scrolling column. */
-export function Page({ title, actions, fill, children }: PageProps): ReactNode {
+export function Page({ title, actions, fill, detail, children }: PageProps): ReactNode {
   const column = useColumn();
   return (
-    <Stack grow role="main">
-      <Header title={title} actions={actions} />
-      {fill ? (
-        children
-      ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[
-            column,
-            { gap: space.xxl, paddingTop: space.xs, paddingBottom: space.huge },
-          ]}
-        >
-          {children}
-        </ScrollView>
-      )}
-    </Stack>
+    <Screen row align="stretch" title={title}>
+      <Stack grow>
+        <Header title={title} actions={actions} />
+        {fill ? (
+          children
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              column,
+              { gap: space.xxl, paddingTop: space.xs, paddingBottom: space.huge },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </Stack>
+      {detail}
+    </Screen>
   );
 }
 
@@ -52,7 +58,12 @@ function Header({ title, actions }: Pick<PageProps, "title" | "actions">): React
   const isTop = wide ? screen in placeIcons : tab !== undefined;
   const siblings = tab && tab.places.length > 1 ? tab : undefined;
   return (
-    <Stack style={[column, { paddingTop: wide ? space.xxl : space.s, paddingBottom: space.m }]}>
+    <Stack
+      style={[
+        column,
+        { paddingTop: wide ? space.xxl : space.s, paddingBottom: siblings ? space.xs : space.m },
+      ]}
+    >
       <Stack row gap="xs" style={{ minHeight: 48 }}>
         {!isTop && <BackButton />}
         <Text variant={isTop || wide ? "title" : "section"} heading={1} numberOfLines={2} style={{ flex: 1 }}>
@@ -62,7 +73,7 @@ function Header({ title, actions }: Pick<PageProps, "title" | "actions">): React
         {tab && <AvatarMenu />}
       </Stack>
       {siblings && (
-        <Tabs
+        <Segments
           label={siblings.label}
           options={siblings.places.map((place) => ({ value: place, label: place }))}
           value={screen as Place}

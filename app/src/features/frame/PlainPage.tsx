@@ -3,6 +3,7 @@ import { ScrollView } from "react-native";
 import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { space } from "../../ui/theme.ts";
+import { Screen } from "./Screen.tsx";
 
 /** The frame of a screen that stands outside the app's navigation, such as Sign in. */
 export function PlainPage({
@@ -15,19 +16,21 @@ export function PlainPage({
   children: ReactNode;
 }): ReactNode {
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1, justifyContent: "center", padding: space.xl }}
-    >
-      <Stack role="main" gap="l" style={{ width: "100%", maxWidth: width, alignSelf: "center" }}>
-        <Text variant="label" tone="secondary">
-          Workspace Wiki
-        </Text>
-        <Text variant="heading1" heading={1}>
-          {title}
-        </Text>
-        {children}
-      </Stack>
-    </ScrollView>
+    <Screen title={title}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, justifyContent: "center", padding: space.xl }}
+      >
+        <Stack gap="l" style={{ width: "100%", maxWidth: width, alignSelf: "center" }}>
+          <Text variant="label" tone="secondary">
+            Workspace Wiki
+          </Text>
+          <Text variant="heading1" heading={1}>
+            {title}
+          </Text>
+          {children}
+        </Stack>
+      </ScrollView>
+    </Screen>
   );
 }

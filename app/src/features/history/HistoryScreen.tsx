@@ -72,7 +72,9 @@ function Timeline({
   );
   const header = (
     <Stack gap="m">
-      <Text variant="heading2">{page.title}</Text>
+      <Text variant="heading2" numberOfLines={2}>
+        {page.title}
+      </Text>
       {from !== undefined && (
         <>
           <Text variant="strong" heading={2}>

@@ -5,6 +5,7 @@ import { Platform, View } from "react-native";
 import { Icon } from "../../ui/Icon.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
+import { useTextScale } from "../../ui/text-size.ts";
 import { radius, space, typography, useColors } from "../../ui/theme.ts";
 import { Inline, SourceLine } from "./Inline.tsx";
 import { ReadingContext, zoomed } from "./reading.ts";
@@ -56,6 +57,7 @@ function Framed({
 }): ReactNode {
   const colors = useColors();
   const { zoom } = use(ReadingContext);
+  const textScale = useTextScale();
   if (frame.kind === "quote") {
     const { callout } = frame;
     const tone =
@@ -90,7 +92,7 @@ function Framed({
         style={{
           minWidth: 28 * Math.sqrt(zoom),
           [mirrored ? "paddingLeft" : "paddingRight"]: space.xs,
-          height: typography.prose.lineHeight * zoom,
+          height: typography.prose.lineHeight * zoom * textScale,
         }}
       >
         {marker.startsWith("[") ? (

@@ -1,6 +1,8 @@
 import { type ReactNode, use } from "react";
-import { ScrollView, type TextStyle, View } from "react-native";
+import { type TextStyle, View } from "react-native";
+import { Sideways } from "../../ui/Sideways.tsx";
 import { Stack } from "../../ui/Stack.tsx";
+import { useTextScale } from "../../ui/text-size.ts";
 import { space, useColors } from "../../ui/theme.ts";
 import { Inline } from "./Inline.tsx";
 import { ReadingContext, zoomed } from "./reading.ts";
@@ -16,11 +18,12 @@ export function TableRows({
 }: Pick<Extract<Row, { kind: "table" }>, "table" | "lines">): ReactNode {
   const colors = useColors();
   const { zoom } = use(ReadingContext);
+  const textScale = useTextScale();
   const widths = table.longest.map(
-    (length) => Math.min(Math.max(length, 3), 22) * CHARACTER_WIDTH * zoom + space.l,
+    (length) => Math.min(Math.max(length, 3), 22) * CHARACTER_WIDTH * zoom * textScale + space.l,
   );
   return (
-    <ScrollView horizontal tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
+    <Sideways tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
       <View role="table" style={{ flexGrow: 1, width: widths.reduce((sum, width) => sum + width, 0) }}>
         {lines.map(({ line, cells, isHead }) => (
           <Stack
@@ -51,6 +54,6 @@ export function TableRows({
           </Stack>
         ))}
       </View>
-    </ScrollView>
+    </Sideways>
   );
 }

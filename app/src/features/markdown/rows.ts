@@ -3,6 +3,7 @@ import type { Blocks } from "@wiki/contract/markdown/parser";
 const CODE_LINES_A_ROW = 30;
 const TABLE_LINES_A_ROW = 15;
 const CHARACTERS_A_ROW = 4000;
+const CHARACTERS_AN_ID = 40;
 const DEEPEST_SHOWN = 8;
 
 /** What a row stands inside. A list item's marker shows on its first row only. */
@@ -33,10 +34,20 @@ export function toRows({ frontMatter, tokens }: Blocks): Row[] {
   /** By token level. Markdown counts a list on from its first number, whatever the later items say. */
   const nextNumber: number[] = [];
 
+  const seen = new Map<string, number>();
+
+  /** From the row's own words, so that it keeps its place on screen when an edit adds rows above it. */
+  function idOf(content: Content): string {
+    const words = "text" in content ? content.text.slice(0, CHARACTERS_AN_ID) : content.kind;
+    const count = (seen.get(words) ?? 0) + 1;
+    seen.set(words, count);
+    return `${count} ${words}`;
+  }
+
   function add(content: Content, at: number, joined: boolean): void {
     rows.push({
       ...content,
-      id: String(rows.length),
+      id: idOf(content),
       line: at,
       frames: frames.slice(-DEEPEST_SHOWN),
       joined,

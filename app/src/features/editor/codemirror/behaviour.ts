@@ -7,7 +7,7 @@ import {
 import { defaultKeymap, history, historyKeymap } from "@codemirror/commands";
 import { defineLanguageFacet, Language } from "@codemirror/language";
 import type { Extension } from "@codemirror/state";
-import { EditorView, keymap, placeholder } from "@codemirror/view";
+import { Decoration, type DecorationSet, EditorView, keymap, placeholder } from "@codemirror/view";
 import { GFM, parser } from "@lezer/markdown";
 import { completeTitle } from "@wiki/contract/links";
 import { api } from "../../../data/api.ts";
@@ -36,6 +36,15 @@ async function pagesToLink({ state, pos }: CompletionContext): Promise<Completio
   return { from: pos - query.length, filter: false, options };
 }
 
+const ownDirection = Decoration.line({ attributes: { dir: "auto" } });
+
+function eachLineInItsDirection({ state, viewport }: EditorView): DecorationSet {
+  const starts: number[] = [];
+  for (let at = viewport.from; at <= viewport.to; at = state.doc.lineAt(at).to + 1)
+    starts.push(state.doc.lineAt(at).from);
+  return Decoration.set(starts.map((start) => ownDirection.range(start)));
+}
+
 export const behaviour: Extension = [
   // The bare parser: @codemirror/lang-markdown would bring HTML, CSS and JavaScript parsers along.
   new Language(defineLanguageFacet(), parser.configure(GFM)),
@@ -50,8 +59,11 @@ export const behaviour: Extension = [
   ]),
   placeholder(BODY_PLACEHOLDER),
   EditorView.lineWrapping,
+  EditorView.perLineTextDirection.of(true),
+  EditorView.decorations.of(eachLineInItsDirection),
   EditorView.contentAttributes.of({
     "aria-label": BODY_LABEL,
+    tabindex: "0",
     spellcheck: "true",
     autocorrect: "on",
     autocapitalize: "sentences",

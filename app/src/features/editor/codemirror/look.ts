@@ -3,6 +3,7 @@ import type { Extension } from "@codemirror/state";
 import { EditorView } from "@codemirror/view";
 import { tags } from "@lezer/highlight";
 import type { Palette } from "../../../ui/palette.ts";
+import { browserTextScale } from "../../../ui/text-size.ts";
 import { floatingShadow, radius, space, typography, widths } from "../../../ui/theme.ts";
 
 const px = (...lengths: number[]): string => lengths.map((length) => `${length}px`).join(" ");
@@ -10,9 +11,9 @@ const px = (...lengths: number[]): string => lengths.map((length) => `${length}p
 export function look(colors: Palette, gutter: number): Extension {
   const { fontFamily, fontSize, lineHeight } = typography.editor;
   const theme = EditorView.theme({
-    "&": { height: "100%", color: colors.text, fontSize: px(fontSize) },
+    "&": { height: "100%", color: colors.text, fontSize: px(fontSize * browserTextScale) },
     "&.cm-focused, .cm-content:focus-visible": { outline: "none" },
-    ".cm-scroller": { fontFamily, lineHeight: px(lineHeight), overflow: "auto" },
+    ".cm-scroller": { fontFamily, lineHeight: px(lineHeight * browserTextScale), overflow: "auto" },
     ".cm-content": {
       maxWidth: px(widths.column + 2 * gutter),
       margin: "0 auto",

@@ -1,0 +1,44 @@
+import { createContext, type ReactNode } from "react";
+import { Modal, Platform, Pressable, StyleSheet } from "react-native";
+import { useReturnFocus } from "./keyboard";
+import { Backdrop } from "./motion";
+import { useColors } from "./theme.ts";
+
+export const InsideLayer = createContext(false);
+
+/** The web's focus trap stops at anything with a tab index, even a negative one. */
+const neverFocused: object = { tabIndex: null };
+
+interface LayerProps {
+  label: string;
+  /** Leaves the screen behind it undimmed. */
+  clear?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Lies over the screen and holds the focus, until Escape, Back or a press beside its content. */
+export function Layer({ label, clear, onClose, children }: LayerProps): ReactNode {
+  const colors = useColors();
+  useReturnFocus();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      // On the web a modal ignores Escape and traps no focus until its own animation has ended.
+      animationType={Platform.OS === "web" ? "none" : "fade"}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <Backdrop style={[{ flex: 1 }, !clear && { backgroundColor: colors.scrim }]}>
+        <Pressable
+          aria-hidden
+          {...neverFocused}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { cursor: "auto" }]}
+        />
+        <InsideLayer value>{children}</InsideLayer>
+      </Backdrop>
+    </Modal>
+  );
+}

@@ -1,0 +1,102 @@
+import { screenPaths } from "../app/src/features/frame/paths.ts";
+import { askConsent, overfill } from "../testing/overfull-workspace.ts";
+import { auditor } from "./audit.ts";
+import { expect, PHONE, test } from "./fixtures.ts";
+
+/** The buttons that lead to each screen's main sheets. */
+const sheets = {
+  Wiki: [["Search"], ["New folder"], [/^Options for/], [/^Options for/, "Move"]],
+  Document: [["More"], ["More", "Share"], ["More", "Outline"], ["More", "Images and files"]],
+  Memory: [["Add a memory"]],
+  Connections: [["New token"], [/^Connect Claude/]],
+  Run: [["Undo run"]],
+  Inbox: [["Replace"]],
+  Account: [[/^Set a password/], [/^Import/], [/^Notifications/], [/^Delete account/]],
+};
+const phoneSheets = { Dashboard: [["Account, sharing and help"]], Document: [["Comments"]] };
+
+/** A screen with an id in its URL needs a line here. */
+const idsOfScreens = ({ page, connection, task, run, consent }) => ({
+  Document: page,
+  Editor: page,
+  History: page,
+  Connection: connection,
+  Task: task,
+  Run: run,
+  Consent: consent,
+});
+
+// The mailbox opens only with the key from the log, so it is visited signed out.
+const screens = Object.entries(screenPaths).filter(([name]) => name !== "Mailbox");
+const halves = [screens.slice(0, screens.length / 2), screens.slice(screens.length / 2)];
+
+async function checkScreen(page, audit, name, path, ways = []) {
+  await page.goto(`/${path}`);
+  await audit.check(name);
+  await checkSheets(page, audit, name, ways);
+  // A tab that is named after a screen leads to that screen, which has its own turn.
+  for (const label of await page.getByRole("tab", { selected: false }).allTextContents()) {
+    const tab = page.getByRole("tab", { name: label, exact: true });
+    if (label in screenPaths || !(await tab.isVisible())) continue;
+    await tab.click();
+    await audit.check(`${name}, ${label}`);
+  }
+}
+
+async function checkSheets(page, audit, name, ways) {
+  for (const buttons of ways) {
+    let within = page.getByRole("main");
+    for (const button of buttons) {
+      await within.getByRole("button", { name: button, exact: true }).first().click();
+      within = page.getByRole("dialog");
+    }
+    await within.waitFor();
+    await audit.check(`${name}, ${buttons.join(", ")}`);
+    await page.keyboard.press("Escape");
+    await expect(within).toHaveCount(0);
+  }
+}
+
+for (const [device, options] of Object.entries({ "a phone": PHONE, "a desktop": {} })) {
+  test.describe(`on ${device}`, () => {
+    test.use({ ...options, serviceWorkers: "block" });
+
+    for (const half of halves) {
+      test(`${half[0][0]} to ${half.at(-1)[0]} hold an overfull workspace`, async ({
+        page,
+        server,
+        owner,
+      }) => {
+        test.slow();
+        const ids = idsOfScreens({ ...(await overfill(server, owner)), consent: await askConsent(server) });
+        const audit = await auditor(page, server);
+        for (const [name, pattern] of half) {
+          expect(pattern.includes(":") && !ids[name], `${name} needs an id`).toBe(false);
+          const ways = [...(sheets[name] ?? []), ...((options.isMobile && phoneSheets[name]) || [])];
+          await checkScreen(page, audit, `full ${name}`, pattern.replace(":id", ids[name]), ways);
+        }
+        expect(audit.findings).toEqual([]);
+      });
+    }
+
+    test("every screen holds an empty workspace", async ({ page, server, owner: _ }) => {
+      test.slow();
+      const audit = await auditor(page, server);
+      for (const [name, path] of [
+        ...screens.filter(([, pattern]) => !pattern.includes(":")),
+        ["Task", "tasks/new"],
+        ["Editor", `documents/${crypto.randomUUID()}/edit?isNew=true`],
+      ])
+        await checkScreen(page, audit, `empty ${name}`, path);
+      expect(audit.findings).toEqual([]);
+    });
+
+    test("the way in holds, signed out", async ({ page, server }) => {
+      const audit = await auditor(page, server);
+      await checkScreen(page, audit, "signed out SignIn", screenPaths.SignIn);
+      await server.signIn();
+      await checkScreen(page, audit, "signed out Mailbox", /mailbox#key=\S+/.exec(server.output)[0]);
+      expect(audit.findings).toEqual([]);
+    });
+  });
+}
