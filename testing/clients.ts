@@ -66,17 +66,15 @@ export async function signIn(server, email = `${randomUUID()}@example.com`) {
   });
 }
 
-/** The official MCP client of either generation. `call` throws on a tool error; `refused` expects one. */
+/** The official MCP client of either generation, or as it comes by "default". `call` throws on a tool error; `refused` expects one. */
 export async function connectAgent(server, token, generation = "2026") {
   const url = new URL("/mcp", server.url);
   const options = { requestInit: { headers: { authorization: `Bearer ${token}` } } };
   const info = { name: "tests", version: "1" };
-  const client =
-    generation === "2026"
-      ? new Client(info, { versionNegotiation: { mode: { pin: "2026-07-28" } } })
-      : new OldClient(info);
+  const pinned = generation === "2026" ? { versionNegotiation: { mode: { pin: "2026-07-28" } } } : {};
+  const client = generation === "2025" ? new OldClient(info) : new Client(info, pinned);
   await client.connect(
-    generation === "2026" ? new StreamableHTTPClientTransport(url, options) : new OldTransport(url, options),
+    generation === "2025" ? new OldTransport(url, options) : new StreamableHTTPClientTransport(url, options),
   );
   return {
     client,
