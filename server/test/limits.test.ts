@@ -7,6 +7,7 @@ import { inTurn, MOST_WAITING } from "../src/core/turns.ts";
 
 const workspace = testWorkspace({ RATE_LIMITS: "on", TRUSTED_PROXIES: "127.0.0.1, 10.0.0.0/8" });
 
+const WRITE = { tool: { effect: "adds" } };
 const actorOf = (owner, { connectionId }) => ({ kind: "agent", userId: owner.id, connectionId });
 
 async function admitted(tries, spend) {
@@ -19,7 +20,7 @@ test("an agent past its limit is told how long to wait, while its owner and othe
   const ada = await workspace.signIn();
   const [runaway, other] = [await ada.connectAgent(), await ada.connectAgent()];
   const { most } = allowances.agentWrites;
-  expect(await admitted(most + 50, () => spendAllowance(workspace.services, actorOf(ada, runaway), {}))).toBe(
+  expect(await admitted(most + 50, () => spendAllowance(workspace.services, actorOf(ada, runaway), WRITE, {}))).toBe(
     most,
   );
 
@@ -45,7 +46,7 @@ test("a day's volume and a minute's calls are limited too, across servers", asyn
     onTestFinished(() => servers[1].stop());
   }
   const spend = (written) => (index) =>
-    spendAllowance(servers[index % servers.length].services, actorOf(ada, agent), written);
+    spendAllowance(servers[index % servers.length].services, actorOf(ada, agent), written ? WRITE : {}, written ?? {});
   expect(await admitted(2 * allowances.calls.most + 100, spend())).toBe(allowances.calls.most);
   const reply = await fetch(`${workspace.url}/api/agent/list_documents`, {
     method: "POST",

@@ -1,3 +1,5 @@
+import { KB } from "@wiki/contract/limits";
+import type { Route } from "@wiki/contract/route";
 import { LRUCache } from "lru-cache";
 import type { Actor } from "./actor.ts";
 import { DAY, MINUTE } from "./clock.ts";
@@ -8,6 +10,7 @@ export const allowances = {
   calls: { name: "calls", most: 3000, windowMs: MINUTE, of: "calls" },
   agentWrites: { name: "agent-writes", most: 1000, windowMs: MINUTE, of: "writes" },
   agentKilobytes: { name: "agent-kilobytes", most: 500 * 1024, windowMs: DAY, of: "kilobytes written" },
+  uploadKilobytes: { name: "upload-kilobytes", most: 5 * 1024 * 1024, windowMs: DAY, of: "kilobytes uploaded" },
 } satisfies Record<string, RateLimit>;
 
 /** Each server draws this part of a limit at a time, so that few calls wait for the count. */
@@ -23,18 +26,19 @@ interface Draw {
 const drawsOf = perServer(() => new LRUCache<string, Promise<Draw>>({ max: 20_000 }));
 
 /** Each connection has an allowance of its own, so a runaway agent holds up neither its owner nor other agents. */
-export async function spendAllowance(services: Services, actor: Actor, written?: object): Promise<void> {
+export async function spendAllowance(
+  services: Services,
+  actor: Actor,
+  { tool, upload }: Pick<Route, "tool" | "upload">,
+  input: { bytes?: Uint8Array },
+): Promise<void> {
   if (!services.settings.rateLimits) return;
   const subject = actor.kind === "agent" ? actor.connectionId : actor.userId;
   await spend(services, allowances.calls, subject, 1);
-  if (actor.kind !== "agent" || !written) return;
+  if (upload) await spend(services, allowances.uploadKilobytes, subject, Math.ceil((input.bytes?.length ?? 0) / KB));
+  if (!tool || tool.effect === "reads") return;
   await spend(services, allowances.agentWrites, subject, 1);
-  await spend(
-    services,
-    allowances.agentKilobytes,
-    subject,
-    Math.ceil(Buffer.byteLength(JSON.stringify(written)) / 1024),
-  );
+  await spend(services, allowances.agentKilobytes, subject, Math.ceil(Buffer.byteLength(JSON.stringify(input)) / KB));
 }
 
 async function spend(services: Services, limit: RateLimit, subject: string, cost: number): Promise<void> {

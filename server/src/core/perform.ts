@@ -15,8 +15,7 @@ export async function perform<R extends Route>(
   const parsed = operation.route.input.safeParse(input);
   if (!parsed.success) throw invalidInput(parsed.error);
   try {
-    const writes = operation.route.tool?.effect !== "reads";
-    if (call.actor) await spendAllowance(call.services, call.actor, writes ? (input as object) : undefined);
+    if (call.actor) await spendAllowance(call.services, call.actor, operation.route, input as object);
     return await operation.execute(call, parsed.data as ParsedInputOf<R>);
   } catch (error) {
     if (!(error instanceof AppError)) {

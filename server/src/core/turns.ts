@@ -1,3 +1,4 @@
+import { LRUCache } from "lru-cache";
 import pLimit, { type LimitFunction } from "p-limit";
 import type { Actor } from "./actor.ts";
 import { AppError } from "./errors.ts";
@@ -6,7 +7,10 @@ import { perServer, type Services } from "./services.ts";
 const AT_ONCE = 3;
 export const MOST_WAITING = 1000;
 
-const linesOf = perServer(() => new Map<string, LimitFunction>());
+// Dropping a line that is in use only lets its account start a second one.
+const linesOf = perServer(
+  () => new LRUCache<string, LimitFunction>({ max: 5000, memoMethod: () => pLimit(AT_ONCE) }),
+);
 
 /**
  * An account's agents, and its people, each get a few of the database's connections at a time. However
@@ -16,10 +20,9 @@ export async function inTurn<Result>(
   services: Services,
   { userId, kind }: Actor,
   work: () => Promise<Result>,
+  lane: "database" | "uploads" = "database",
 ): Promise<Result> {
-  const lines = linesOf(services);
-  const key = kind + userId;
-  const line = lines.get(key) ?? pLimit(AT_ONCE);
+  const line = linesOf(services).memo(lane + kind + userId);
   if (line.pendingCount >= MOST_WAITING) {
     throw new AppError(
       "rate_limited",
@@ -29,12 +32,5 @@ export async function inTurn<Result>(
       },
     );
   }
-  lines.set(key, line);
-  return line(async () => {
-    try {
-      return await work();
-    } finally {
-      if (line.activeCount === 1 && line.pendingCount === 0) lines.delete(key);
-    }
-  });
+  return line(work);
 }

@@ -1,4 +1,13 @@
-import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from "node:crypto";
+import {
+  type CipherKey,
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  createSecretKey,
+  hkdfSync,
+  type KeyObject,
+  randomBytes,
+} from "node:crypto";
 
 declare const plainType: unique symbol;
 
@@ -16,13 +25,13 @@ const TAG_BYTES = 16;
 /** One owner's key, which seals their content and makes their look-up hashes. */
 export class OwnerKey {
   readonly ownerHex: string;
-  readonly #sealingKey: Buffer;
-  readonly #hashingKey: Buffer;
+  readonly #sealingKey: KeyObject;
+  readonly #hashingKey: KeyObject;
 
   constructor(ownerId: string, secret: Buffer) {
     this.ownerHex = ownerId.replaceAll("-", "");
-    this.#sealingKey = deriveKey(secret, "sealing");
-    this.#hashingKey = deriveKey(secret, "hashing");
+    this.#sealingKey = createSecretKey(deriveKey(secret, "sealing"));
+    this.#hashingKey = createSecretKey(deriveKey(secret, "hashing"));
   }
 
   seal<Value extends Sealable>(value: Value): Cipher<Value> {
@@ -53,13 +62,13 @@ export function deriveKey(secret: Buffer, purpose: string): Buffer {
   return Buffer.from(hkdfSync("sha256", secret, "", purpose, 32));
 }
 
-export function encrypt(key: Buffer, plain: Uint8Array, context: Buffer): Buffer[] {
+export function encrypt(key: CipherKey, plain: Uint8Array, context: Buffer): Buffer[] {
   const nonce = randomBytes(NONCE_BYTES);
   const cipher = createCipheriv("aes-256-gcm", key, nonce).setAAD(context);
   return [nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()];
 }
 
-export function decrypt(key: Buffer, encrypted: Buffer, context: Buffer): Buffer {
+export function decrypt(key: CipherKey, encrypted: Buffer, context: Buffer): Buffer {
   const decipher = createDecipheriv("aes-256-gcm", key, encrypted.subarray(0, NONCE_BYTES), {
     authTagLength: TAG_BYTES,
   });

@@ -5,6 +5,7 @@ import type { Operation } from "../../core/operation.ts";
 import { badCursor } from "../../core/paging.ts";
 import { perform, refusalOf } from "../../core/perform.ts";
 import type { Services } from "../../core/services.ts";
+import { inTurn } from "../../core/turns.ts";
 import { identify } from "../identify.ts";
 import { readBytes, readJson } from "./body.ts";
 import { moveRefreshTokenToCookie, refreshTokenFromCookie } from "./refresh-cookie.ts";
@@ -20,7 +21,10 @@ export function mountApi(app: Hono, services: Services, operations: readonly Ope
       // Before reading the body, so that strangers cannot make the server hold an upload.
       const refusal = refusalOf(operation.audience, call.actor);
       if (refusal) throw refusal;
-      const output = await perform(operation, call, await readInput(c, route));
+      const { actor } = call;
+      const work = async (): Promise<unknown> => perform(operation, call, await readInput(c, route));
+      // An upload is held in memory, so one that must wait is not read yet.
+      const output = await (route.upload && actor ? inTurn(services, actor, work, "uploads") : work());
       if (route.output === FileReply) return fileResponse(c, output as FileReply);
       return c.json(
         route.refreshToken ? moveRefreshTokenToCookie(c, services, route, output as object) : output,

@@ -1,31 +1,31 @@
 import { comparable, Id } from "@wiki/contract/fields";
 import { type Folder, FolderName } from "@wiki/contract/folders";
 import { limits } from "@wiki/contract/limits";
-import { isLimitedToFolders, reachableFolders } from "../../core/access.ts";
+import { isLimitedToFolders } from "../../core/access.ts";
 import { AppError, found, invalidInput, notFound } from "../../core/errors.ts";
 import { newId } from "../../core/ids.ts";
 import type { Tx } from "../../core/transaction.ts";
 import type { Cipher } from "../../storage/sealing.ts";
+import { type KnownFolders, knownFolders, noteFolderChange } from "./known.ts";
 
 const FIND_HINT = "Call list_documents to see the folders.";
 
 /** The folders that an actor may reach. For a limited connection, its chosen folders are the top. */
 export class FolderTree {
   readonly #tx: Tx;
-  readonly #byId: Map<string, Folder>;
+  #known: KnownFolders;
 
   static async load(tx: Tx): Promise<FolderTree> {
-    const folders = await tx.db
-      .selectFrom("folders")
-      .select(["id", "name", "parentId", "createdAt", "updatedAt"])
-      .where(reachableFolders(tx))
-      .execute();
-    return new FolderTree(tx, folders);
+    return new FolderTree(tx, await knownFolders(tx));
   }
 
-  private constructor(tx: Tx, folders: Folder[]) {
+  private constructor(tx: Tx, known: KnownFolders) {
     this.#tx = tx;
-    this.#byId = new Map(folders.map((folder) => [folder.id, folder]));
+    this.#known = known;
+  }
+
+  get #byId(): ReadonlyMap<string, Folder> {
+    return this.#known.outline.byId;
   }
 
   all(): Folder[] {
@@ -37,7 +37,7 @@ export class FolderTree {
   }
 
   childrenOf(parentId: string | null): Folder[] {
-    return this.all().filter((folder) => (this.#parentOf(folder)?.id ?? null) === parentId);
+    return this.#known.outline.childrenOf(parentId);
   }
 
   /** From the top folder down to this one. */
@@ -88,9 +88,7 @@ export class FolderTree {
       .insertInto("folders")
       .values({ ...folder, ownerId: tx.userId, ...this.#stored(name) })
       .execute();
-    this.#byId.set(folder.id, folder);
-    tx.hint("folders");
-    return folder;
+    return this.#takeIn(folder);
   }
 
   /** Renames a folder, moves it, or both. */
@@ -106,9 +104,7 @@ export class FolderTree {
       .where("ownerId", "=", tx.userId)
       .where("id", "=", id)
       .execute();
-    this.#byId.set(id, folder);
-    tx.hint("folders");
-    return folder;
+    return this.#takeIn(folder);
   }
 
   /** The name itself, or else the first of "Name (2)", "Name (3)"… that no child of `parentId` has. */
@@ -136,10 +132,13 @@ export class FolderTree {
   }
 
   #heightOf(id: string): number {
-    return this.all().reduce((height, folder) => {
-      const fromBelow = this.lineage(folder.id).reverse();
-      return Math.max(height, 1 + fromBelow.findIndex((above) => above.id === id));
-    }, 1);
+    return 1 + this.childrenOf(id).reduce((height, child) => Math.max(height, this.#heightOf(child.id)), 0);
+  }
+
+  async #takeIn(folder: Folder): Promise<Folder> {
+    this.#known = await noteFolderChange(this.#tx, this.#known, this.#known.outline.with(folder));
+    this.#tx.hint("folders");
+    return folder;
   }
 
   #stored(name: string): { name: Cipher<string>; nameHash: string } {
@@ -152,23 +151,21 @@ export class FolderTree {
     let parentId: string | null = null;
     const missing = reference.split("/").filter((segment) => segment.trim());
     while (missing.length > 0) {
-      // A name such as "Q3/Q4" takes up several segments.
-      const span = ({ name }: Folder): number => name.split("/").length;
-      const child: Folder | undefined = this.childrenOf(parentId)
-        .filter((folder) => comparable(folder.name) === comparable(missing.slice(0, span(folder)).join("/")))
-        .sort((a, b) => span(b) - span(a))[0];
+      // A name such as "Q3/Q4" takes up several segments, and the longest one wins.
+      let span = Math.min(missing.length, limits.folderName / 2);
+      let child: Folder | undefined;
+      for (; span > 0; span--) {
+        child = this.#childNamed(parentId, missing.slice(0, span).join("/"));
+        if (child) break;
+      }
       if (!child) break;
       parentId = child.id;
-      missing.splice(0, span(child));
+      missing.splice(0, span);
     }
     return { parentId, missing };
   }
 
   #childNamed(parentId: string | null, name: string): Folder | undefined {
-    return this.childrenOf(parentId).find((folder) => comparable(folder.name) === comparable(name));
-  }
-
-  #parentOf(folder: Folder): Folder | undefined {
-    return folder.parentId ? this.#byId.get(folder.parentId) : undefined;
+    return this.#known.outline.childNamed(parentId, name);
   }
 }

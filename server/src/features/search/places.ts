@@ -22,6 +22,7 @@ export async function placeFilter(
   const limited = isLimitedToFolders(tx);
   const tree = folder || limited ? await FolderTree.load(tx) : undefined;
   const top = tree?.find(folder ?? "");
+  if (!tree && !runLogs) return (place) => !place.includes(" ");
   return (place) => {
     const [folderId = "", loggedBy] = place.split(" ");
     if (top && !tree?.lineage(folderId).some(({ id }) => id === top)) return false;
