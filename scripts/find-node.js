@@ -38,11 +38,16 @@ export function findNode(cache) {
  * Runs a script on that Node as if it were this process.
  * @param {string} node
  * @param {string[]} args
- * @param {NodeJS.ProcessEnv} env
+ * @param {NodeJS.ProcessEnv} given
+ * @param {string} cache
  * @returns {void}
  */
-export function handOver(node, args, env) {
-  const child = spawn(node, args, { stdio: "inherit", env });
+export function handOver(node, args, given, cache) {
+  // Left alone, V8 and glibc each hold on to about 100 MB that the server has no use for.
+  const flags = ["--max-semi-space-size=8", "--heap-growing-percent=50"];
+  const env = { MALLOC_ARENA_MAX: "2", NODE_COMPILE_CACHE: join(cache, "compiled"), ...given };
+  if (process.execve && !onWindows) process.execve(node, [node, ...flags, ...args], env);
+  const child = spawn(node, [...flags, ...args], { stdio: "inherit", env });
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => child.kill(signal));
   child.on("exit", (code) => process.exit(code ?? 1));
 }

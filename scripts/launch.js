@@ -9,13 +9,14 @@ import { findNode, handOver, NODE_MAJOR, onWindows } from "./find-node.js";
 
 const root = dirname(dirname(fileURLToPath(import.meta.url)));
 
-const { node, from } = findNode(join(root, ".cache"));
+const cache = join(root, ".cache");
+const { node, from } = findNode(cache);
 console.error(`Using Node ${from === "PATH" ? process.versions.node : NODE_MAJOR} from ${from}.`);
 const env = { ...process.env, PATH: dirname(node) + delimiter + process.env.PATH };
 installDependencies();
 
 const [script, ...args] = process.argv.slice(2);
-handOver(node, [join(root, script), ...args], env);
+handOver(node, [join(root, script), ...args], env, cache);
 
 /** @returns {void} */
 function installDependencies() {

@@ -20,9 +20,9 @@ test("an agent past its limit is told how long to wait, while its owner and othe
   const ada = await workspace.signIn();
   const [runaway, other] = [await ada.connectAgent(), await ada.connectAgent()];
   const { most } = allowances.agentWrites;
-  expect(await admitted(most + 50, () => spendAllowance(workspace.services, actorOf(ada, runaway), WRITE, {}))).toBe(
-    most,
-  );
+  expect(
+    await admitted(most + 50, () => spendAllowance(workspace.services, actorOf(ada, runaway), WRITE, {})),
+  ).toBe(most);
 
   const page = { title: "One more", text: "" };
   expect(await runaway.refused("create_document", page)).toMatchObject({
@@ -46,7 +46,12 @@ test("a day's volume and a minute's calls are limited too, across servers", asyn
     onTestFinished(() => servers[1].stop());
   }
   const spend = (written) => (index) =>
-    spendAllowance(servers[index % servers.length].services, actorOf(ada, agent), written ? WRITE : {}, written ?? {});
+    spendAllowance(
+      servers[index % servers.length].services,
+      actorOf(ada, agent),
+      written ? WRITE : {},
+      written ?? {},
+    );
   expect(await admitted(2 * allowances.calls.most + 100, spend())).toBe(allowances.calls.most);
   const reply = await fetch(`${workspace.url}/api/agent/list_documents`, {
     method: "POST",

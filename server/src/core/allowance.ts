@@ -10,7 +10,12 @@ export const allowances = {
   calls: { name: "calls", most: 3000, windowMs: MINUTE, of: "calls" },
   agentWrites: { name: "agent-writes", most: 1000, windowMs: MINUTE, of: "writes" },
   agentKilobytes: { name: "agent-kilobytes", most: 500 * 1024, windowMs: DAY, of: "kilobytes written" },
-  uploadKilobytes: { name: "upload-kilobytes", most: 5 * 1024 * 1024, windowMs: DAY, of: "kilobytes uploaded" },
+  uploadKilobytes: {
+    name: "upload-kilobytes",
+    most: 5 * 1024 * 1024,
+    windowMs: DAY,
+    of: "kilobytes uploaded",
+  },
 } satisfies Record<string, RateLimit>;
 
 /** Each server draws this part of a limit at a time, so that few calls wait for the count. */
@@ -35,10 +40,16 @@ export async function spendAllowance(
   if (!services.settings.rateLimits) return;
   const subject = actor.kind === "agent" ? actor.connectionId : actor.userId;
   await spend(services, allowances.calls, subject, 1);
-  if (upload) await spend(services, allowances.uploadKilobytes, subject, Math.ceil((input.bytes?.length ?? 0) / KB));
+  if (upload)
+    await spend(services, allowances.uploadKilobytes, subject, Math.ceil((input.bytes?.length ?? 0) / KB));
   if (!tool || tool.effect === "reads") return;
   await spend(services, allowances.agentWrites, subject, 1);
-  await spend(services, allowances.agentKilobytes, subject, Math.ceil(Buffer.byteLength(JSON.stringify(input)) / KB));
+  await spend(
+    services,
+    allowances.agentKilobytes,
+    subject,
+    Math.ceil(Buffer.byteLength(JSON.stringify(input)) / KB),
+  );
 }
 
 async function spend(services: Services, limit: RateLimit, subject: string, cost: number): Promise<void> {

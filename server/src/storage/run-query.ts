@@ -27,12 +27,15 @@ export function queryRunner(
     const columns = columnsOf.get(fields) ?? fields.map(columnOf);
     columnsOf.set(fields, columns);
     const opened: Record<string, unknown>[] = [];
-    for (const values of rows) {
+    for (const [place, values] of rows.entries()) {
       const row: Record<string, unknown> = {};
       let index = 0;
       for (const { name, parse } of columns) {
         const value = values[index++] ?? null;
+        const above = opened[place - 1]?.[name];
         if (value === null || parse) row[name] = value === null ? null : parse?.(value);
+        // A run's label, say, is often the same all down a list.
+        else if (typeof above === "string" && value === rows[place - 1]?.[index - 1]) row[name] = above;
         else {
           const sealed = Buffer.from(value.slice(2), "hex");
           const key = findKey(ownerHexOf(sealed));

@@ -3,18 +3,11 @@ import { onBehalfOf } from "../../core/actor.ts";
 import { HOUR, shifted } from "../../core/clock.ts";
 import type { Worker } from "../../core/feature.ts";
 import { type Operation, operation } from "../../core/operation.ts";
-import { transact } from "../../core/transaction.ts";
+import { type Tx, transact } from "../../core/transaction.ts";
 import { readUser } from "../account/user.ts";
 
 export const noticeOperations: Operation[] = [
-  operation(getApprovalNotice, "owner", async ({ db, userId }) => {
-    const rows = await db
-      .selectFrom("approvalNotices")
-      .select("ownerId")
-      .where("ownerId", "=", userId)
-      .execute();
-    return { enabled: rows.length > 0 };
-  }),
+  operation(getApprovalNotice, "owner", async (tx) => ({ enabled: await wantsNotice(tx) })),
 
   operation(setApprovalNotice, "owner", async ({ db, userId: ownerId, hint }, { enabled }) => {
     const change = enabled
@@ -28,6 +21,11 @@ export const noticeOperations: Operation[] = [
     return { enabled };
   }),
 ];
+
+export async function wantsNotice({ db, userId }: Tx): Promise<boolean> {
+  const notice = db.selectFrom("approvalNotices").select("ownerId").where("ownerId", "=", userId);
+  return Boolean(await notice.executeTakeFirst());
+}
 
 /** The notice holds nothing that an agent wrote, or it would be a way to send unapproved text. */
 export const noticeWorker: Worker = {

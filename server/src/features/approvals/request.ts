@@ -6,7 +6,7 @@ import { newId } from "../../core/ids.ts";
 import type { Tx } from "../../core/transaction.ts";
 import { notifyOwner } from "../notifications/notify.ts";
 import { requireRoomForReview } from "../runs/review-room.ts";
-import { noticeWorker } from "./notice.ts";
+import { noticeWorker, wantsNotice } from "./notice.ts";
 import { awaitsApproval } from "./read.ts";
 
 /** Records what an agent wants to do. Asking again while it waits gives the same request. */
@@ -51,7 +51,8 @@ export async function requestAction(
         : "An agent asks to act outside the workspace.",
     data: { screen: "Approvals", id },
   });
-  tx.afterCommit(() => tx.services.jobs.enqueue(noticeWorker.name, { ownerId: tx.userId, id }));
+  if (await wantsNotice(tx))
+    tx.afterCommit(() => tx.services.jobs.enqueue(noticeWorker.name, { ownerId: tx.userId, id }));
   return { id, state: "pending" };
 }
 

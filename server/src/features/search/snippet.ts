@@ -1,4 +1,4 @@
-import { eachTerm } from "./terms.ts";
+import { eachTerm, firstLettersOf } from "./terms.ts";
 
 const LENGTH = 220;
 const LEAD = 40;
@@ -7,17 +7,22 @@ const SLICE = 500;
 /** The stretch of a page that holds the most of the matched terms. */
 export function snippetOf(body: string, wanted: ReadonlySet<string>): string {
   const lastSeen = new Map<string, number>();
+  const mayBegin = firstLettersOf(wanted);
   let best = { at: 0, count: 0 };
   // In slices, so that a long page is read only until a stretch has every term.
   for (let from = 0; from < body.length && best.count < wanted.size; ) {
     const to = from + SLICE + Math.max(0, body.slice(from + SLICE, from + 2 * SLICE).search(/[\s。]/));
-    eachTerm(body.slice(from, to), (term, offset) => {
-      if (!wanted.has(term)) return;
-      const at = from + offset;
-      lastSeen.set(term, at);
-      for (const [seen, place] of lastSeen) if (place < at - (LENGTH - 2 * LEAD)) lastSeen.delete(seen);
-      if (lastSeen.size > best.count) best = { at: Math.min(...lastSeen.values()), count: lastSeen.size };
-    });
+    eachTerm(
+      body.slice(from, to),
+      (term, offset) => {
+        if (!wanted.has(term)) return;
+        const at = from + offset;
+        lastSeen.set(term, at);
+        for (const [seen, place] of lastSeen) if (place < at - (LENGTH - 2 * LEAD)) lastSeen.delete(seen);
+        if (lastSeen.size > best.count) best = { at: Math.min(...lastSeen.values()), count: lastSeen.size };
+      },
+      mayBegin,
+    );
     from = to;
   }
   const lead = body.slice(Math.max(0, best.at - LEAD), best.at);

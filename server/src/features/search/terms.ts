@@ -24,20 +24,29 @@ const classes = new Uint8Array(0x110000);
 type Found = (term: string, from: number, to: number) => void;
 
 /** Calls `found` with each term and its place. A change here needs a new snapshot `FORMAT`. */
-export function eachTerm(text: string, found: Found): void {
+export function eachTerm(text: string, found: Found, mayBegin?: (code: number) => boolean): void {
   let from = 0;
   let current = GAP;
   for (let at = 0; at <= text.length; at++) {
     const code = text.codePointAt(at) ?? 0;
     const next = classes[code] || classify(code);
     if (next !== current && next !== MARK) {
-      if (current === LETTER) found(stemOf(text.slice(from, at)), from, at);
+      if (current === LETTER && (mayBegin?.(text.charCodeAt(from)) ?? true))
+        found(stemOf(text.slice(from, at)), from, at);
       if (current === UNSPACED) eachCharacterAndPair(text.slice(from, at), from, found);
       from = at;
       current = next;
     }
     if (code > 0xffff) at++;
   }
+}
+
+/** For `eachTerm`: rules out, by their first letter alone, most words that cannot be one of these terms. */
+export function firstLettersOf(terms: Iterable<string>): (code: number) => boolean {
+  const possible = new Uint8Array(128);
+  for (const term of terms)
+    for (const letter of [term, term.toUpperCase()]) possible[letter.charCodeAt(0)] = 1;
+  return (code) => possible[code] !== 0;
 }
 
 function classify(code: number): number {

@@ -38,3 +38,6 @@ create trigger stamp_folders after insert or update or delete on folders
 
 -- Each of these rows goes with its run, so a second check on every fetch buys nothing.
 alter table run_pages drop constraint run_pages_owner_id_fkey;
+
+-- An agent's request makes a job only if the owner wants a notice of it.
+grant select on approval_notices to wiki_agent;
