@@ -8,6 +8,7 @@ import { withClient } from "../storage/pool.ts";
 const KEEP_JOBS_SECONDS = 60 * 60;
 const JOBS_AT_ONCE = 4;
 const HEARTBEAT_SECONDS = 30;
+const START_AFTER_MS = 2000;
 const WAIT_FOR_START_MS = 15_000;
 const LONGEST_PAUSE_MS = 5000;
 
@@ -15,9 +16,11 @@ const LONGEST_PAUSE_MS = 5000;
 export class Jobs implements JobQueue {
   readonly #started = Promise.withResolvers<PgBoss | undefined>();
   readonly #workerIds = new Map<string, string>();
+  readonly #needed = Promise.withResolvers<void>();
   #stopped = false;
 
   async enqueue(worker: string, data: JobData, notBefore?: string): Promise<void> {
+    this.#needed.resolve();
     const boss = await Promise.race([
       this.#started.promise,
       sleep(WAIT_FOR_START_MS, undefined, { ref: false }),
@@ -28,13 +31,15 @@ export class Jobs implements JobQueue {
     if (workerId && !notBefore) boss.notifyWorker(workerId);
   }
 
-  /** Starts in the background, so that the server answers its first request sooner. */
+  /** Starts a moment later, or with the first job, so that those who waited for the server come first. */
   start(services: Services, { chores }: { chores: boolean }): void {
-    this.#started.resolve(this.#keepTrying(services, chores));
+    setTimeout(this.#needed.resolve, START_AFTER_MS).unref();
+    this.#started.resolve(this.#needed.promise.then(() => this.#keepTrying(services, chores)));
   }
 
   async stop(): Promise<void> {
     this.#stopped = true;
+    this.#needed.resolve();
     await (await this.#started.promise)?.stop({ close: false, timeout: 10_000 });
   }
 

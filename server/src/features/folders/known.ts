@@ -1,9 +1,8 @@
 import { MB } from "@wiki/contract/limits";
 import { sql } from "kysely";
 import { isLimitedToFolders, reachableFolders } from "../../core/access.ts";
-import { perServer } from "../../core/services.ts";
 import type { Tx } from "../../core/transaction.ts";
-import { OwnerCache } from "../search/owner-cache.ts";
+import { ownerCaches } from "../search/owner-cache.ts";
 import { Outline } from "./outline.ts";
 
 /** An outline, and the change that it reflects. No number is used twice, not even after a rollback. */
@@ -20,7 +19,7 @@ class Remembered {
   }
 }
 
-const rememberedOn = perServer(() => new OwnerCache(32 * MB, () => new Remembered()));
+const rememberedOn = ownerCaches(32 * MB, () => new Remembered());
 
 /** Names are sealed, so each server opens an owner's once and afterwards asks only whether they changed. */
 export async function knownFolders(tx: Tx): Promise<KnownFolders> {

@@ -8,10 +8,13 @@ import { ownerCaches } from "../search/owner-cache.ts";
 const MOST_OFFERED = 10;
 const BYTES_A_TITLE = 400;
 
+type Title = LinkedPage & { plain: string };
+
 class Titles {
   /** The last change taken in. */
   changeNumber = 0;
-  readonly pages = new Map<string, LinkedPage & { plain: string; changeNumber: number }>();
+  /** In the order of their changes. */
+  readonly pages = new Map<string, Title>();
 
   get weight(): number {
     return this.pages.size * BYTES_A_TITLE;
@@ -25,11 +28,14 @@ export async function completions(tx: Tx, query: string): Promise<(LinkedPage & 
   const { pages } = await currentTitles(tx);
   const typed = plain(query);
   const words = typed.split(/\s+/);
-  const closeness = (title: string): number => Number(title === typed) + Number(title.startsWith(typed));
-  const matches = [...pages.values()]
-    .filter((page) => words.every((word) => page.plain.includes(word)))
-    .sort((a, b) => closeness(b.plain) - closeness(a.plain) || b.changeNumber - a.changeNumber);
-  const offered = matches.slice(0, MOST_OFFERED);
+  // From the loosest match to the closest, each with its newest last.
+  const byCloseness: Title[][] = [[], [], []];
+  for (const page of pages.values()) {
+    if (hasAll(page.plain, words))
+      byCloseness[Number(page.plain === typed) + Number(page.plain.startsWith(typed))]?.push(page);
+  }
+  const matches = ([] as Title[]).concat(...byCloseness);
+  const offered = matches.slice(-MOST_OFFERED).reverse();
   const live = await tx.db
     .selectFrom("documents")
     .select("id")
@@ -63,11 +69,17 @@ async function currentTitles(tx: Tx): Promise<Titles> {
     // Another request may have got further in the meantime.
     if (page.changeNumber <= titles.changeNumber) continue;
     titles.changeNumber = page.changeNumber;
-    if (deletedAt) titles.pages.delete(page.id);
-    else titles.pages.set(page.id, { ...page, plain: plain(page.title) });
+    const { id, title, folderId } = page;
+    titles.pages.delete(id);
+    if (!deletedAt) titles.pages.set(id, { id, title, folderId, plain: plain(title) });
   }
   owners.reweigh(tx.userId);
   return titles;
+}
+
+function hasAll(title: string, words: string[]): boolean {
+  for (const word of words) if (!title.includes(word)) return false;
+  return true;
 }
 
 function plain(title: string): string {

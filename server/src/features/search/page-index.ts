@@ -2,6 +2,7 @@ import { setImmediate as letOthersIn } from "node:timers/promises";
 import { MB } from "@wiki/contract/limits";
 import { sql } from "kysely";
 import { onBehalfOf } from "../../core/actor.ts";
+import { SECOND } from "../../core/clock.ts";
 import type { Services } from "../../core/services.ts";
 import { type Tx, transact } from "../../core/transaction.ts";
 import { ownerCaches } from "./owner-cache.ts";
@@ -14,6 +15,8 @@ import { TextIndex } from "./text-index.ts";
 const PAGES_AT_A_TIME = 50;
 const IDS_AT_A_TIME = 2000;
 const SNAPSHOT_AFTER_CHANGES = 500;
+const SNAPSHOT_IN_A_LULL_AFTER_CHANGES = 200;
+const LULL = 30 * SECOND;
 
 type Read = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
 
@@ -26,6 +29,7 @@ export class PageIndex {
   #changeNumber = -1;
   #erasure = -1;
   #unsavedChanges = 0;
+  #lull: NodeJS.Timeout | undefined;
   #turn: Promise<unknown> = Promise.resolve();
 
   get weight(): number {
@@ -45,11 +49,21 @@ export class PageIndex {
       await this.#takeInChanges(read);
       if (this.#erasure < progress.erasure) await this.#dropErased(read, progress.erasure);
     });
-    this.#turn = done
-      .then(() => this.#snapshotIfDue(services, ownerId))
+    this.#snapshotAfter(done, services, ownerId, Math.max(SNAPSHOT_AFTER_CHANGES, this.text.size / 10));
+    // Every change since the snapshot delays the first search after a restart.
+    clearTimeout(this.#lull);
+    this.#lull = setTimeout(
+      () => this.#snapshotAfter(this.#turn, services, ownerId, SNAPSHOT_IN_A_LULL_AFTER_CHANGES),
+      LULL,
+    ).unref();
+    return done;
+  }
+
+  #snapshotAfter(turn: Promise<unknown>, services: Services, ownerId: string, changes: number): void {
+    this.#turn = turn
+      .then(() => (this.#unsavedChanges < changes ? undefined : this.#snapshot(services, ownerId)))
       .catch((error) => services.log.failure("search_index_failed", error))
       .finally(() => pageIndexes(services).reweigh(ownerId));
-    return done;
   }
 
   async #load(tx: Tx): Promise<void> {
@@ -110,8 +124,8 @@ export class PageIndex {
     this.#unsavedChanges += this.text.size;
   }
 
-  async #snapshotIfDue(services: Services, ownerId: string): Promise<void> {
-    if (this.#unsavedChanges < Math.max(SNAPSHOT_AFTER_CHANGES, this.text.size / 10)) return;
+  async #snapshot(services: Services, ownerId: string): Promise<void> {
+    if (services.database.engine.pool.ending) return;
     this.#unsavedChanges = 0;
     await letOthersIn();
     const index = await this.text.compacted();
