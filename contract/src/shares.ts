@@ -115,6 +115,16 @@ export const listSharedWithMe = route({
   staleOn: ["shares", "documents"],
 });
 
+export const listSharedIds = route({
+  method: "GET",
+  path: "/api/shared-with-me/ids",
+  summary:
+    "The id of every page that is shared with this account, so that a device can drop its copies of the rest.",
+  input: z.object({}),
+  output: z.object({ ids: z.array(Id) }),
+  staleOn: ["shares"],
+});
+
 export const hideSharedPage = route({
   method: "PATCH",
   path: "/api/shared-with-me/:id",

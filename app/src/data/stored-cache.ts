@@ -1,6 +1,8 @@
 import type { InfiniteData, Query, QueryClient } from "@tanstack/react-query";
 import { getDocument } from "@wiki/contract/documents";
 import { MB } from "@wiki/contract/limits";
+import { listSharedWithMe } from "@wiki/contract/shares";
+import { watchForRevoked } from "./revoked-pages.ts";
 import { ApiError } from "./send.ts";
 import { readStored, storedKeys, updateStored } from "./storage";
 
@@ -8,7 +10,8 @@ const MOST_ANSWERS = 1000;
 const MOST_CHARACTERS = 30 * MB;
 const MOST_PAGES_OF_A_LIST = 4;
 /** Answers that hold secrets, and those that follow every keystroke. */
-const NEVER_STORED = /^\/api\/(mailbox|oauth|model|search|links\/complete|schedule-preview)/;
+const NEVER_STORED =
+  /^\/api\/(mailbox|oauth|model|search|links\/complete|schedule-preview|shared-with-me\/ids)/;
 /** Long ago, so that whatever was restored is fetched again. */
 const RESTORED_AT = 1;
 
@@ -66,6 +69,16 @@ export function storeCache(client: QueryClient, userId: string): () => void {
     await changeIndex((index) => index.filter(([hash]) => !hash.includes(mark)));
   }
 
+  /** Pages that are not open are not fetched again, so nothing else would tell that their share has ended. */
+  async function forgetRevoked(ids: string[]): Promise<void> {
+    const isAboutThem = (hash: string): boolean =>
+      hash.includes(`"${listSharedWithMe.path}"`) || ids.some((id) => hash.includes(id));
+    client.removeQueries({ type: "inactive", predicate: ({ queryHash }) => isAboutThem(queryHash) });
+    await changeIndex((index) => index.filter(([hash]) => !isAboutThem(hash)));
+    await client.invalidateQueries({ predicate: ({ queryHash }) => isAboutThem(queryHash) });
+  }
+
+  const stopWatching = watchForRevoked(client, `${prefix}shared`, forgetRevoked);
   const unsubscribe = client.getQueryCache().subscribe((event) => {
     const { query } = event;
     const action = event.type === "updated" ? event.action.type : event.type;
@@ -81,6 +94,7 @@ export function storeCache(client: QueryClient, userId: string): () => void {
   });
   return () => {
     stopped = true;
+    stopWatching();
     unsubscribe();
   };
 }

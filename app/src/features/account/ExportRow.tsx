@@ -4,10 +4,12 @@ import Download from "lucide-react-native/icons/download";
 import type { ReactNode } from "react";
 import { api } from "../../data/api.ts";
 import { handOutFile } from "../../data/files";
+import { useOnline } from "../../data/network.ts";
 import { Problem } from "../../ui/Notice.tsx";
 import { Row } from "../../ui/Row.tsx";
 
 export function ExportRow(): ReactNode {
+  const online = useOnline();
   const exporting = useMutation({
     mutationFn: async () =>
       handOutFile(
@@ -23,9 +25,11 @@ export function ExportRow(): ReactNode {
         detail={
           exporting.isPending
             ? "Packing your workspace…"
-            : "A zip of everything, which opens as a vault in Obsidian"
+            : online
+              ? "A zip of everything, which opens as a vault in Obsidian"
+              : "Exporting needs a connection"
         }
-        onPress={() => exporting.isPending || exporting.mutate()}
+        onPress={online ? () => exporting.isPending || exporting.mutate() : undefined}
       />
       <Problem error={exporting.error} />
     </>

@@ -1,36 +1,27 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
-import { MB } from "@wiki/contract/limits";
-import { getImportProgress, type ImportReport, importFile, importLimits } from "@wiki/contract/transfer";
-import type { ReactNode } from "react";
-import { api } from "../../data/api.ts";
-import { type PickedFile, pickFiles } from "../../data/files";
+import type { ImportReport } from "@wiki/contract/transfer";
+import { type ReactNode, useState } from "react";
+import { pickFiles } from "../../data/files";
 import { useOnline } from "../../data/network.ts";
 import { Button } from "../../ui/Button.tsx";
 import { Notice } from "../../ui/Notice.tsx";
-import { Row } from "../../ui/Row.tsx";
 import { Section } from "../../ui/Section.tsx";
 import { Sheet } from "../../ui/Sheet.tsx";
+import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
+import { useColors } from "../../ui/theme.ts";
 import { useGo } from "../frame/screens.ts";
+import { type Outcome, summaryOf, useImport } from "./useImport.ts";
 
-const NAMED_FOR_A_REASON = 50;
+const NAMED_AT_FIRST = 5;
+const NAMED_AT_A_TIME = 500;
 
 export function ImportSheet({ onClose }: { onClose(): void }): ReactNode {
   const go = useGo();
   const online = useOnline();
-  const client = useQueryClient();
-  const importing = useMutation({ mutationFn: importAll, onSuccess: () => void client.invalidateQueries() });
-  const { data: progress } = useQuery({
-    queryKey: ["import-progress"],
-    queryFn: () => api(getImportProgress, {}),
-    enabled: importing.isPending,
-    refetchInterval: 500,
-    gcTime: 0,
-  });
-  const report = importing.data;
+  const { current, progress, outcome, start } = useImport();
   const choose = async (): Promise<void> => {
     const files = await pickFiles();
-    if (files.length > 0) importing.mutate(files);
+    if (files.length > 0) await start(files);
   };
   const openWiki = (): void => {
     onClose();
@@ -39,13 +30,13 @@ export function ImportSheet({ onClose }: { onClose(): void }): ReactNode {
   const footer = (
     <>
       <Button
-        kind={report?.imported ? "outlined" : "filled"}
+        kind={outcome?.imported ? "outlined" : "filled"}
         label="Choose files"
         disabled={!online}
-        busy={importing.isPending}
+        busy={current !== undefined}
         onPress={choose}
       />
-      {Boolean(report?.imported) && <Button kind="filled" label="Open the wiki" onPress={openWiki} />}
+      {Boolean(outcome?.imported) && <Button kind="filled" label="Open the wiki" onPress={openWiki} />}
     </>
   );
   return (
@@ -54,55 +45,85 @@ export function ImportSheet({ onClose }: { onClose(): void }): ReactNode {
         Choose Markdown files, or a zip: an Obsidian vault, a Markdown export from Notion or Outline, or an
         export from here. Importing again makes no duplicates.
       </Text>
-      {importing.isPending && (
-        <Notice
-          tint="action"
-          text={progress?.total ? `Importing page ${progress.done} of ${progress.total}…` : "Uploading…"}
-        />
+      {!online && <Notice text="Importing needs a connection." />}
+      {current !== undefined && (
+        <Progress name={current} done={progress?.done ?? 0} total={progress?.total ?? 0} />
       )}
-      {report && (
-        <Notice
-          tint={report.imported ? "added" : "neutral"}
-          text={`${report.imported} ${report.imported === 1 ? "page" : "pages"} imported.`}
-        />
-      )}
-      {report && report.skipped.length > 0 && <Skipped skipped={report.skipped} />}
+      {outcome && <Report {...outcome} />}
     </Sheet>
   );
 }
 
-function Skipped({ skipped }: Pick<ImportReport, "skipped">): ReactNode {
+function Progress({ name, done, total }: { name: string; done: number; total: number }): ReactNode {
+  const colors = useColors();
+  const percent = total && Math.round((100 * done) / total);
   return (
-    <Section title={`${skipped.length} skipped`}>
-      {[...new Set(skipped.map(({ reason }) => reason))].map((reason) => {
-        const paths = skipped.filter((file) => file.reason === reason).map(({ path }) => path);
-        const more =
-          paths.length > NAMED_FOR_A_REASON ? [`and ${paths.length - NAMED_FOR_A_REASON} more`] : [];
-        return (
-          <Row
-            key={reason}
-            title={reason}
-            detail={[...paths.slice(0, NAMED_FOR_A_REASON), ...more].join("\n")}
-          />
-        );
-      })}
-    </Section>
+    <Stack gap="s">
+      <Text>
+        {total ? `Importing page ${done.toLocaleString()} of ${total.toLocaleString()}…` : `Sending ${name}…`}
+      </Text>
+      <Stack
+        role="progressbar"
+        aria-label="Import"
+        aria-valuenow={percent}
+        style={{ borderRadius: 2, overflow: "hidden", backgroundColor: colors.divider }}
+      >
+        <Stack style={{ height: 4, width: `${percent}%`, backgroundColor: colors.action }} />
+      </Stack>
+      <Text variant="detail" tone="secondary">
+        You can close this and keep working.
+      </Text>
+    </Stack>
   );
 }
 
-/** One file's failure is reported, and the rest still come in. */
-async function importAll(files: PickedFile[]): Promise<ImportReport> {
-  const total: ImportReport = { imported: 0, skipped: [] };
-  for (const file of files) {
-    try {
-      if (file.size > importLimits.uploadBytes)
-        throw new Error(`An import is at most ${importLimits.uploadBytes / MB} MB. Split it.`);
-      const { imported, skipped } = await api(importFile, { name: file.name, bytes: await file.bytes() });
-      total.imported += imported;
-      total.skipped = total.skipped.concat(skipped);
-    } catch (error) {
-      total.skipped.push({ path: file.name, reason: (error as Error).message });
-    }
-  }
-  return total;
+function Report(outcome: Outcome): ReactNode {
+  const { imported, skipped, refused } = outcome;
+  return (
+    <>
+      {(imported > 0 || refused.length === 0) && (
+        <Stack role="status">
+          <Notice tint={imported ? "added" : "neutral"} text={summaryOf(outcome)} />
+        </Stack>
+      )}
+      {refused.map(({ path, reason }) => (
+        <Notice key={path} tint="danger" text={`${path}: ${reason}`} />
+      ))}
+      {skipped.length > 0 && (
+        <Section title={`${skipped.length.toLocaleString()} skipped`}>
+          <Stack gap="m">
+            {[...new Set(skipped.map(({ reason }) => reason))].map((reason) => (
+              <Skipped
+                key={reason}
+                reason={reason}
+                files={skipped.filter((file) => file.reason === reason)}
+              />
+            ))}
+          </Stack>
+        </Section>
+      )}
+    </>
+  );
+}
+
+function Skipped({ reason, files }: { reason: string; files: ImportReport["skipped"] }): ReactNode {
+  const [named, setNamed] = useState(NAMED_AT_FIRST);
+  return (
+    <Stack align="flex-start">
+      <Text>{reason}</Text>
+      <Text variant="detail" tone="secondary" selectable>
+        {files
+          .slice(0, named)
+          .map(({ path }) => path)
+          .join("\n")}
+      </Text>
+      {files.length > named && (
+        <Button
+          kind="quiet"
+          label={`Show ${Math.min(files.length - named, NAMED_AT_A_TIME)} more`}
+          onPress={() => setNamed(named + NAMED_AT_A_TIME)}
+        />
+      )}
+    </Stack>
+  );
 }

@@ -4,6 +4,7 @@ import {
   FILE_TOO_LARGE_MESSAGE,
   imageTypeOf,
 } from "@wiki/contract/attachments";
+import { MB } from "@wiki/contract/limits";
 import { useEffect, useEffectEvent, useState } from "react";
 import { api } from "../../data/api.ts";
 import type { PickedFile } from "../../data/files";
@@ -25,6 +26,7 @@ export function useAttach({ id, isOnServer, save, insert }: Attaching): (files: 
     for (const file of files) {
       try {
         if (file.size > attachmentLimits.bytes) throw new Error(FILE_TOO_LARGE_MESSAGE);
+        if (file.size > MB) showToast(`Attaching ${file.name}…`);
         const { name } = await api(attachFile, { id, name: file.name, bytes: await file.bytes() });
         const address = encodeURIComponent(name).replaceAll("(", "%28").replaceAll(")", "%29");
         insert(`${imageTypeOf(name) ? "!" : ""}[${name.replace(/[[\]]/g, "\\$&")}](${address})\n`);

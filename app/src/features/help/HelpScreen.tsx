@@ -1,4 +1,6 @@
 import { getServerInfo } from "@wiki/contract/server";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactNode, useState } from "react";
 import changelog from "../../../../CHANGELOG.md";
 import account from "../../../../docs/guide/account.md";
@@ -19,6 +21,7 @@ import sharing from "../../../../docs/guide/sharing.md";
 import support from "../../../../docs/guide/support.md";
 import tasks from "../../../../docs/guide/tasks.md";
 import { useRead } from "../../data/queries.ts";
+import { useUser } from "../../data/session.ts";
 import { Row } from "../../ui/Row.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Tabs } from "../../ui/Tabs.tsx";
@@ -59,11 +62,19 @@ const tabs = [
   { value: "news", label: "News & support", content: <Markdown text={`${support}\n${changelog}`} /> },
 ] as const;
 
+/** A guest has no workspace, so the rest would describe what they cannot find. */
+const guestTabs = [
+  { value: "using", label: "Using", content: <Topics pages={[sharing, reading, account]} /> },
+  tabs[3],
+  tabs[4],
+] as const;
+
 export function HelpScreen({ route, navigation }: ScreenProps<"Help">): ReactNode {
-  const { value, content } = tabs.find((tab) => tab.value === route.params?.tab) ?? tabs[0];
+  const shown = useUser().guest ? guestTabs : tabs;
+  const { value, content } = shown.find((tab) => tab.value === route.params?.tab) ?? shown[0];
   return (
     <Page title="Help">
-      <Tabs label="Help" options={tabs} value={value} onChange={(tab) => navigation.setParams({ tab })} />
+      <Tabs label="Help" options={shown} value={value} onChange={(tab) => navigation.setParams({ tab })} />
       {content}
     </Page>
   );
@@ -80,7 +91,7 @@ function Topics({ pages }: { pages: string[] }): ReactNode {
           <Stack key={heading} gap="s" style={page === opened && { paddingBottom: space.xl }}>
             <Row
               title={heading.replace("# ", "")}
-              value={page === opened ? "−" : "+"}
+              icon={page === opened ? ChevronDown : ChevronRight}
               onPress={() => setOpened(page === opened ? undefined : page)}
             />
             {page === opened && <Markdown text={rest.join("\n")} />}

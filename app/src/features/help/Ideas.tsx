@@ -1,9 +1,11 @@
 import { getBrief, saveBrief } from "@wiki/contract/brief";
 import type { InputOf } from "@wiki/contract/route";
-import { createTask } from "@wiki/contract/tasks";
+import { createTask, listTasks } from "@wiki/contract/tasks";
 import type { ReactNode } from "react";
-import { useAction, useRead } from "../../data/queries.ts";
+import { useOnline } from "../../data/network.ts";
+import { useAction, useList, useRead } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
+import { Badge } from "../../ui/Notice.tsx";
 import { Row } from "../../ui/Row.tsx";
 import { Section } from "../../ui/Section.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
@@ -35,7 +37,9 @@ const readyTasks: (InputOf<typeof createTask> & { when: string })[] = [
 
 export function Ideas(): ReactNode {
   const go = useGo();
+  const online = useOnline();
   const brief = useRead(getBrief, {}).data;
+  const tasks = useList(listTasks, {}).data;
   const onError = (error: Error): void => showToast(error.message);
   const addTask = useAction(createTask, {
     onError,
@@ -49,51 +53,58 @@ export function Ideas(): ReactNode {
   });
   return (
     <>
-      <Section title="Tasks">
+      <Section
+        title="Tasks"
+        hint={online ? "Each starts on its schedule. Change it under Tasks." : "Adding needs a connection."}
+      >
         {readyTasks.map(({ when, ...task }) => (
-          <Row
+          <Idea
             key={task.title}
             title={task.title}
             detail={`${when}. ${task.prompt}`}
-            trailing={
-              <Button
-                label="Add"
-                aria-label={`Add ${task.title}`}
-                busy={addTask.isPending}
-                onPress={() => addTask.mutate(task)}
-              />
-            }
+            added={tasks?.some(({ title }) => title === task.title)}
+            busy={addTask.isPending && addTask.variables.title === task.title}
+            onAdd={() => addTask.mutate(task)}
           />
         ))}
       </Section>
       <Section title="Briefs" hint="Their rules are added to yours. Nothing that you wrote is replaced.">
-        {starterBriefs.map(({ name, rules, behaviour }) => {
-          const add = (): void =>
-            brief &&
-            addBrief.mutate({
-              version: brief.version,
-              name: brief.name || name,
-              rules: [...new Set([...brief.rules, ...rules])],
-              behaviour: brief.behaviour || behaviour,
-            });
-          return (
-            <Row
-              key={name}
-              title={name}
-              detail={rules.join(" ")}
-              trailing={
-                <Button
-                  label="Add"
-                  aria-label={`Add ${name}`}
-                  disabled={!brief}
-                  busy={addBrief.isPending}
-                  onPress={add}
-                />
-              }
-            />
-          );
-        })}
+        {starterBriefs.map(({ name, rules, behaviour }) => (
+          <Idea
+            key={name}
+            title={name}
+            detail={rules.join(" ")}
+            added={brief && rules.every((rule) => brief.rules.includes(rule))}
+            busy={addBrief.isPending}
+            onAdd={() =>
+              brief &&
+              addBrief.mutate({
+                version: brief.version,
+                name: brief.name || name,
+                rules: [...new Set([...brief.rules, ...rules])],
+                behaviour: brief.behaviour || behaviour,
+              })
+            }
+          />
+        ))}
       </Section>
     </>
   );
+}
+
+interface IdeaProps {
+  title: string;
+  detail: string;
+  /** Undefined until it is known. */
+  added: boolean | undefined;
+  busy: boolean;
+  onAdd(): void;
+}
+
+function Idea({ title, detail, added, busy, onAdd }: IdeaProps): ReactNode {
+  const disabled = !useOnline() || added === undefined;
+  const add = (
+    <Button label="Add" aria-label={`Add ${title}`} disabled={disabled} busy={busy} onPress={onAdd} />
+  );
+  return <Row title={title} detail={detail} trailing={added ? <Badge tint="added" label="Added" /> : add} />;
 }

@@ -10,6 +10,7 @@ import { Row } from "../../ui/Row.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Empty } from "../../ui/States.tsx";
 import { space } from "../../ui/theme.ts";
+import { ImportSheet } from "../account/ImportSheet.tsx";
 import { NewFolderSheet } from "../folders/sheets.tsx";
 import { type PlacedFolder, useFolders } from "../folders/useFolders.ts";
 import { useGo } from "../frame/screens.ts";
@@ -29,6 +30,7 @@ export function FoldersTab({ folderId }: { folderId?: string }): ReactNode {
   const pages = useList(listDocuments, { folderId: folderId ?? "root" });
   const [menuOf, setMenuOf] = useState<Entry>();
   const [adding, setAdding] = useState(false);
+  const [importing, setImporting] = useState(false);
   const folder = folders.byId(folderId);
   // Offline, the subfolders are still worth showing when this folder's pages were never cached.
   const settled = pages.data !== undefined || pages.error !== null;
@@ -79,6 +81,7 @@ export function FoldersTab({ folderId }: { folderId?: string }): ReactNode {
             text={folder ? "This folder is empty." : "Pages that you and your agents write will be here."}
           >
             <Button kind="filled" label="Write a page" onPress={() => newPage(folderId)} />
+            {!folder && <Button label="Import notes" onPress={() => setImporting(true)} />}
           </Empty>
         }
         renderItem={(entry) =>
@@ -96,6 +99,7 @@ export function FoldersTab({ folderId }: { folderId?: string }): ReactNode {
           )
         }
       />
+      {importing && <ImportSheet onClose={() => setImporting(false)} />}
       {adding && <NewFolderSheet parent={folder} onClose={() => setAdding(false)} />}
       {menuOf &&
         ("title" in menuOf ? (

@@ -1,4 +1,4 @@
-import { hideSharedPage, listSharedWithMe } from "@wiki/contract/shares";
+import { hideSharedPage, listSharedIds, listSharedWithMe } from "@wiki/contract/shares";
 import { sql } from "kysely";
 import { found } from "../../core/errors.ts";
 import { type Operation, operation } from "../../core/operation.ts";
@@ -15,6 +15,10 @@ export const recipientOperations: Operation[] = [
       cursor,
     ),
   ),
+
+  operation(listSharedIds, "person", async ({ db }) => ({
+    ids: (await db.selectFrom("sharedPages").select("id").execute()).map(({ id }) => id),
+  })),
 
   operation(hideSharedPage, "person", async (tx, { id, hidden }) => {
     const { rows } = await sql<{
