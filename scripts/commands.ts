@@ -10,16 +10,20 @@ interface RunOptions {
   env?: Record<string, string>;
 }
 
+export function toolEnvironment(): NodeJS.ProcessEnv {
+  const PATH = join(root, "node_modules", ".bin") + delimiter + process.env.PATH;
+  return { ...process.env, PATH, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+}
+
 /** Runs a program, the project's own tools included, and shows its output only if it fails. */
 export async function run(
   command: string,
   args: string[],
   { cwd = root, env }: RunOptions = {},
 ): Promise<string> {
-  const PATH = join(root, "node_modules", ".bin") + delimiter + process.env.PATH;
   const child = spawn(command, args, {
     cwd,
-    env: { ...process.env, PATH, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", ...env },
+    env: { ...toolEnvironment(), ...env },
     stdio: ["ignore", "pipe", "pipe"],
     shell: process.platform === "win32",
   });
