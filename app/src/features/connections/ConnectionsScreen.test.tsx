@@ -25,6 +25,15 @@ test("a new token is shown once, and its limits can be changed later", async () 
   ]);
 });
 
+test("a revoked connection is deleted", async () => {
+  const ada = await newPerson();
+  const { id } = await ada.api("POST", "/api/connections", { label: "Old" });
+  await ada.api("DELETE", `/api/connections/${id}`);
+  await ada.open("/connections");
+  await fireEvent.press(await screen.findByLabelText("Delete Old"));
+  await waitFor(() => expect(screen.queryByText("Revoked")).toBeNull());
+});
+
 test("consent names who asks, and Allow returns to them with a code", async () => {
   const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
   const { client_id } = await call("POST", "/oauth/register", {

@@ -40,7 +40,7 @@ export function UnansweredComments(): ReactNode {
   return (
     <Section
       title="Comments that were not acted on"
-      hint="A run took these and did nothing about them. Reopen one, and the next run gets it, also a connected agent's."
+      hint="Reopen one, then ask a connected agent to act on your comments, or leave it for the task's next run."
     >
       <Problem error={reopen.error} />
       {comments.map(({ id, documentId, title, body }) => (

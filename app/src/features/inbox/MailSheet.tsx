@@ -11,6 +11,7 @@ import { KB } from "@wiki/contract/limits";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import { type ReactNode, useState } from "react";
 import { Linking } from "react-native";
+import { useOnline } from "../../data/network.ts";
 import { useAction, useRead } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { Card } from "../../ui/Card.tsx";
@@ -28,6 +29,7 @@ const CONFIRMATION_LINK = /https:\/\/mail(-settings)?\.google\.com\/mail\/vf-\S+
 
 export function MailSheet({ id, title, onClose }: { id: string; title: string; onClose(): void }): ReactNode {
   const go = useGo();
+  const online = useOnline();
   const mail = useRead(getMail, { id });
   const taskId = mail.data?.taskId;
   const resultId = mail.data?.resultId;
@@ -61,6 +63,7 @@ export function MailSheet({ id, title, onClose }: { id: string; title: string; o
       {taskId && (
         <Button
           label="Hand to a connected agent"
+          disabled={!online}
           busy={handOver.isPending}
           onPress={() => handOver.mutate({ id })}
         />

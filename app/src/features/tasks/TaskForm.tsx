@@ -11,6 +11,7 @@ import {
 import { type ReactNode, useEffect } from "react";
 import { Controller, useForm } from "react-hook-form";
 import * as z from "zod";
+import { useOnline } from "../../data/network.ts";
 import { useAction } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { Problem } from "../../ui/Notice.tsx";
@@ -47,6 +48,7 @@ function valuesOf(task?: Task): z.input<typeof Form> {
 
 export function TaskForm({ task }: { task?: Task }): ReactNode {
   const go = useGo();
+  const online = useOnline();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(Form),
     values: valuesOf(task),
@@ -149,10 +151,11 @@ export function TaskForm({ task }: { task?: Task }): ReactNode {
         <Button
           kind="filled"
           label={task ? "Save" : "Create task"}
-          disabled={Boolean(task) && !isDirty}
+          disabled={!online || (Boolean(task) && !isDirty)}
           busy={create.isPending || update.isPending}
           onPress={submit}
         />
+        {!online && <Text tone="secondary">Saving needs a connection. What you typed is kept.</Text>}
         {Object.keys(errors).length > 0 && <Text tone="danger">Check the marked fields above.</Text>}
       </Stack>
       <LeaveGuard when={isDirty && !create.data} />

@@ -1,6 +1,7 @@
 import { type Task, updateTask } from "@wiki/contract/tasks";
 import Play from "lucide-react-native/icons/play";
 import type { ReactNode } from "react";
+import { useOnline } from "../../data/network.ts";
 import { useAction } from "../../data/queries.ts";
 import { IconButton } from "../../ui/Button.tsx";
 import { Row } from "../../ui/Row.tsx";
@@ -20,6 +21,7 @@ function statusOf({ lastRun, doneBy }: Task): string | null {
 
 export function TaskRow({ task }: { task: Task }): ReactNode {
   const go = useGo();
+  const online = useOnline();
   const runNow = useRunNow(task);
   const update = useAction(updateTask, { onError: (error) => showToast(error.message) });
   const status = statusOf(task);
@@ -41,12 +43,13 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
       onPress={() => go.navigate("Task", { id: task.id })}
       trailing={
         <Stack row gap="xs">
-          <IconButton icon={Play} label={`Run ${task.title} now`} onPress={runNow} />
+          <IconButton icon={Play} label={`Run ${task.title} now`} disabled={!online} onPress={runNow} />
           {task.origin === "owner" && (
             <Switch
               hideLabel
               label={`Run ${task.title} on its schedule`}
               value={task.enabled}
+              disabled={!online}
               onChange={(enabled) => update.mutate({ id: task.id, enabled })}
             />
           )}

@@ -2,6 +2,7 @@ import { listRuns } from "@wiki/contract/runs";
 import { deleteTask, getTask, type Task } from "@wiki/contract/tasks";
 import Play from "lucide-react-native/icons/play";
 import { type ReactNode, useEffect, useState } from "react";
+import { useOnline } from "../../data/network.ts";
 import { useAction, useList, useRead } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { Confirm } from "../../ui/Confirm.tsx";
@@ -37,7 +38,9 @@ export function TaskScreen({ route }: ScreenProps<"Task">): ReactNode {
 }
 
 function RunNow({ task }: { task: Task }): ReactNode {
-  return <Button kind="quiet" icon={Play} label="Run now" onPress={useRunNow(task)} />;
+  return (
+    <Button kind="quiet" icon={Play} label="Run now" disabled={!useOnline()} onPress={useRunNow(task)} />
+  );
 }
 
 function SavedTask({ task }: { task: Task }): ReactNode {

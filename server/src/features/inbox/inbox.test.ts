@@ -39,7 +39,7 @@ test("a forwarded mail makes one research task, however often it is delivered", 
   const text =
     "Worth it?\r\n\r\n---------- Forwarded message ---------\r\nFrom: Shop <s@example.com>\r\nSubject: Offer\r\n\r\nHalf price.";
   await Promise.all(
-    [1, 2, 3].map(() => send({ to: `Me <${to.toUpperCase()}>`, subject: "WG: Offer", text })),
+    [1, 2, 3].map(() => send({ to: `Me <${to.toUpperCase()}>`, subject: "Fwd: WG: Offer", text })),
   );
   expect(await list()).toHaveLength(1);
   const mail = await newest();

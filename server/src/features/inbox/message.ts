@@ -1,5 +1,6 @@
 import { type MailContent, mailLimits } from "@wiki/contract/inbox";
 import { KB } from "@wiki/contract/limits";
+import type ForwardParser from "email-forward-parser";
 
 /** A mail as any source delivers it. */
 export interface Message {
@@ -46,15 +47,15 @@ export async function parseMime(raw: Uint8Array): Promise<Message> {
 }
 
 export async function makeReadable(message: Message): Promise<ReadableMail> {
-  const { default: ForwardParser } = await import("email-forward-parser");
-  const parser = new ForwardParser();
+  const { default: Parser } = await import("email-forward-parser");
+  const parser = new Parser();
   const whole = message.size > mailLimits.bytes ? "" : clean(await textOf(message)).trim();
   const subject = headerLine(message.subject);
   const above = parser.read(whole.slice(0, SEARCHED_FOR_FORWARD)).message ?? "";
   const note = startOf(whole, above);
   return {
     from: headerLine(message.from),
-    subject: parser.read("", subject).email.subject ?? subject,
+    subject: withoutForwardMarks(parser, subject),
     note,
     text: whole.slice(note.length).trimStart(),
     attachments: (message.attachments ?? []).map(({ name, size }) => ({
@@ -62,6 +63,12 @@ export async function makeReadable(message: Message): Promise<ReadableMail> {
       size,
     })),
   };
+}
+
+/** A mail that was passed on twice has two of them. */
+function withoutForwardMarks(parser: ForwardParser, subject: string): string {
+  const rest = parser.read("", subject).email.subject ?? subject;
+  return rest.length < subject.length ? withoutForwardMarks(parser, rest) : rest;
 }
 
 /** The start of `text` that reads as `words`. The parser respaces what it returns; the mail stays whole. */
