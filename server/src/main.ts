@@ -4,6 +4,7 @@ import type { AddressInfo } from "node:net";
 import { join } from "node:path";
 import { getRequestListener } from "@hono/node-server";
 import { type Clock, systemClock } from "./core/clock.ts";
+import { onErasure } from "./core/hints.ts";
 import type { Log } from "./core/log.ts";
 import type { Services } from "./core/services.ts";
 import type { Settings } from "./core/settings.ts";
@@ -44,6 +45,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
   try {
     const services = await openServices(settings, port, options);
     const { database, jobs } = services;
+    await onErasure(database.engine, database.forget, database.forget);
     const stopLiveUpdates = await serveLiveUpdates(http, services);
     const stopTakingOrders = settings.databaseUrl ? undefined : await takeOrders(services);
     ready.resolve(withSecureHeaders(services, getRequestListener(createHttpApp(services, WEB_BUILD).fetch)));

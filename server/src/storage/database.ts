@@ -1,11 +1,12 @@
 import { LRUCache } from "lru-cache";
 import type pg from "pg";
-import { type Engine, HINT_CHANNEL } from "./engine.ts";
+import type { Engine } from "./engine.ts";
 import { type Answer, exchange, type Statement } from "./exchange.ts";
 import type { Keyring } from "./keyring.ts";
+import { BEGIN, Line } from "./line.ts";
 import { withClient } from "./pool.ts";
 import { type Db, queryBuilder } from "./query-builder.ts";
-import { queryRunner } from "./run-query.ts";
+import { type OpenedTexts, queryRunner } from "./run-query.ts";
 import type { OwnerKey } from "./sealing.ts";
 
 export interface Entrant {
@@ -24,8 +25,6 @@ export interface Session {
 
 export class UnknownUserError extends Error {}
 
-const BEGIN = { text: "begin" };
-const COMMIT = { text: "commit" };
 const ACT_AS = "select set_config('wiki.user', $1, true), set_config('role', $2, true)";
 const OWN_KEY = "select wrapped_key from users where id = $1";
 const SHARED_KEY = "select shared_key($1)";
@@ -34,6 +33,7 @@ export class Database {
   readonly engine: Engine;
   readonly keyring: Keyring;
   readonly #ownKeys = new LRUCache<string, OwnerKey>({ max: 5000, ttl: 10 * 60_000 });
+  readonly #openedTexts: OpenedTexts = new LRUCache({ max: 10_000 });
 
   constructor(engine: Engine, keyring: Keyring) {
     this.engine = engine;
@@ -73,6 +73,13 @@ export class Database {
     return this.#asOwner([], ({ db }) => query(db));
   }
 
+  /** Drops the keys and texts held in memory, so that none outlives its account. */
+  readonly forget = (): void => {
+    this.#ownKeys.clear();
+    this.#openedTexts.clear();
+    this.keyring.forget();
+  };
+
   #asOwner<Result>(opening: Statement[], work: (session: Session) => Promise<Result>): Promise<Result> {
     return withClient(this.engine.pool, async (client) => {
       const line = new Line(client, "owner", opening);
@@ -104,7 +111,7 @@ export class Database {
     const findKey = (ownerHex: string): OwnerKey | Promise<OwnerKey> =>
       keys.get(ownerHex) ?? loadKey(ownerHex);
     return {
-      db: queryBuilder(queryRunner(line.send, findKey)),
+      db: queryBuilder(queryRunner(line.send, findKey, this.#openedTexts)),
       keyOf: async (ownerId) => findKey(ownerId.replaceAll("-", "")),
       notify: (payload) => void line.payloads.add(payload),
     };
@@ -114,54 +121,4 @@ export class Database {
 /** The account may have been deleted while this write waited for its turn. */
 function requireUser([, , user]: Answer[]): void {
   if (user?.rows.length === 0) throw new UnknownUserError();
-}
-
-/** One piece of work's use of a connection. Its opening goes before its first query if it begins a transaction, else before each. */
-class Line {
-  readonly payloads = new Set<string>();
-  readonly #client: pg.PoolClient;
-  readonly #role: string;
-  readonly #checkOpening: ((answers: Answer[]) => void) | undefined;
-  #opening: Statement[];
-  #begun = false;
-
-  constructor(
-    client: pg.PoolClient,
-    role: string,
-    opening: Statement[],
-    check?: (answers: Answer[]) => void,
-  ) {
-    this.#client = client;
-    this.#role = role;
-    this.#opening = opening;
-    this.#checkOpening = check;
-  }
-
-  readonly send = async (text: string, values: readonly unknown[]): Promise<Answer> => {
-    const opening = this.#opening;
-    const check = opening.length > 0 ? this.#checkOpening : undefined;
-    const sent = exchange(this.#client, [...opening, { text, values, role: this.#role }]);
-    if (opening[0] === BEGIN) {
-      this.#begun = true;
-      this.#opening = [];
-    }
-    const answers = await sent.catch((error) => {
-      check?.(error.answers ?? []);
-      throw error;
-    });
-    check?.(answers);
-    return answers.at(-1) as Answer;
-  };
-
-  async commit(): Promise<void> {
-    const closing: Statement[] = [...this.payloads].map((payload) => ({
-      text: `select pg_notify('${HINT_CHANNEL}', $1)`,
-      values: [payload],
-    }));
-    if (this.#begun) closing.push(COMMIT);
-    if (closing.length === 0) return;
-    const answers = await exchange(this.#client, closing);
-    // Postgres answers a commit with a rollback when an earlier failure was swallowed.
-    if (answers.at(-1)?.tag === "ROLLBACK") throw new Error("The transaction was rolled back.");
-  }
 }

@@ -18,6 +18,7 @@ export interface Keyring {
   secret(purpose: string): Buffer;
   makeWrappedKey(ownerId: string): string;
   unwrap(ownerId: string, wrappedKey: string): OwnerKey;
+  forget(): void;
 }
 
 export async function openKeyring(pool: pg.Pool, master: MasterKeys): Promise<Keyring> {
@@ -33,6 +34,7 @@ export async function openKeyring(pool: pg.Pool, master: MasterKeys): Promise<Ke
     inboundSecret: await keepInboundSecret(pool, master),
     secret: (purpose) => deriveKey(serverSecret, `secret:${purpose}`),
     makeWrappedKey: (ownerId) => wrapKey(keyring.master, ownerId, randomBytes(32)),
+    forget: () => unwrapped.clear(),
     unwrap(ownerId, wrappedKey) {
       const known = unwrapped.get(wrappedKey);
       if (known) return known;

@@ -1,3 +1,4 @@
+import type { LRUCache } from "lru-cache";
 import pg from "pg";
 import type { Answer } from "./exchange.ts";
 import { camelCase, type RunQuery } from "./query-builder.ts";
@@ -5,6 +6,9 @@ import { type OwnerKey, ownerHexOf } from "./sealing.ts";
 
 /** Gives the key of the owner whom a sealed value names, or fails if this transaction has no right to it. */
 export type FindKey = (ownerHex: string) => OwnerKey | Promise<OwnerKey>;
+
+/** Short texts by their sealed form, which differs each time that one is written. */
+export type OpenedTexts = LRUCache<string, string>;
 
 interface Column {
   name: string;
@@ -15,37 +19,45 @@ interface Column {
 const { BYTEA, INT8, TIMESTAMPTZ } = pg.types.builtins;
 const parseTime = pg.types.getTypeParser(TIMESTAMPTZ);
 const IN_UTC = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)\.?(\d{0,3})\d*\+00$/;
+const LONGEST_REMEMBERED = 1000;
 const columnsOf = new WeakMap<pg.FieldDef[], Column[]>();
 
 /** The one place where sealed values are opened: every bytea in a result comes back plain. */
 export function queryRunner(
   send: (text: string, values: readonly unknown[]) => Promise<Answer>,
   findKey: FindKey,
+  openedTexts: OpenedTexts,
 ): RunQuery {
   return async (text, parameters) => {
     const { fields, rows, tag } = await send(text, parameters);
     const columns = columnsOf.get(fields) ?? fields.map(columnOf);
     columnsOf.set(fields, columns);
     const opened: Record<string, unknown>[] = [];
-    for (const [place, values] of rows.entries()) {
+    for (const values of rows) {
       const row: Record<string, unknown> = {};
       let index = 0;
       for (const { name, parse } of columns) {
         const value = values[index++] ?? null;
-        const above = opened[place - 1]?.[name];
         if (value === null || parse) row[name] = value === null ? null : parse?.(value);
-        // A run's label, say, is often the same all down a list.
-        else if (typeof above === "string" && value === rows[place - 1]?.[index - 1]) row[name] = above;
         else {
-          const sealed = Buffer.from(value.slice(2), "hex");
-          const key = findKey(ownerHexOf(sealed));
-          row[name] = (key instanceof Promise ? await key : key).open(sealed);
+          const key = findKey(ownerHexOf(value));
+          row[name] = open(key instanceof Promise ? await key : key, value, openedTexts);
         }
       }
       opened.push(row);
     }
     return { rows: opened, numAffectedRows: BigInt(/\d*$/.exec(tag)?.[0] ?? 0) };
   };
+}
+
+/** Lists show the same titles and labels again and again, and opening one costs more than reading its row. */
+function open(key: OwnerKey, hex: string, openedTexts: OpenedTexts): unknown {
+  const isShort = hex.length <= LONGEST_REMEMBERED;
+  const known = isShort ? openedTexts.get(hex) : undefined;
+  if (known !== undefined) return known;
+  const plain = key.open(Buffer.from(hex.slice(2), "hex"));
+  if (isShort && typeof plain === "string") openedTexts.set(hex, plain);
+  return plain;
 }
 
 function columnOf({ name, dataTypeID }: pg.FieldDef): Column {

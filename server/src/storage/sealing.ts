@@ -54,8 +54,9 @@ export class OwnerKey {
   }
 }
 
-export function ownerHexOf(sealed: Buffer): string {
-  return sealed.toString("hex", 1, HEADER_BYTES);
+/** From Postgres's text for a sealed value, which is `\x` and then hexadecimal. */
+export function ownerHexOf(sealed: string): string {
+  return sealed.slice(4, 2 + 2 * HEADER_BYTES);
 }
 
 export function deriveKey(secret: Buffer, purpose: string): Buffer {

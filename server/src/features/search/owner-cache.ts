@@ -1,6 +1,6 @@
 import { LRUCache } from "lru-cache";
 import { MINUTE } from "../../core/clock.ts";
-import { decodeHint, erasureOf } from "../../core/hints.ts";
+import { onErasure } from "../../core/hints.ts";
 import { perServer, type Services } from "../../core/services.ts";
 
 const IDLE = 30 * MINUTE;
@@ -13,13 +13,11 @@ export function ownerCaches<Entry extends { readonly weight: number }>(
 ): (services: Services) => OwnerCache<Entry> {
   return perServer(({ database, log }) => {
     const cache = new OwnerCache(mostBytes, create);
-    const dropIfErased = (payload: string): void => {
-      const { userId } = decodeHint(payload);
-      if (payload === erasureOf(userId)) cache.delete(userId);
-    };
-    database.engine
-      .listen(dropIfErased, () => cache.clear())
-      .catch((error) => log.failure("listen_failed", error));
+    onErasure(
+      database.engine,
+      (userId) => cache.delete(userId),
+      () => cache.clear(),
+    ).catch((error) => log.failure("listen_failed", error));
     return cache;
   });
 }
