@@ -19,6 +19,8 @@ import { loadMasterKeys, makeKeyFileIfNew } from "./storage/master-key.ts";
 import { openDatabase } from "./storage/open.ts";
 import { StartError } from "./storage/start-error.ts";
 
+/** Longer than proxies keep an idle connection, or one might send a request just as this side closes it. */
+const KEEP_ALIVE_MS = 130_000;
 const WEB_BUILD = join(import.meta.dirname, "../../app/dist");
 
 export interface RunningServer {
@@ -38,6 +40,7 @@ export async function startServer(settings: Settings, options: ServerOptions): P
   // The port is taken first, so that a clash is reported before anything is written.
   const ready = Promise.withResolvers<RequestListener>();
   const http = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS },
     (request, response) => void ready.promise.then((answer) => answer(request, response)),
   );
   const port = await listen(http, settings);
