@@ -7,6 +7,7 @@ const WCAG_22_AA = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 export async function auditor(page, server) {
   const findings = [];
   const loading = new Set();
+  const themes = ["light", "dark"];
   let view = "start";
   const report = (finding) => findings.push(`${view}: ${finding}`);
   page.on(
@@ -22,31 +23,48 @@ export async function auditor(page, server) {
   for (const end of ["requestfinished", "requestfailed"]) page.on(end, (request) => loading.delete(request));
 
   async function settle() {
-    await page.getByRole("heading").first().waitFor();
+    await page.locator("h1").first().waitFor({ state: "attached" });
     const busy = async () => loading.size + (await page.evaluate(countMoving)) + loading.size;
     await expect.poll(busy, { intervals: [20] }).toBe(0);
   }
 
-  async function check(name) {
+  /** Goes there as the browser's Back does, which spares loading the app and axe again. */
+  async function visit(path) {
+    const before = await page.getByRole("main").elementHandle();
+    await page.evaluate((url) => {
+      history.pushState(null, "", url);
+      dispatchEvent(new PopStateEvent("popstate"));
+    }, path);
+    await before.waitForElementState("hidden");
+  }
+
+  async function picture() {
+    const file = `${page.viewportSize().width} ${themes[0]} ${view}.png`.replace(/[^\w.]+/g, "-");
+    if (process.env.SCREENSHOTS) await page.screenshot({ path: `${process.env.SCREENSHOTS}/${file}` });
+  }
+
+  async function checkLayout(name) {
     view = name;
     await settle();
-    if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
     (await page.evaluate(findLayoutFaults)).forEach(report);
-    // Only the colours differ between the themes.
-    for (const [colorScheme, rules] of [
-      ["light", WCAG_22_AA],
-      ["dark", ["color-contrast", "link-in-text-block"]],
-    ]) {
-      await page.emulateMedia({ colorScheme });
-      await settle();
-      for (const finding of await page.evaluate(findAxeFaults, rules)) report(`${colorScheme}: ${finding}`);
-      if (process.env.SCREENSHOTS) {
-        const file = `${page.viewportSize().width} ${colorScheme} ${name}.png`.replace(/[^\w.]+/g, "-");
-        await page.screenshot({ path: `${process.env.SCREENSHOTS}/${file}` });
-      }
-    }
+    await picture();
   }
-  return { findings, settle, check };
+
+  async function checkWithAxe(rules) {
+    if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+    for (const finding of await page.evaluate(findAxeFaults, rules)) report(`${themes[0]}: ${finding}`);
+  }
+
+  async function check(name) {
+    await checkLayout(name);
+    await checkWithAxe(WCAG_22_AA);
+    // Only the colours differ between the themes, and the next check starts in the one that this ends in.
+    await page.emulateMedia({ colorScheme: themes.reverse()[0] });
+    await settle();
+    await checkWithAxe(["color-contrast", "link-in-text-block"]);
+    await picture();
+  }
+  return { findings, visit, check, checkLayout };
 }
 
 // The rest runs in the page.
@@ -91,6 +109,18 @@ function findLayoutFaults() {
     const { width, height } = control.getBoundingClientRect();
     if (getComputedStyle(control).display !== "inline" && Math.min(width, height) < least - 0.5)
       faults.push(`${name(control)} is a target of ${Math.round(width)} by ${Math.round(height)} px`);
+  }
+
+  // A short word that is broken or cut off has been squeezed by its neighbours.
+  for (const text of shown("[dir=auto]:not(input, textarea)")) {
+    if (!/^\S{2,12}$/.test(text.textContent) || text.childElementCount > 0) continue;
+    const range = new Range();
+    range.selectNodeContents(text);
+    if (
+      range.getBoundingClientRect().width > text.getBoundingClientRect().width + 1 ||
+      new Set([...range.getClientRects()].map(({ top }) => top)).size > 1
+    )
+      faults.push(`${name(text)} is squeezed`);
   }
 
   const titles = shown("h1");

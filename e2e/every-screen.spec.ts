@@ -10,28 +10,34 @@ const sheets = {
   Memory: [["Add a memory"]],
   Connections: [["New token"], [/^Connect Claude/]],
   Run: [["Undo run"]],
-  Inbox: [["Replace"]],
+  Inbox: [["Replace"], [/tariff/]],
   Account: [[/^Set a password/], [/^Import/], [/^Notifications/], [/^Delete account/]],
 };
 const phoneSheets = { Dashboard: [["Account, sharing and help"]], Document: [["Comments"]] };
 
-/** A screen with an id in its URL needs a line here. */
-const idsOfScreens = ({ page, connection, task, run, consent }) => ({
-  Document: page,
-  Editor: page,
-  History: page,
-  Connection: connection,
-  Task: task,
-  Run: run,
-  Consent: consent,
-});
-
 // The mailbox opens only with the key from the log, so it is visited signed out.
 const screens = Object.entries(screenPaths).filter(([name]) => name !== "Mailbox");
-const halves = [screens.slice(0, screens.length / 2), screens.slice(screens.length / 2)];
+
+/** Fills the workspace, and returns each screen's name and path. One with an id in its URL needs a line here. */
+async function overfullScreens(server, owner) {
+  const { page, connection, task, run } = await overfill(server, owner);
+  const ids = {
+    Document: page,
+    Editor: page,
+    History: page,
+    Connection: connection,
+    Task: task,
+    Run: run,
+    Consent: await askConsent(server),
+  };
+  return screens.map(([name, pattern]) => {
+    expect(pattern.includes(":") && !ids[name], `${name} needs an id`).toBe(false);
+    return [name, pattern.replace(":id", ids[name])];
+  });
+}
 
 async function checkScreen(page, audit, name, path, ways = []) {
-  await page.goto(`/${path}`);
+  await audit.visit(`/${path}`);
   await audit.check(name);
   await checkSheets(page, audit, name, ways);
   // A tab that is named after a screen leads to that screen, which has its own turn.
@@ -61,27 +67,38 @@ for (const [device, options] of Object.entries({ "a phone": PHONE, "a desktop": 
   test.describe(`on ${device}`, () => {
     test.use({ ...options, serviceWorkers: "block" });
 
-    for (const half of halves) {
-      test(`${half[0][0]} to ${half.at(-1)[0]} hold an overfull workspace`, async ({
-        page,
-        server,
-        owner,
-      }) => {
-        test.slow();
-        const ids = idsOfScreens({ ...(await overfill(server, owner)), consent: await askConsent(server) });
-        const audit = await auditor(page, server);
-        for (const [name, pattern] of half) {
-          expect(pattern.includes(":") && !ids[name], `${name} needs an id`).toBe(false);
-          const ways = [...(sheets[name] ?? []), ...((options.isMobile && phoneSheets[name]) || [])];
-          await checkScreen(page, audit, `full ${name}`, pattern.replace(":id", ids[name]), ways);
-        }
-        expect(audit.findings).toEqual([]);
-      });
-    }
+    test("every screen and sheet holds an overfull workspace, and text at 200%", async ({
+      page,
+      server,
+      owner,
+    }) => {
+      test.slow();
+      const audit = await auditor(page, server);
+      const paths = await overfullScreens(server, owner);
+      await page.reload();
+      for (const [name, path] of paths) {
+        const ways = [...(sheets[name] ?? []), ...((options.isMobile && phoneSheets[name]) || [])];
+        await checkScreen(page, audit, `full ${name}`, path, ways);
+      }
+
+      const browser = await page.context().newCDPSession(page);
+      await browser.send("Page.setFontSizes", { fontSizes: { standard: 32 } });
+      await page.goto("/tasks");
+      await expect(page.getByRole("link", { name: "Wiki", exact: true }).getByText("Wiki")).not.toHaveCSS(
+        "font-size",
+        /^1[35]px$/,
+      );
+      for (const [name, path] of paths) {
+        await audit.visit(`/${path}`);
+        await audit.checkLayout(`200% text ${name}`);
+      }
+      expect(audit.findings).toEqual([]);
+    });
 
     test("every screen holds an empty workspace", async ({ page, server, owner: _ }) => {
       test.slow();
       const audit = await auditor(page, server);
+      await page.reload();
       for (const [name, path] of [
         ...screens.filter(([, pattern]) => !pattern.includes(":")),
         ["Task", "tasks/new"],
@@ -93,9 +110,11 @@ for (const [device, options] of Object.entries({ "a phone": PHONE, "a desktop": 
 
     test("the way in holds, signed out", async ({ page, server }) => {
       const audit = await auditor(page, server);
-      await checkScreen(page, audit, "signed out SignIn", screenPaths.SignIn);
+      await page.goto("/");
+      await audit.check("signed out SignIn");
       await server.signIn();
-      await checkScreen(page, audit, "signed out Mailbox", /mailbox#key=\S+/.exec(server.output)[0]);
+      await page.goto(`/${/mailbox#key=\S+/.exec(server.output)[0]}`);
+      await audit.check("signed out Mailbox");
       expect(audit.findings).toEqual([]);
     });
   });

@@ -1,10 +1,11 @@
+import { useNavigationState } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView } from "react-native";
+import { KeyboardAvoidingView, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOnline } from "../data/network.ts";
 import { DraftsBanner } from "../features/editor/DraftsBanner.tsx";
 import { type Place, placeOf } from "../features/frame/places.ts";
-import type { ScreenName } from "../features/frame/screens.ts";
+import type { ScreenName, ScreenParams } from "../features/frame/screens.ts";
 import { Stack } from "../ui/Stack.tsx";
 import { Text } from "../ui/Text.tsx";
 import { useColors, useLayout } from "../ui/theme.ts";
@@ -23,8 +24,17 @@ export function Chrome({ screen, onOpen, children }: ChromeProps): ReactNode {
   const colors = useColors();
   const { wide } = useLayout();
   const { top, right, bottom, left } = useSafeAreaInsets();
+  const pageId = useNavigationState(({ routes, index }) =>
+    routes[index]?.name === "Document" ? (routes[index].params as ScreenParams["Document"]).id : undefined,
+  );
   const navigable = !standaloneScreens.includes(screen);
   const hasTabs = navigable && !wide && !immersiveScreens.includes(screen);
+  function open(place: Place): void {
+    // A place starts a new stack, which overwrites the browser's current entry. Back should lead here.
+    if (Platform.OS === "web" && place !== screen)
+      history.pushState(null, "", location.pathname + location.search);
+    onOpen(place);
+  }
   return (
     <Stack
       row
@@ -32,14 +42,14 @@ export function Chrome({ screen, onOpen, children }: ChromeProps): ReactNode {
       align="stretch"
       style={{ backgroundColor: colors.page, paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
-      {navigable && wide && <Sidebar current={placeOf(screen)} onOpen={onOpen} />}
+      {navigable && wide && <Sidebar current={placeOf(screen)} pageId={pageId} onOpen={open} />}
       <Stack grow style={{ paddingBottom: hasTabs ? 0 : bottom }}>
         <OfflineBanner />
         {navigable && screen !== "Editor" && <DraftsBanner />}
         <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
           {children}
         </KeyboardAvoidingView>
-        {hasTabs && <TabBar current={placeOf(screen)} onOpen={onOpen} />}
+        {hasTabs && <TabBar current={placeOf(screen)} onOpen={open} />}
       </Stack>
     </Stack>
   );

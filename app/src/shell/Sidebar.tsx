@@ -5,14 +5,26 @@ import { useUser } from "../data/session.ts";
 import { PendingCount } from "../features/dashboard/PendingCount.tsx";
 import { avatarPlaces, guestPlaces, type Place, placeIcons } from "../features/frame/places.ts";
 import { openPalette } from "../features/search/open-palette.ts";
+import { PageTree } from "../features/wiki/PageTree.tsx";
 import { Icon } from "../ui/Icon.tsx";
 import { Stack } from "../ui/Stack.tsx";
 import { Text } from "../ui/Text.tsx";
 import { Touchable } from "../ui/Touchable.tsx";
+import { useTextScale } from "../ui/text-size.ts";
 import { space, useColors, widths } from "../ui/theme.ts";
 
-export function Sidebar({ current, onOpen }: { current: Place; onOpen(place: Place): void }): ReactNode {
+const WIDEST = 1.4;
+
+interface SidebarProps {
+  current: Place;
+  /** The page being read, whose neighbours are then listed. */
+  pageId: string | undefined;
+  onOpen(place: Place): void;
+}
+
+export function Sidebar({ current, pageId, onOpen }: SidebarProps): ReactNode {
   const colors = useColors();
+  const textScale = useTextScale();
   const { guest } = useUser();
   const links = (places: readonly Place[]): ReactNode =>
     places
@@ -38,10 +50,14 @@ export function Sidebar({ current, onOpen }: { current: Place; onOpen(place: Pla
     <Stack
       role="navigation"
       aria-label="Main"
-      style={{ width: widths.sidebar, backgroundColor: colors.sidebar }}
+      style={{ width: widths.sidebar * Math.min(textScale, WIDEST), backgroundColor: colors.sidebar }}
     >
       <ScrollView contentContainerStyle={{ flexGrow: 1, padding: space.m, gap: 2 }}>
-        <Text variant="heading2" style={{ fontSize: 20, padding: space.m, marginVertical: space.m }}>
+        <Text
+          variant="heading2"
+          maxFontSizeMultiplier={WIDEST}
+          style={{ fontSize: 20, padding: space.m, marginVertical: space.m }}
+        >
           Workspace Wiki
         </Text>
         {!guest && (
@@ -53,17 +69,29 @@ export function Sidebar({ current, onOpen }: { current: Place; onOpen(place: Pla
           </Touchable>
         )}
         {links(["Dashboard", "Wiki", "Tasks", "Inbox", "Approvals"])}
-        <Text
-          variant="label"
-          tone="secondary"
-          style={{ paddingHorizontal: space.m, paddingTop: space.xl, paddingBottom: space.xs }}
-        >
-          {!guest && "Your AI"}
-        </Text>
+        {!guest && <Label text="Your AI" />}
         {links(["Instructions", "Memory", "Connections"])}
+        {pageId && !guest && (
+          <>
+            <Label text="Pages" />
+            <PageTree pageId={pageId} />
+          </>
+        )}
         <Stack grow style={{ minHeight: space.xl }} />
         {links(avatarPlaces)}
       </ScrollView>
     </Stack>
+  );
+}
+
+function Label({ text }: { text: string }): ReactNode {
+  return (
+    <Text
+      variant="label"
+      tone="secondary"
+      style={{ paddingHorizontal: space.m, paddingTop: space.xl, paddingBottom: space.xs }}
+    >
+      {text}
+    </Text>
   );
 }

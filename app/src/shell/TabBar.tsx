@@ -42,7 +42,7 @@ export function TabBar({ current, onOpen }: { current: Place; onOpen(place: Plac
                 variant={selected ? "label" : "detail"}
                 tone={tone}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={1.2}
               >
                 {label}
               </Text>

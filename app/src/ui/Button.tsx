@@ -34,7 +34,7 @@ export function Button({
       {...props}
       style={[
         { flexDirection: "row", alignItems: "center", gap: space.s, maxWidth: "100%" },
-        { paddingHorizontal: kind === "quiet" ? space.m : space.l },
+        { paddingVertical: space.xs, paddingHorizontal: kind === "quiet" ? space.m : space.l },
         kind === "filled" && { backgroundColor: colors[accent] },
         kind === "outlined" && { borderWidth: 1, borderColor: colors.border },
         style,

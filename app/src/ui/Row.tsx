@@ -3,6 +3,7 @@ import { type Glyph, Icon } from "./Icon.tsx";
 import { Stack } from "./Stack.tsx";
 import { Text, type Tone } from "./Text.tsx";
 import { Touchable } from "./Touchable.tsx";
+import { useIsCramped } from "./text-size.ts";
 import { space, useLayout } from "./theme.ts";
 
 interface RowProps {
@@ -30,12 +31,19 @@ export function Row({
   onLongPress,
 }: RowProps): ReactNode {
   const { target } = useLayout();
+  const cramped = useIsCramped();
+  // When cramped, only an icon stays beside the text. Anything wider goes below it.
+  const share = { flexGrow: 1, flexShrink: 1, flexBasis: cramped ? "80%" : 0 } as const;
   const content = (
     <Stack row gap="m" style={{ paddingVertical: space.s }}>
       {icon && <Icon glyph={icon} tone={tone} />}
       <Stack grow>
         {/* A right-to-left title too stays beside its icon and above its detail. */}
-        <Text tone={tone === "danger" ? tone : "text"} numberOfLines={2} style={{ textAlign: "left" }}>
+        <Text
+          tone={tone === "danger" ? tone : "text"}
+          numberOfLines={cramped ? 4 : 2}
+          style={{ textAlign: "left" }}
+        >
           {title}
         </Text>
         {typeof detail === "string" ? (
@@ -54,17 +62,17 @@ export function Row({
     </Stack>
   );
   return (
-    <Stack row gap="s">
+    <Stack row wrap={cramped} gap={cramped ? undefined : "s"}>
       {onPress ? (
         <Touchable
           onPress={onPress}
           onLongPress={onLongPress}
-          style={{ flex: 1, marginHorizontal: -space.s, paddingHorizontal: space.s }}
+          style={[share, { marginHorizontal: -space.s, paddingHorizontal: space.s }]}
         >
           {content}
         </Touchable>
       ) : (
-        <Stack grow justify="center" style={{ minHeight: target }}>
+        <Stack justify="center" style={[share, { minHeight: target }]}>
           {content}
         </Stack>
       )}

@@ -7,7 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from "react-native";
-import { pressedBySpace } from "./keyboard";
+import { pressedByKeys } from "./keyboard";
 import { durations, radius, useColors, useLayout } from "./theme.ts";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
@@ -37,7 +37,7 @@ export function Touchable({ style, disabled, onPress, ...props }: TouchableProps
       onPress={() => onPress?.()}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
-      {...(!disabled && pressedBySpace(() => onPress?.()))}
+      {...(!disabled && pressedByKeys(() => onPress?.()))}
       {...props}
       style={({ pressed }) => [
         { minHeight: target, minWidth: target, borderRadius: radius, justifyContent: "center" },

@@ -5,8 +5,8 @@ import type { View } from "react-native";
 
 export type ViewRef = RefObject<ComponentRef<typeof View> | null>;
 
-/** Props that let the space bar press a switch, checkbox, radio button or tab. */
-export function pressedBySpace(_press: () => void): object {
+/** Props that let Enter follow a link, and the space bar press a switch, checkbox, radio button or tab. */
+export function pressedByKeys(_press: () => void): object {
   return {};
 }
 

@@ -4,10 +4,17 @@ import type { ViewRef } from "./keyboard.ts";
 const elementOf = (view: ViewRef): HTMLElement | null => view.current as unknown as HTMLElement | null;
 const focused = (): HTMLElement | null => document.activeElement as HTMLElement | null;
 
-export function pressedBySpace(press: () => void): object {
+/** What react-native-web leaves to the browser, which does it only for native elements. */
+const ROLES_BY_KEY: Record<string, string[]> = {
+  " ": ["switch", "checkbox", "radio", "tab"],
+  Enter: ["link"],
+};
+
+export function pressedByKeys(press: () => void): object {
   return {
     onKeyDown(event: KeyboardEvent<HTMLElement>): void {
-      if (event.key !== " " || !event.currentTarget.matches("[aria-checked], [aria-selected]")) return;
+      const roles = ROLES_BY_KEY[event.key];
+      if (!roles?.includes(event.currentTarget.role ?? "")) return;
       event.preventDefault();
       if (!event.repeat) press();
     },

@@ -46,7 +46,7 @@ export function Toolbar({ zoom, onZoom, onEdit, onShare, onComments, onMenu }: T
         tone="secondary"
         aria-live="polite"
         maxFontSizeMultiplier={1.2}
-        style={{ width: 44, textAlign: "center" }}
+        style={{ minWidth: 44, textAlign: "center" }}
       >
         {Math.round(zoom * 100)}%
       </Text>

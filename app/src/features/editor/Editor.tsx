@@ -108,10 +108,11 @@ export function Editor({
         />
         <Stack
           row
-          gap="m"
+          wrap
+          gap={wide ? "m" : undefined}
           style={{ paddingBottom: wide ? space.s : 0, borderBottomWidth: 1, borderColor: colors.divider }}
         >
-          <Stack grow>
+          <Stack style={{ flexGrow: 1, flexBasis: 140, paddingRight: space.m }}>
             <FolderPicker
               label="Folder"
               quiet

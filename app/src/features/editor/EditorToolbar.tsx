@@ -40,7 +40,13 @@ export function EditorToolbar({
         onPress={leave}
         style={{ marginLeft: -space.m }}
       />
-      <Text variant="strong" heading={1} numberOfLines={1} maxFontSizeMultiplier={1.3} style={{ flex: 1 }}>
+      <Text
+        variant="strong"
+        heading={1}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={{ flexGrow: 1 }}
+      >
         Edit
       </Text>
       <Text
@@ -49,7 +55,7 @@ export function EditorToolbar({
         variant="detail"
         tone={needsAttention ? "danger" : "secondary"}
         maxFontSizeMultiplier={1.3}
-        style={{ width: STATUS_WIDTH, textAlign: "right" }}
+        style={{ width: STATUS_WIDTH, flexShrink: 1, textAlign: "right" }}
       >
         {status}
       </Text>

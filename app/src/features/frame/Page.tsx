@@ -5,6 +5,7 @@ import { useColumn } from "../../ui/List.tsx";
 import { Segments } from "../../ui/Segments.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
+import { useIsCramped } from "../../ui/text-size.ts";
 import { space, useLayout } from "../../ui/theme.ts";
 import { AvatarMenu } from "./AvatarMenu.tsx";
 import { BackButton } from "./BackButton.tsx";
@@ -53,6 +54,7 @@ function Header({ title, actions }: Pick<PageProps, "title" | "actions">): React
   const go = useGo();
   const column = useColumn();
   const { wide } = useLayout();
+  const cramped = useIsCramped();
   const screen = useRoute().name as ScreenName;
   const tab = wide ? undefined : phoneTabOf(screen);
   const isTop = wide ? screen in placeIcons : tab !== undefined;
@@ -66,12 +68,23 @@ function Header({ title, actions }: Pick<PageProps, "title" | "actions">): React
     >
       <Stack row gap="xs" style={{ minHeight: 48 }}>
         {!isTop && <BackButton />}
-        <Text variant={isTop || wide ? "title" : "section"} heading={1} numberOfLines={2} style={{ flex: 1 }}>
+        <Text
+          variant={isTop || wide ? "title" : "section"}
+          heading={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={wide ? undefined : 1.5}
+          style={{ flex: 1 }}
+        >
           {siblings?.label ?? title}
         </Text>
-        {actions}
+        {!cramped && actions}
         {tab && <AvatarMenu />}
       </Stack>
+      {cramped && (
+        <Stack row wrap style={{ marginLeft: -space.m }}>
+          {actions}
+        </Stack>
+      )}
       {siblings && (
         <Segments
           label={siblings.label}

@@ -23,7 +23,20 @@ export function InboxScreen(): ReactNode {
   const [opened, setOpened] = useState<InboundEmail>();
   const sample = useAction(sendSampleMail);
   return (
-    <Page title="Inbox" fill>
+    <Page
+      title="Inbox"
+      fill
+      detail={
+        opened && (
+          <MailSheet
+            key={opened.id}
+            id={opened.id}
+            title={subjectOf(opened)}
+            onClose={() => setOpened(undefined)}
+          />
+        )
+      }
+    >
       <List
         query={useList(listInbox, {})}
         header={<ForwardAddress />}
@@ -55,7 +68,6 @@ export function InboxScreen(): ReactNode {
           />
         )}
       />
-      {opened && <MailSheet id={opened.id} title={subjectOf(opened)} onClose={() => setOpened(undefined)} />}
     </Page>
   );
 }

@@ -16,9 +16,9 @@ import { useAction, useRead } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { Card } from "../../ui/Card.tsx";
 import { Confirm } from "../../ui/Confirm.tsx";
+import { Detail } from "../../ui/Detail.tsx";
 import { Notice, Problem } from "../../ui/Notice.tsx";
 import { Row } from "../../ui/Row.tsx";
-import { Sheet } from "../../ui/Sheet.tsx";
 import { Loaded } from "../../ui/States.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { formatMoment } from "../../ui/time.ts";
@@ -73,9 +73,9 @@ export function MailSheet({ id, title, onClose }: { id: string; title: string; o
     </>
   );
   return (
-    <Sheet title={title} onClose={onClose} footer={footer} width={680}>
+    <Detail title={title} onClose={onClose} footer={footer} width={680}>
       <Loaded query={mail}>{(loaded) => <MailBody mail={loaded} content={loaded.content} />}</Loaded>
-    </Sheet>
+    </Detail>
   );
 }
 

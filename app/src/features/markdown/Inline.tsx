@@ -3,6 +3,7 @@ import { parseInline, plainText, wikilinkOf } from "@wiki/contract/markdown/pars
 import { type ReactNode, use, useMemo } from "react";
 import { Linking, Platform, type TextStyle } from "react-native";
 import { fonts } from "../../ui/font-files.ts";
+import { pressedByKeys } from "../../ui/keyboard";
 import { Stack } from "../../ui/Stack.tsx";
 import { Span, Text, type TextProps } from "../../ui/Text.tsx";
 import { useColors } from "../../ui/theme.ts";
@@ -66,7 +67,7 @@ export function Inline({ text, line, style, bold, sans, ...props }: InlineProps)
                   role: "link",
                   tone: "action",
                   onPress: piece.open,
-                  ...onEnter(piece.open),
+                  ...pressedByKeys(piece.open),
                 })}
               >
                 {piece.text}
@@ -99,11 +100,6 @@ export function SourceLine({
       ? { onPointerDown: touch }
       : { onPressIn: touch, onLongPress: () => onQuote?.(passage()), suppressHighlighting: true };
   return <Span {...handlers}>{children}</Span>;
-}
-
-/** A link with no address of its own gets no click from the keyboard. */
-function onEnter(open: () => void): object {
-  return { onKeyDown: ({ key }: { key: string }) => key === "Enter" && open() };
 }
 
 function fontOf(bold: boolean, italic: boolean, sans: boolean): string {

@@ -6,9 +6,9 @@ import { Button } from "../../ui/Button.tsx";
 import { List } from "../../ui/List.tsx";
 import { Problem } from "../../ui/Notice.tsx";
 import { Row } from "../../ui/Row.tsx";
+import { Segments } from "../../ui/Segments.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Empty } from "../../ui/States.tsx";
-import { Tabs } from "../../ui/Tabs.tsx";
 import { formatMoment } from "../../ui/time.ts";
 import { Page } from "../frame/Page.tsx";
 import { placeIcons } from "../frame/places.ts";
@@ -28,7 +28,12 @@ export function SharedWithMe(): ReactNode {
       query={useList(listSharedWithMe, { hidden })}
       header={
         <Stack gap="s">
-          <Tabs<typeof hidden> label="Shared with me" options={tabs} value={hidden} onChange={setHidden} />
+          <Segments<typeof hidden>
+            label="Shared with me"
+            options={tabs}
+            value={hidden}
+            onChange={setHidden}
+          />
           <Problem error={hide.error} />
         </Stack>
       }
