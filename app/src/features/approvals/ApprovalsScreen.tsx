@@ -39,7 +39,8 @@ export function ApprovalsScreen({ route, navigation }: ScreenProps<"Approvals">)
               value={state}
               onChange={(tab) => navigation.setParams({ tab })}
             />
-            {waiting && <NoticeSwitch />}
+            {/* Above a card it would push the verdict off a phone's screen. */}
+            {(!waiting || query.data?.length === 0) && <NoticeSwitch />}
           </Stack>
         }
         empty={
