@@ -1,7 +1,7 @@
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader, ZipWriter } from "@zip.js/zip.js";
 
-export async function zipOf(files) {
-  const zip = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false });
+export async function zipOf(files, options = {}) {
+  const zip = new ZipWriter(new Uint8ArrayWriter(), { useWebWorkers: false, ...options });
   for (const [path, content] of Object.entries(files))
     await zip.add(path, new Uint8ArrayReader(Buffer.from(content)));
   return zip.close();

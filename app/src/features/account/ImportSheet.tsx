@@ -14,6 +14,8 @@ import { type Outcome, summaryOf, useImport } from "./useImport.ts";
 
 const NAMED_AT_FIRST = 5;
 const NAMED_AT_A_TIME = 500;
+/** Notion and Outline put ids in their paths, which tell a reader nothing. */
+const EXPORTERS_IDS = /(Export-)?[0-9a-f]{8}-[0-9a-f-]{27}\/| [0-9a-f]{32}/g;
 
 export function ImportSheet({ onClose }: { onClose(): void }): ReactNode {
   const go = useGo();
@@ -114,7 +116,7 @@ function Skipped({ reason, files }: { reason: string; files: ImportReport["skipp
       <Text variant="detail" tone="secondary" selectable>
         {files
           .slice(0, named)
-          .map(({ path }) => path)
+          .map(({ path }) => `• ${path.replace(EXPORTERS_IDS, "")}`)
           .join("\n")}
       </Text>
       {files.length > named && (

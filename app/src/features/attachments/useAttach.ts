@@ -27,7 +27,7 @@ export function useAttach({ id, isOnServer, save, insert }: Attaching): (files: 
       try {
         if (file.size > attachmentLimits.bytes) throw new Error(FILE_TOO_LARGE_MESSAGE);
         if (file.size > MB) showToast(`Attaching ${file.name}…`);
-        const { name } = await api(attachFile, { id, name: file.name, bytes: await file.bytes() });
+        const { name } = await api(attachFile, { id, name: nameFor(file), bytes: await file.bytes() });
         const address = encodeURIComponent(name).replaceAll("(", "%28").replaceAll(")", "%29");
         insert(`${imageTypeOf(name) ? "!" : ""}[${name.replace(/[[\]]/g, "\\$&")}](${address})\n`);
       } catch (error) {
@@ -46,4 +46,10 @@ export function useAttach({ id, isOnServer, save, insert }: Attaching): (files: 
     setWaiting((earlier) => [...earlier, ...files]);
     if (!isOnServer) save();
   };
+}
+
+/** Browsers call every pasted picture image.png, which other editors could not tell apart in an export. */
+function nameFor({ name }: PickedFile): string {
+  const moment = new Date().toISOString().slice(0, 19).replace(/\D/g, "");
+  return name.replace(/^image(?=\.\w+$)/, `Image ${moment}`);
 }

@@ -86,7 +86,7 @@ export class FolderTree {
       throw new AppError("invalid", `A wiki has at most ${limits.folders} folders. Use one that exists.`);
     await tx.db
       .insertInto("folders")
-      .values({ ...folder, ownerId: tx.userId, ...this.#stored(name) })
+      .values({ ...folder, ownerId: tx.userId, ...storedName(tx, name) })
       .execute();
     return this.#takeIn(folder);
   }
@@ -100,7 +100,7 @@ export class FolderTree {
     this.#requireRoomFor(folder, parentId === before.parentId ? 1 : this.#heightOf(id));
     await tx.db
       .updateTable("folders")
-      .set({ parentId, updatedAt: tx.now, ...this.#stored(name) })
+      .set({ parentId, updatedAt: tx.now, ...storedName(tx, name) })
       .where("ownerId", "=", tx.userId)
       .where("id", "=", id)
       .execute();
@@ -141,10 +141,6 @@ export class FolderTree {
     return folder;
   }
 
-  #stored(name: string): { name: Cipher<string>; nameHash: string } {
-    return { name: this.#tx.seal(name), nameHash: this.#tx.hash("folder", comparable(name)) };
-  }
-
   #walk(reference: string): { parentId: string | null; missing: string[] } {
     const id = Id.safeParse(reference.trim()).data;
     if (id) return { parentId: found(this.#byId.get(id), "folder", FIND_HINT).id, missing: [] };
@@ -168,4 +164,8 @@ export class FolderTree {
   #childNamed(parentId: string | null, name: string): Folder | undefined {
     return this.#known.outline.childNamed(parentId, name);
   }
+}
+
+export function storedName(tx: Tx, name: string): { name: Cipher<string>; nameHash: string } {
+  return { name: tx.seal(name), nameHash: tx.hash("folder", comparable(name)) };
 }

@@ -1,44 +1,19 @@
 import { hash } from "node:crypto";
 import { posix } from "node:path";
 import { setImmediate as letOthersIn } from "node:timers/promises";
-import { sql } from "kysely";
+import { comparable } from "@wiki/contract/fields";
 import type { Person } from "../../core/actor.ts";
 import type { Call } from "../../core/operation.ts";
-import { type Tx, transact } from "../../core/transaction.ts";
-import { camelCase } from "../../storage/query-builder.ts";
+import { transact } from "../../core/transaction.ts";
 import { FolderTree } from "../folders/tree.ts";
 import { formerTitles } from "../links/former-titles.ts";
 import { accountRecord } from "./account-record.ts";
+import { contentOf, pages, RECORD_TABLES, type Read, records } from "./export-rows.ts";
 import { FileNames } from "./file-names.ts";
 import { MANIFEST, type Manifest, RECORDS } from "./manifest.ts";
+import { linkedPaths } from "./mend-links.ts";
+import { MARKDOWN } from "./plan.ts";
 
-const PAGES_AT_A_TIME = 50;
-const ROWS_AT_A_TIME = 1000;
-/** Secrets, and what means something only on this server. */
-const PRIVATE_COLUMN = /Hash$|^(sessionId|openUntil|changeNumber|imported)$/;
-
-/** Each table of records, with the columns that order it. */
-const RECORD_TABLES = {
-  revisions: "document_id, version",
-  run_renames: "run_id, folder_id",
-  set_aside_drafts: "id",
-  comments: "id",
-  brief_versions: "version",
-  suggestions: "id",
-  memories: "id",
-  tasks: "id",
-  runs: "id",
-  run_pages: "run_id, document_id",
-  run_leftovers: "run_id, id, reason",
-  connections: "id",
-  inbound_emails: "id",
-  outbound_requests: "id",
-  shares: "id",
-  notifications: "id",
-  sessions: "id",
-};
-
-type Read = <Result>(work: (tx: Tx<Person>) => Promise<Result>) => Promise<Result>;
 export type ExportedFile = [path: string, content?: Uint8Array | AsyncIterable<Uint8Array>];
 
 /** Reads in short transactions, so that a slow download holds no connection. */
@@ -56,11 +31,12 @@ export async function* exportedFiles({ services, actor }: Call<Person>): AsyncGe
     (a, b) => a.lineage.length - b.lineage.length || (a.id < b.id ? -1 : 1),
   )) {
     const { parentId, name } = tree.get(id);
-    paths.set(id, names.claim(paths.get(parentId) ?? "", name));
+    paths.set(id, names.claimFolder(paths.get(parentId) ?? "", name));
     manifest.folders.push({ id, names: lineage.map((folder) => folder.name) });
     yield [`${paths.get(id)}/`];
   }
 
+  const written = new Map<string, string>();
   const logs = names.claim("", "Run logs");
   for await (const { body, files, ...page } of pages(read)) {
     const folder = page.deletedAt
@@ -75,21 +51,28 @@ export async function* exportedFiles({ services, actor }: Call<Person>): AsyncGe
       files: [],
     };
     yield [entry.path, Buffer.from(body)];
-    const filesFolder = files.length > 0 ? names.claim(folder, `${page.title} files`) : "";
-    for (const { id, name } of files) {
-      const stored = await read(({ db, userId }) =>
-        db
-          .selectFrom("attachments")
-          .select("content")
-          .where("ownerId", "=", userId)
-          .where("id", "=", id)
-          .executeTakeFirst(),
-      );
-      if (!stored) continue;
-      const extension = /\.\w{1,10}$/.exec(name)?.[0] ?? "";
-      const path = names.claim(filesFolder, posix.basename(name, extension), extension);
+    const linked = files.length > 0 ? linkedPaths(body) : undefined;
+    let filesFolder: string | undefined;
+    for (const { id, name, contentHash } of files) {
+      // Other editors look for a file where the link says, and pages may share one.
+      const link = MARKDOWN.test(name) ? undefined : linked?.get(comparable(name));
+      const wanted = link && posix.join(folder, link);
+      const shared = wanted && written.get(`${contentHash} ${comparable(wanted)}`);
+      if (shared) {
+        entry.files.push({ path: shared, name });
+        continue;
+      }
+      const content = await read((tx) => contentOf(tx, id));
+      if (!content) continue;
+      let path = wanted && names.claimExactly(wanted);
+      if (path) written.set(`${contentHash} ${comparable(path)}`, path);
+      else {
+        const extension = /\.\w{1,10}$/.exec(name)?.[0] ?? "";
+        filesFolder ??= names.claim(folder, `${page.title} files`);
+        path = names.claim(filesFolder, posix.basename(name, extension), extension);
+      }
       entry.files.push({ path, name });
-      yield [path, stored.content];
+      yield [path, content];
     }
     manifest.pages.push(entry);
   }
@@ -99,75 +82,4 @@ export async function* exportedFiles({ services, actor }: Call<Person>): AsyncGe
   yield [`${RECORDS}/aliases.json`, Buffer.from(JSON.stringify(await read(formerTitles)))];
   for (const [table, order] of Object.entries(RECORD_TABLES))
     yield [`${RECORDS}/${table}.json`, records(read, table, order)];
-}
-
-type PageRow = Omit<Manifest["pages"][number], "path" | "files"> & {
-  body: string;
-  files: { id: string; name: string }[];
-};
-
-async function* pages(read: Read): AsyncGenerator<PageRow> {
-  for (let after: string | undefined = ""; after !== undefined; ) {
-    const from: string = after;
-    const batch: PageRow[] = await read(async ({ db, userId }) => {
-      const rows = await db
-        .selectFrom("documents")
-        .select([
-          "id",
-          "title",
-          "body",
-          "folderId",
-          "kind",
-          "authorKind",
-          "createdAt",
-          "updatedAt",
-          "deletedAt",
-          "createdByConnectionId",
-          "version",
-          "seenVersion",
-        ])
-        .where("ownerId", "=", userId)
-        .$if(from !== "", (query) => query.where("id", ">", from))
-        .orderBy("id")
-        .limit(sql.lit(PAGES_AT_A_TIME))
-        .execute();
-      const files = await db
-        .selectFrom("attachments")
-        .select(["id", "name", "documentId"])
-        .where("ownerId", "=", userId)
-        .where((eb) => eb("documentId", "=", eb.fn.any(eb.val(rows.map(({ id }) => id)))))
-        .orderBy("id")
-        .execute();
-      return rows.map((row) => ({ ...row, files: files.filter((file) => file.documentId === row.id) }));
-    });
-    yield* batch;
-    after = batch.at(-1)?.id;
-  }
-}
-
-async function* records(read: Read, table: string, order: string): AsyncGenerator<Uint8Array> {
-  const key = sql.raw(order);
-  let last: Record<string, unknown> | undefined;
-  yield Buffer.from("[");
-  for (let more = true; more; ) {
-    const values = order.split(", ").map((column) => last?.[camelCase(column)]);
-    const after = last ? sql`and (${key}) > (${sql.join(values)})` : sql``;
-    const { rows } = await read(({ db, userId }) =>
-      sql<Record<string, unknown>>`select * from ${sql.table(table)} where owner_id = ${userId} ${after}
-        order by ${key} limit ${sql.lit(ROWS_AT_A_TIME)}`.execute(db),
-    );
-    if (rows.length > 0) yield Buffer.from(`${last ? "," : ""}\n${rows.map(withoutSecrets).join(",\n")}`);
-    last = rows.at(-1);
-    more = rows.length === ROWS_AT_A_TIME;
-  }
-  yield Buffer.from("\n]\n");
-}
-
-function withoutSecrets(row: object): string {
-  const fields = Object.entries(row).filter(([column]) => !PRIVATE_COLUMN.test(column));
-  return JSON.stringify(
-    Object.fromEntries(
-      fields.map(([column, value]) => [column, Buffer.isBuffer(value) ? value.toString("base64") : value]),
-    ),
-  );
 }

@@ -5,7 +5,8 @@ import { type Importing, importPages } from "./import-pages.ts";
 import { writerFor } from "./insert-rows.ts";
 import { makeFolders } from "./make-folders.ts";
 import { MANIFEST } from "./manifest.ts";
-import { HIDDEN, MARKDOWN, planMarkdown } from "./plan-markdown.ts";
+import { MARKDOWN } from "./plan.ts";
+import { HIDDEN, planMarkdown } from "./plan-markdown.ts";
 import { restoreExport } from "./restore/index.ts";
 import { type Archive, openArchive, within } from "./zip.ts";
 
@@ -31,6 +32,10 @@ export async function importUpload(
 
 async function importMarkdown(importing: Importing): Promise<number> {
   const { folders, pages } = planMarkdown(importing.archive);
+  for (const path of importing.archive.files.keys()) {
+    if (MARKDOWN.test(path) && HIDDEN.test(path))
+      importing.archive.skipped.push({ path, reason: "It is in a hidden folder." });
+  }
   const findFolder = await makeFolders(importing.write, [...folders, ...pages.map(({ folder }) => folder)]);
   return importPages(importing, pages, findFolder);
 }

@@ -9,6 +9,16 @@ type Place = Pick<PlannedPage, "path" | "folder" | "title">;
 const TARGET =
   /(?<=\[\[)[^[\]|#\\\n]{1,1000}|(?<=\]\(<)[^<>#\n]{1,2000}|(?<=\]\(|\]: )(?:[^\s()<#]|\([^\s()]{0,200}\)){1,2000}/g;
 
+const REMOTE = /^[a-z][\w+.-]*:|^\/\//i;
+
+/** The relative paths in a page's Markdown links, by the comparable name of the file that each leads to. */
+export function linkedPaths(text: string): Map<string, string> {
+  const targets = [...text.matchAll(TARGET)]
+    .filter(({ 0: target, index }) => text[index - 1] !== "[" && !REMOTE.test(target))
+    .map(([target]) => target.split("/").map(attachmentNameOf));
+  return new Map(targets.map((parts) => [comparable(parts.at(-1) ?? ""), parts.join("/")]));
+}
+
 /** Finds the files that a page refers to, and rewrites only those links that would otherwise break. */
 export class LinkMender {
   readonly #pages: Map<string, Place>;
@@ -25,8 +35,9 @@ export class LinkMender {
 
   mend(pagePath: string, text: string): PreparedPage {
     const files = new Map<string, string>();
+    const taken = new Set<string>();
     const body = text.replace(TARGET, (target, at: number) => {
-      if (/^[a-z][\w+.-]*:|^\/\//i.test(target)) return target;
+      if (REMOTE.test(target)) return target;
       const spell = text[at - 1] === "[" ? (name: string): string => name : escapeName;
       const written = attachmentNameOf(target);
       const path = comparable(
@@ -46,17 +57,18 @@ export class LinkMender {
 
       const file = this.#files.get(path) ?? this.#filesByName.get(comparable(written));
       if (!file) return target;
-      const name = files.get(file) ?? freeName(posix.basename(file), [...files.values()]);
+      const name = files.get(file) ?? freeName(posix.basename(file), taken);
       files.set(file, name);
+      taken.add(comparable(name));
       return comparable(name) === comparable(written) ? target : spell(name);
     });
     return { body, files: [...files].map(([path, name]) => ({ path, name })) };
   }
 }
 
-function freeName(wanted: string, taken: string[]): string {
+function freeName(wanted: string, taken: Set<string>): string {
   const name = [...wanted].slice(-190).join("");
-  return taken.some((other) => comparable(other) === comparable(name)) ? `${taken.length + 1} ${name}` : name;
+  return taken.has(comparable(name)) ? `${taken.size + 1} ${name}` : name;
 }
 
 function escapeName(name: string): string {

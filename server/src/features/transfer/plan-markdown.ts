@@ -6,10 +6,9 @@ import { comparable } from "@wiki/contract/fields";
 import { limits } from "@wiki/contract/limits";
 import { AppError } from "../../core/errors.ts";
 import { LinkMender } from "./mend-links.ts";
-import { type Plan, type PlannedPage, Skip } from "./plan.ts";
+import { MARKDOWN, type Plan, type PlannedPage, Skip } from "./plan.ts";
 import type { Archive } from "./zip.ts";
 
-export const MARKDOWN = /\.(md|markdown)$/i;
 export const HIDDEN = /(^|\/)\.[^/]*\//;
 const NOTION_ID = / [0-9a-f]{32}$/;
 const NOTION_WRAPPER = /^Export-[0-9a-f-]{36}$/;
@@ -45,9 +44,11 @@ export function planMarkdown(archive: Archive): Plan {
     (place): PlannedPage => ({ ...place, prepare: (bytes) => links.mend(place.path, decodeText(bytes)) }),
   );
   // A folder that holds only attachments has nothing to show.
-  const withFiles = new Set(
-    paths.flatMap((path) => path.split("/").map((_, depth, parts) => parts.slice(0, depth).join("/"))),
-  );
+  const withFiles = new Set<string>();
+  for (const path of paths) {
+    for (let above = posix.dirname(path); !withFiles.has(above); above = posix.dirname(above))
+      withFiles.add(above);
+  }
   const empty = archive.folders.filter((path) => !withFiles.has(path) && !HIDDEN.test(`${path}/`));
   return { folders: empty.map(folderOf), pages };
 }

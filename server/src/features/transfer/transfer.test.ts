@@ -59,8 +59,46 @@ test("two images of one name both arrive, and a Notion link loses its id", async
   expect(visible(await unzip(await download(ada)))).toEqual({
     "Other.md": "",
     "Page.md": "![](a/x.png) ![](2%20x.png) [o](Other.md)",
-    "Page files/x.png": "A",
-    "Page files/2 x.png": "B",
+    "a/x.png": "A",
+    "2 x.png": "B",
+  });
+});
+
+test("an export puts each file where its link says, unless that is taken, invalid or outside", async () => {
+  const ada = await workspace.signIn();
+  const folder = await ada.post("/api/folders", { name: "Notes" });
+  const pages = [
+    ["One", "../img/a.png", "A"],
+    ["Shares it", "../IMG/a.png", "A"],
+    ["Differs", "../img/a.png", "B"],
+    ["Outside", "../../a.png", "C"],
+    ["Hidden", "../.workspace-wiki/a.png", "D"],
+  ];
+  for (const [title, link, content] of pages) {
+    const id = await ada.writePage(title, `![](${link})`, folder.id);
+    await transfer(workspace, ada, `/api/documents/${id}/attachments?name=a.png`, content);
+  }
+  const files = await unzip(await download(ada));
+  const paths = Object.fromEntries(pagesOf(files).map(({ title, files: [{ path }] }) => [title, path]));
+  for (const [title, , content] of pages) expect(files[paths[title]]).toBe(content);
+  expect(Object.values(paths).map((path) => path.toLowerCase())).toContain("img/a.png");
+  expect([paths.Outside, paths.Hidden]).toEqual(["Notes/Outside files/a.png", "Notes/Hidden files/a.png"]);
+});
+
+test("names without the UTF-8 flag read as macOS and Windows mean them, and nothing is left out unsaid", async () => {
+  const ada = await workspace.signIn();
+  const zip = await zipOf(
+    { "CafXXX.md": "Mac", "MQller.md": "Windows", "1.md": "", "2.md": "", ".old/a.md": "" },
+    { useUnicodeFileNames: false },
+  );
+  const text = Buffer.from(zip).toString("latin1");
+  const patched = text.replaceAll("XXX", "e\xcc\x81").replaceAll("MQl", "M\x81l").replaceAll("2.md", "1.md");
+  const { skipped } = await upload(ada, Buffer.from(patched, "latin1"));
+  expect(skipped.map(({ path }) => path)).toEqual(["1.md", ".old/a.md"]);
+  expect(visible(await unzip(await download(ada)))).toEqual({
+    "Café.md": "Mac",
+    "Müller.md": "Windows",
+    "1.md": "",
   });
 });
 

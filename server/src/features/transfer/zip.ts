@@ -18,6 +18,7 @@ configure({ useWebWorkers: false });
 
 const SMALL_BYTES = MB / 8;
 const DEFLATE = 8;
+const LONGEST_PATH = 4096;
 const ENTRIES_AT_A_TIME = 500;
 const SYSTEM_FILE = /(^|\/)(__MACOSX\/|\.DS_Store$|Thumbs\.db$|desktop\.ini$)/i;
 const UNSAFE_PATH = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)|\0/i;
@@ -107,8 +108,15 @@ async function list(zips: Uint8Array[]): Promise<Archive> {
           );
         const path = posix.normalize(written);
         if (SYSTEM_FILE.test(path)) continue;
-        if (entry.directory || path.endsWith("/")) archive.folders.push(path.replace(/\/$/, ""));
+        if (path.length > LONGEST_PATH)
+          archive.skipped.push({ path: `${path.slice(0, 100)}…`, reason: "Its path is too long." });
+        else if (entry.directory || path.endsWith("/")) archive.folders.push(path.replace(/\/$/, ""));
         else if (entry.encrypted) archive.skipped.push({ path, reason: "It is protected by a password." });
+        else if (archive.files.has(path))
+          archive.skipped.push({
+            path,
+            reason: "The zip holds two files of this name, and the first came in.",
+          });
         else archive.files.set(path, fileOf(entry));
       }
     }
