@@ -71,6 +71,31 @@ test("a revoked page leaves the list and the device, though it is not open", asy
   await expect.poll(() => keptOn(page)).not.toContain("Missed");
 });
 
+test("the owner sends a recipient's comment to AI, and releases the agent's edit", async ({
+  page,
+  owner,
+  server,
+}) => {
+  const reader = await server.signIn();
+  const id = await owner.writePage("Plan", "Shared words");
+  await owner.post(`/api/documents/${id}/shares`, { email: reader.email, role: "comment" });
+  await reader.post(`/api/documents/${id}/comments`, { body: "Add sources" });
+  await page.goto(`/documents/${id}`);
+  await page.getByRole("button", { name: "Send to AI" }).click();
+  await expect(page.getByRole("button", { name: "Send to AI" })).toBeHidden();
+
+  const agent = await owner.connectAgent();
+  expect(JSON.stringify(await agent.call("start_run"))).toContain("Add sources");
+  await agent.call("append_to_document", { id, text: "Sources" });
+  const release = page.getByRole("button", { name: "Release", exact: true });
+  await release.waitFor();
+  const seen = async () => (await reader.get(`/api/documents/${id}`)).body;
+  expect(await seen()).toBe("Shared words");
+  await release.click();
+  await expect.poll(seen).toContain("Sources");
+  await agent.client.close();
+});
+
 test("an invited guest signs in from the mail, and can only read and comment", async ({ browser }, {
   outputDir,
 }) => {

@@ -16,13 +16,21 @@ test("a revoked device is signed out at once", async () => {
 test("deleting the account leaves no trace in any table, the job queue's included", async () => {
   const { owner, agent } = await fillWorkspace(workspace, "SomebodyLeaving");
   await owner.post("/api/inbox/sample");
+  const friend = await workspace.signIn();
+  const theirs = await friend.writePage("Theirs");
+  await friend.post(`/api/documents/${theirs}/shares`, { email: owner.email, role: "comment" });
+  await owner.post(`/api/documents/${theirs}/comments`, { body: "Left behind" });
+  await owner.post("/api/auth/link", { email: owner.email });
+  const [{ email_hash }] = await workspace.sql("select email_hash from users where id = $1", [owner.id]);
+  // Every sealed value begins with its owner's id, in hex.
+  const marks = [owner.id, owner.id.replaceAll("-", ""), email_hash].join("|");
   const traces = async () => {
     const tables = await workspace.sql(
       "select oid::regclass::text as name from pg_class where relkind = 'r' and relnamespace::regnamespace::text in ('public', 'pgboss')",
     );
     const names = [];
     for (const { name } of tables) {
-      if ((await workspace.sql(`select from ${name} t where t::text like '%${owner.id}%'`)).length > 0)
+      if ((await workspace.sql(`select from ${name} t where t::text ~ $1`, [marks])).length > 0)
         names.push(name);
     }
     return names;
