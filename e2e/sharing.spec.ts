@@ -1,6 +1,5 @@
 import { once } from "node:events";
 import { text as textOf } from "node:stream/consumers";
-import PostalMime from "postal-mime";
 import { SMTPServer } from "smtp-server";
 import { startProcess } from "../testing/process.ts";
 import { expect, PHONE, signInOn, test } from "./fixtures.ts";
@@ -102,7 +101,11 @@ test("an invited guest signs in from the mail, and can only read and comment", a
   const mails = [];
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
-    onData: async (stream, _, done) => done(void mails.unshift(await PostalMime.parse(await textOf(stream)))),
+    async onData(stream, { envelope }, done) {
+      const text = (await textOf(stream)).replaceAll("=\r\n", "").replaceAll("=3D", "=");
+      mails.unshift({ to: envelope.rcptTo[0].address, text });
+      done();
+    },
   });
   await once(smtp.listen(0, "127.0.0.1"), "listening");
   const server = await startProcess({
@@ -112,7 +115,7 @@ test("an invited guest signs in from the mail, and can only read and comment", a
     SIGNUP: "ada@example.com",
   });
   server.lastMailTo = async (email) => {
-    const place = () => mails.findIndex(({ to }) => to[0].address === email);
+    const place = () => mails.findIndex(({ to }) => to === email);
     await expect.poll(place).not.toBe(-1);
     return mails.splice(place(), 1)[0];
   };
