@@ -50,7 +50,7 @@ test("an agent writes, the owner comments, and the next run acts", async ({ page
   await expect(page).toHaveURL(`/runs/${second.run_id}`);
 
   await open("Dashboard");
-  await press("Pending memories 1");
+  await press(/^Pending memories 1/);
   await press("Keep");
   await expect(page.getByText("Memory kept")).toBeVisible();
   expect((await agent.call("start_run")).memories).toMatchObject([{ text: "Reports need sources." }]);

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { type Glyph, Icon } from "./Icon.tsx";
 import { Text, type Tone } from "./Text.tsx";
 import { Touchable, type TouchableProps } from "./Touchable.tsx";
@@ -54,9 +55,16 @@ interface IconButtonProps extends Omit<TouchableProps, "children"> {
   tone?: Tone;
 }
 
+/** react-native-web passes no `title` on. */
+function tooltip(title: string): object | undefined {
+  return Platform.select({
+    web: { onPointerEnter: (event: PointerEvent) => Object.assign(event.currentTarget ?? {}, { title }) },
+  });
+}
+
 export function IconButton({ label, icon, tone, style, ...props }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} {...props} style={[{ alignItems: "center" }, style]}>
+    <Touchable aria-label={label} {...tooltip(label)} {...props} style={[{ alignItems: "center" }, style]}>
       <Icon glyph={icon} tone={tone} />
     </Touchable>
   );

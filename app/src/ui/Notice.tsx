@@ -31,7 +31,6 @@ export function Notice({
         style={{
           flexGrow: 1,
           flexShrink: 1,
-          flexBasis: 170,
           fontSize: 15,
           paddingVertical: space.s,
           paddingHorizontal: space.m,

@@ -19,7 +19,7 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "children
 
 const easing = Platform.select<object>({
   web: {
-    transitionProperty: "opacity, background-color",
+    transitionProperty: "opacity, background-color, filter",
     transitionDuration: `${durations.press}ms`,
     transitionTimingFunction: "ease-out",
   },
@@ -43,8 +43,10 @@ export function Touchable({ style, disabled, onPress, ...props }: TouchableProps
         { minHeight: target, minWidth: target, borderRadius: radius, justifyContent: "center" },
         easing,
         (hovered || pressed) && !disabled && { backgroundColor: colors.hover },
+        // For a control whose own fill hides that tint.
+        hovered && !disabled && { filter: "brightness(0.95)" },
         style,
-        { opacity: disabled ? 0.45 : pressed ? 0.7 : hovered ? 0.9 : 1 },
+        { opacity: disabled ? 0.45 : pressed ? 0.7 : 1 },
       ]}
     />
   );

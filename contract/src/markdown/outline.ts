@@ -8,15 +8,19 @@ export interface Heading {
   lines: [number, number];
 }
 
+const NO_MARKUP = /^[\p{L}\p{N} ,'?-]*$/u;
+
 /** The page's own headings: not those inside quotes, lists or code. */
 export function headings(page: string | Blocks): Heading[] {
   const { tokens, env } = typeof page === "string" ? parseBlocks(page) : page;
+  const textOf = (source: string): string =>
+    NO_MARKUP.test(source) ? source : plainText(parseInline(source, env));
   return tokens.flatMap(({ type, level, tag, map }, index) =>
     type === "heading_open" && level === 0 && map
       ? [
           {
             level: Number(tag.slice(1)),
-            text: plainText(parseInline(tokens[index + 1]?.content ?? "", env)),
+            text: textOf(tokens[index + 1]?.content ?? ""),
             lines: map,
           },
         ]

@@ -11,6 +11,7 @@ export interface Wikilink {
 const WIKILINK = /(!?)\[\[([^[\]\n]{1,1000})\]\](?!\(https?:)/y;
 /** A quote counts one level and a list two. */
 const DEEPEST_LEVEL = 32;
+const MOST_UNMARKED_SCANS = 50_000;
 const LONGEST_ADDRESS = 2000;
 const FRONT_MATTER = /^---[ \t]*\n((?:["']?[\p{L}\p{N}_][^\n]*:|#)[\s\S]*?\n|)(?:---|\.\.\.)[ \t]*(?:\n|$)/u;
 
@@ -25,6 +26,20 @@ parser.block.ruler.before(
   "table",
   "too_deep",
   (state, ...lines) => state.level >= DEEPEST_LEVEL && Boolean(paragraph?.(state, ...lines)),
+);
+
+// Each level of a quote scans all the lines that continue it without a `>`. Past a budget they end it instead.
+const unmarkedScans = new WeakMap<object, number>();
+parser.block.ruler.before(
+  "table",
+  "too_many_unmarked",
+  (state, _line, _end, silent) => {
+    if (!silent || state.parentType !== "blockquote") return false;
+    const scans = (unmarkedScans.get(state) ?? 0) + 1;
+    unmarkedScans.set(state, scans);
+    return scans > MOST_UNMARKED_SCANS;
+  },
+  { alt: ["blockquote"] },
 );
 
 // GFM links `www.` addresses. Linking every bare domain would catch file names such as README.md.

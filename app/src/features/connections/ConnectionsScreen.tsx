@@ -13,6 +13,7 @@ import { Stack } from "../../ui/Stack.tsx";
 import { Loaded } from "../../ui/States.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { Touchable } from "../../ui/Touchable.tsx";
+import { useTextScale } from "../../ui/text-size.ts";
 import { space, useColors, useLayout } from "../../ui/theme.ts";
 import { Page } from "../frame/Page.tsx";
 import { type Assistant, assistants } from "./assistants.ts";
@@ -72,6 +73,7 @@ export function ConnectionsScreen(): ReactNode {
 function Tile({ assistant, onPress }: { assistant: Assistant; onPress(): void }): ReactNode {
   const colors = useColors();
   const { wide } = useLayout();
+  const textScale = useTextScale();
   const kind = kinds[assistant.runs];
   return (
     <Touchable
@@ -79,7 +81,7 @@ function Tile({ assistant, onPress }: { assistant: Assistant; onPress(): void })
       onPress={onPress}
       style={{
         flexGrow: 1,
-        flexBasis: wide ? "30%" : "45%",
+        flexBasis: (wide ? 200 : 140) * textScale,
         padding: space.m,
         borderWidth: 1,
         borderColor: colors.divider,

@@ -71,22 +71,20 @@ function QueueNotice({ queue, count }: { queue: NoticeKey; count: number }): Rea
         backgroundColor: colors.actionTint,
       }}
     >
-      <Touchable
-        aria-label={`${title} ${count}`}
-        onPress={() => go.navigate(place)}
-        style={{ flex: 1, padding: space.s }}
-      >
+      <Touchable onPress={() => go.navigate(place)} style={{ flex: 1, padding: space.s }}>
         <Stack row gap="m">
           <Icon glyph={placeIcons[place]} tone="action" />
           <Stack grow>
-            <Text>{title}</Text>
+            <Stack row gap="m">
+              <Text style={{ flex: 1 }}>{title}</Text>
+              <Text variant="strong" tone="action">
+                {count}
+              </Text>
+            </Stack>
             <Text variant="detail" tone="secondary">
               {count === 1 ? one : many}
             </Text>
           </Stack>
-          <Text variant="strong" tone="action">
-            {count}
-          </Text>
         </Stack>
       </Touchable>
       <IconButton

@@ -5,7 +5,7 @@ import type { SaveStatus } from "../../data/drafts/entry.ts";
 import { Button, IconButton } from "../../ui/Button.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
-import { space } from "../../ui/theme.ts";
+import { space, useLayout } from "../../ui/theme.ts";
 import { useGo } from "../frame/screens.ts";
 import type { OpenPage } from "./useWriting.ts";
 
@@ -21,6 +21,7 @@ export function EditorToolbar({
   status: SaveStatus | undefined;
 }): ReactNode {
   const go = useGo();
+  const { wide } = useLayout();
   const needsAttention = status === "Too large" || status === "Conflict";
   // The browser announces a live region by itself; VoiceOver has none.
   useEffect(() => status && AccessibilityInfo.announceForAccessibility(status), [status]);
@@ -45,7 +46,7 @@ export function EditorToolbar({
         heading={1}
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
-        style={{ flexGrow: 1 }}
+        style={{ flexGrow: 1, flexShrink: 0 }}
       >
         Edit
       </Text>
@@ -59,7 +60,7 @@ export function EditorToolbar({
       >
         {status}
       </Text>
-      <Button label="Save" kind="filled" onPress={page.save} />
+      <Button label="Save" kind={wide ? "filled" : "quiet"} onPress={page.save} />
     </Stack>
   );
 }

@@ -63,7 +63,7 @@ function Header({ title, actions }: Pick<PageProps, "title" | "actions">): React
     <Stack
       style={[
         column,
-        { paddingTop: wide ? space.xxl : space.s, paddingBottom: siblings ? space.xs : space.m },
+        { paddingTop: wide ? space.xxl : space.s, paddingBottom: siblings ? space.s : space.m },
       ]}
     >
       <Stack row gap="xs" style={{ minHeight: 48 }}>

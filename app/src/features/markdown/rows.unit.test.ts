@@ -81,6 +81,13 @@ test("nesting of any depth keeps its text and the rest of the page", () => {
     expect(shownText(`${nested} deepest\n\n# After`)).toMatch(/deepest\s+After$/);
 });
 
+test("a deep quote that runs on without marks keeps its text, and a short one keeps its lines", () => {
+  const shown = shownText(`${">".repeat(90)} first\n${"x\n".repeat(60_000)}\n# After`);
+  expect(shown.match(/x/g)).toHaveLength(60_000);
+  expect(shown).toMatch(/first[\sx]+After$/);
+  expect(toRows(parseBlocks(">> a\nb"))).toMatchObject([{ text: "a\nb", frames: { length: 2 } }]);
+});
+
 test("each list counts on from its own first number, past tasks and inner lists", () => {
   const rows = toRows(parseBlocks("1. a\n1. [x] b\n   1. inner\n1. c\n\n7) d"));
   expect(rows.map(({ frames }) => frames.at(-1).marker)).toEqual(["1.", "[x]", "1.", "3.", "7."]);

@@ -1,12 +1,13 @@
 import { search } from "@wiki/contract/search";
 import FileText from "lucide-react-native/icons/file-text";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useEffect, useId, useState } from "react";
 import { ScrollView } from "react-native";
 import { useRead } from "../../data/queries.ts";
 import { Problem } from "../../ui/Notice.tsx";
 import { Sheet } from "../../ui/Sheet.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Empty } from "../../ui/States.tsx";
+import { Text } from "../../ui/Text.tsx";
 import { TextField } from "../../ui/TextField.tsx";
 import { Checkbox } from "../../ui/Toggle.tsx";
 import { space } from "../../ui/theme.ts";
@@ -23,6 +24,7 @@ interface PaletteProps {
 
 /** Searches pages and memories, and jumps to any screen by its name. */
 export function Palette({ onOpen, onClose }: PaletteProps): ReactNode {
+  const listId = useId();
   const [typed, setTyped] = useState("");
   const [query, setQuery] = useState("");
   const [runLogs, setRunLogs] = useState(false);
@@ -80,6 +82,7 @@ export function Palette({ onOpen, onClose }: PaletteProps): ReactNode {
           placeholder="Words or a question"
           returnKeyType="search"
           blurOnSubmit={false}
+          {...{ "aria-activedescendant": entries[position] && `${listId}${position}` }}
           value={typed}
           onChangeText={(text) => {
             setTyped(text);
@@ -92,13 +95,21 @@ export function Palette({ onOpen, onClose }: PaletteProps): ReactNode {
           }
           onSubmit={() => setSubmitted(true)}
         />
-        <Checkbox label="Include run logs" value={runLogs} onChange={setRunLogs} />
+        <Stack row wrap justify="space-between">
+          <Checkbox label="Include run logs" value={runLogs} onChange={setRunLogs} />
+          <Text variant="detail" tone="secondary" aria-live="polite">
+            {query && answered && found.isSuccess
+              ? `${entries.length} ${entries.length === 1 ? "result" : "results"}`
+              : ""}
+          </Text>
+        </Stack>
         <Problem error={found.error} />
       </Stack>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ padding: space.s }}>
         {entries.map((entry, index) => (
           <ResultRow
             key={entry.id}
+            id={`${listId}${index}`}
             result={entry}
             current={index === position}
             onPress={() => choose(entry)}

@@ -16,6 +16,8 @@ export interface Result {
 }
 
 interface ResultRowProps {
+  /** By which the search field tells a screen reader where the arrows are. */
+  id: string;
   result: Result;
   /** The one that Enter opens. */
   current: boolean;
@@ -23,6 +25,7 @@ interface ResultRowProps {
 }
 
 export function ResultRow({
+  id,
   result: { icon, title, snippet, marks = [] },
   current,
   onPress,
@@ -47,6 +50,9 @@ export function ResultRow({
   return (
     <Stack
       ref={row}
+      id={id}
+      role="group"
+      aria-label={title}
       style={[
         { paddingHorizontal: space.s, borderRadius: radius },
         current && { backgroundColor: colors.actionTint },

@@ -41,7 +41,12 @@ export function PageRow({
         <Stack row gap="s">
           {byAgent && <AiByline label={updatedBy.label} at={updatedAt} />}
           {facts.length > 0 && (
-            <Text variant="detail" tone="secondary" numberOfLines={1} style={{ flexShrink: 4 }}>
+            <Text
+              variant="detail"
+              tone="secondary"
+              numberOfLines={1}
+              style={byAgent ? { flexShrink: 0, maxWidth: "35%" } : { flexShrink: 1 }}
+            >
               {facts.join(" · ")}
             </Text>
           )}
