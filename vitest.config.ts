@@ -1,6 +1,6 @@
 import { defineConfig } from "vitest/config";
 
-const serverProject = (engine: string) => ({
+export const serverProject = (engine: string) => ({
   test: {
     name: engine,
     include: ["server/**/*.test.ts"],

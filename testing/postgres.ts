@@ -1,7 +1,7 @@
 import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { chownSync, mkdtempSync, rmSync } from "node:fs";
+import { chownSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -41,6 +41,14 @@ export async function startPostgres({ durable = true, parent = tmpdir() } = {}) 
     start,
     stop,
     isRunning,
+    /** Its processes, on Linux. */
+    pids() {
+      const pid = readFileSync(join(folder, "data/postmaster.pid"), "utf8").split("\n")[0];
+      return `${pid} ${readFileSync(`/proc/${pid}/task/${pid}/children`, "utf8")}`
+        .trim()
+        .split(" ")
+        .map(Number);
+    },
     async remove() {
       if (await isRunning()) await stop();
       rmSync(folder, { recursive: true, force: true });

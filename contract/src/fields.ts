@@ -37,7 +37,13 @@ export function countBytes(value: string): number {
 
 /** The form in which two names count as the same: letter case and Unicode composition aside. */
 export function comparable(value: string): string {
-  return value.trim().toLowerCase().normalize("NFC");
+  return normalized(value.trim().toLowerCase(), "NFC");
+}
+
+/** Normalising sorts each run of accents in quadratic time, so in long text a run is cut at Unicode's safe 30. */
+export function normalized(value: string, form: "NFC" | "NFKC" | "NFKD"): string {
+  const safe = value.length > 1000 ? value.replace(/([\p{M}ﾞﾟ]{30})[\p{M}ﾞﾟ]+/gu, "$1") : value;
+  return safe.normalize(form);
 }
 
 export const Id = z.guid("This is not a valid id.").toLowerCase();

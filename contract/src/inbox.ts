@@ -3,7 +3,13 @@ import { ById, Id, listOf, Nothing, Paged, Timestamp } from "./fields.ts";
 import { KB, MB } from "./limits.ts";
 import { route } from "./route.ts";
 
-export const mailLimits = { bytes: MB, tasksPerDay: 25, keptWaiting: 500, headerBytes: 64 * KB } as const;
+export const mailLimits = {
+  bytes: MB,
+  tasksPerDay: 25,
+  keptWaiting: 500,
+  headerBytes: 64 * KB,
+  htmlTags: 20_000,
+} as const;
 
 export const InboundEmail = z.object({
   id: Id,

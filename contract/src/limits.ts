@@ -8,6 +8,8 @@ export const limits = {
   folders: 20_000,
   title: 200,
   bodyBytes: 500 * KB,
+  /** Further links on a page still open, but give no backlink. */
+  backlinksFromPage: 2000,
   pastedHtmlBytes: 100 * KB,
   comment: 4000,
   quote: 1000,

@@ -3,7 +3,12 @@ import { Nothing, text } from "./fields.ts";
 import { MB } from "./limits.ts";
 import { Bytes, FileReply, route } from "./route.ts";
 
-export const importLimits = { uploadBytes: 256 * MB, unpackedBytes: 1024 * MB, files: 100_000 } as const;
+export const importLimits = {
+  uploadBytes: 256 * MB,
+  unpackedBytes: 1024 * MB,
+  files: 100_000,
+  ratio: 200,
+} as const;
 
 export const ImportReport = z.object({
   imported: z.int(),

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { cpSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { inject, onTestFinished } from "vitest";
@@ -53,6 +53,11 @@ export function newServer(env) {
     loggedErrors: () => server.process.output.split("\n").filter((line) => line.includes('"level":"error"')),
     lastMailTo: (email) => server.process.lastMailTo(email),
     signIn: (email?) => signIn(server, email),
+    /** How long its main thread has waited for a core that other programs held. */
+    queuedMs() {
+      const path = `/proc/${server.process.pid}/schedstat`;
+      return existsSync(path) ? readFileSync(path, "utf8").split(" ")[1] / 1e6 : 0;
+    },
     /** In MB, now (`VmRSS`) or at its highest (`VmHWM`). Only Linux tells. */
     memory(kind = "VmRSS") {
       if (process.platform !== "linux") return 0;

@@ -20,16 +20,21 @@ export interface ReadableMail extends MailContent {
 }
 
 const LONGEST_HEADER = 1000;
-// A forward's separator comes early, and the parser's patterns are slow on long text.
+// A forward's separator comes early, and the parser's patterns are slow on long text and long gaps.
 const SEARCHED_FOR_FORWARD = 8 * KB;
-const HIDING_STYLES = ["display:none", "display: none", "visibility:hidden", "visibility: hidden"];
+const LONG_GAP = /\s{40,}/g;
+/** Far more than real mail has. The parser waits a turn for each. */
+const MOST_LINES = 50_000;
 
 export async function parseMime(raw: Uint8Array): Promise<Message> {
   const { default: PostalMime } = await import("postal-mime");
   // Oversized mail is only listed, so its headers are enough.
   const read = raw.length > mailLimits.bytes ? raw.subarray(0, mailLimits.headerBytes) : raw;
-  const mail = await PostalMime.parse(read, { attachmentEncoding: "arraybuffer" }).catch(() => null);
-  // What is nested past the parser's limits is still shown, as it came.
+  const tooManyLines = Buffer.from(read).toString("latin1").split("\n", MOST_LINES).length === MOST_LINES;
+  const mail = tooManyLines
+    ? null
+    : await PostalMime.parse(read, { attachmentEncoding: "arraybuffer" }).catch(() => null);
+  // What is past the parser's limits is still shown, as it came.
   if (!mail) return { from: "", subject: "", text: Buffer.from(read).toString(), size: raw.length };
   const { name = "", address = "" } = mail.from ?? {};
   return {
@@ -51,7 +56,7 @@ export async function makeReadable(message: Message): Promise<ReadableMail> {
   const parser = new Parser();
   const whole = message.size > mailLimits.bytes ? "" : clean(await textOf(message)).trim();
   const subject = headerLine(message.subject);
-  const above = parser.read(whole.slice(0, SEARCHED_FOR_FORWARD)).message ?? "";
+  const above = parser.read(whole.slice(0, SEARCHED_FOR_FORWARD).replace(LONG_GAP, "\n\n")).message ?? "";
   const note = startOf(whole, above);
   return {
     from: headerLine(message.from),
@@ -82,25 +87,7 @@ function startOf(text: string, words: string): string {
 
 async function textOf({ text, html }: Message): Promise<string> {
   if (text?.trim() || !html) return text ?? "";
-  const { convert } = await import("html-to-text");
-  const hidden = ["[hidden]", ...HIDING_STYLES.map((style) => `[style*="${style}" i]`), "img"];
-  return convert(html, {
-    wordwrap: false,
-    limits: { maxDepth: 200 },
-    selectors: [
-      ...hidden.map((selector) => ({ selector, format: "skip" })),
-      ...["h1", "h2", "h3", "h4", "h5", "h6"].map((selector) => ({
-        selector,
-        options: { uppercase: false },
-      })),
-      ...["tr", "td", "th"].map((selector) => ({
-        selector,
-        format: "block",
-        options: { leadingLineBreaks: 1, trailingLineBreaks: 1 },
-      })),
-      { selector: "a", options: { hideLinkHrefIfSameAsText: true } },
-    ],
-  });
+  return (await import("./html-text.ts")).textOfHtml(html);
 }
 
 function headerLine(value: string): string {

@@ -1,4 +1,5 @@
 import { UNTITLED } from "@wiki/contract/documents";
+import { limits } from "@wiki/contract/limits";
 import { sql } from "kysely";
 import type { Tx } from "../../core/transaction.ts";
 import type { Cipher } from "../../storage/sealing.ts";
@@ -35,7 +36,9 @@ export async function recordLinks(tx: Tx, documentId: string, before: string, af
 export async function linksIn(tx: Tx, body: string): Promise<{ target: Cipher<string>; nameHash: string }[]> {
   if (!MAY_LINK.test(body)) return [];
   const { linkTargets } = await import("@wiki/contract/markdown/outline");
-  return linkTargets(body).map((target) => ({ target: tx.seal(target), nameHash: hashName(tx, target) }));
+  return linkTargets(body)
+    .slice(0, limits.backlinksFromPage)
+    .map((target) => ({ target: tx.seal(target), nameHash: hashName(tx, target) }));
 }
 
 /** Of each text, the whole lines in which the two differ. */

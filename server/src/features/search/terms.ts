@@ -1,3 +1,4 @@
+import { normalized } from "@wiki/contract/fields";
 import { stemmer } from "stemmer";
 import { eng } from "stopword";
 
@@ -61,7 +62,7 @@ function classify(code: number): number {
 function eachCharacterAndPair(run: string, start: number, found: Found): void {
   let at = start;
   let previous = "";
-  for (const character of run.normalize("NFKC")) {
+  for (const character of normalized(run, "NFKC")) {
     const end = at + character.length;
     if (previous) found(previous + character, at - previous.length, end);
     found(character, at, end);
@@ -86,8 +87,7 @@ export function queryTerms(query: string): string[] {
 function stemOf(word: string): string {
   const known = stems.get(word);
   if (known !== undefined) return known;
-  const plain = word
-    .normalize("NFKD")
+  const plain = normalized(word, "NFKD")
     .toLowerCase()
     .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u0652]/gu, "")
     .slice(0, LONGEST_TERM)

@@ -1,6 +1,7 @@
 import { posix } from "node:path";
 import { setImmediate as letOthersIn } from "node:timers/promises";
 import { crc32, deflateRawSync } from "node:zlib";
+import { normalized } from "@wiki/contract/fields";
 import { MB } from "@wiki/contract/limits";
 import { type ImportReport, importLimits } from "@wiki/contract/transfer";
 import {
@@ -17,6 +18,7 @@ import type { ExportedFile } from "./export.ts";
 configure({ useWebWorkers: false });
 
 const SMALL_BYTES = MB / 8;
+const ANY_RATIO_UP_TO = 16 * MB;
 const DEFLATE = 8;
 const LONGEST_PATH = 4096;
 const ENTRIES_AT_A_TIME = 500;
@@ -70,13 +72,13 @@ export function zipStream(files: AsyncIterable<ExportedFile>): ReadableStream<Ui
 
 /** Lists a zip without unpacking it. Notion's zip of zips is opened one level down. */
 export async function openArchive(bytes: Uint8Array): Promise<Archive> {
-  const outer = await list([bytes]);
+  const outer = await list([bytes], bytes.length);
   const parts = [...outer.files].filter(([path]) => /\.zip$/i.test(path)).map(([, file]) => file);
   if (parts.length === 0 || parts.length < outer.files.size) return outer;
   if (parts.reduce((sum, { size }) => sum + size, 0) > importLimits.uploadBytes) throw tooLarge();
   const inner: Uint8Array[] = [];
   for (const part of parts) inner.push((await part.read()) ?? new Uint8Array());
-  return list(inner);
+  return list(inner, bytes.length);
 }
 
 /** What lies under `prefix`, as an archive of its own. */
@@ -89,7 +91,7 @@ export function within({ files, skipped }: Archive, prefix: string): Archive {
   return inside;
 }
 
-async function list(zips: Uint8Array[]): Promise<Archive> {
+async function list(zips: Uint8Array[], uploaded: number): Promise<Archive> {
   const archive: Archive = { files: new Map(), folders: [], skipped: [] };
   let [count, unpacked] = [0, 0];
   try {
@@ -99,8 +101,9 @@ async function list(zips: Uint8Array[]): Promise<Archive> {
         if (count % ENTRIES_AT_A_TIME === 0) await letOthersIn();
         unpacked += entry.uncompressedSize;
         if (count > importLimits.files || unpacked > importLimits.unpackedBytes) throw tooLarge();
+        if (unpacked > Math.max(ANY_RATIO_UP_TO, uploaded * importLimits.ratio)) throw tooPacked();
         // Some Windows tools write backslashes, and macOS decomposes accents.
-        const written = entry.filename.replaceAll("\\", "/").toWellFormed().normalize("NFC");
+        const written = normalized(entry.filename.replaceAll("\\", "/").toWellFormed(), "NFC");
         if (UNSAFE_PATH.test(written))
           throw new AppError(
             "invalid",
@@ -135,6 +138,14 @@ function fileOf(entry: FileEntry): ArchiveFile {
     size: entry.uncompressedSize,
     read: () => entry.getData(new Uint8ArrayWriter(), { checkSignature: true }).catch(() => null),
   };
+}
+
+/** Notes pack to about a third. A small upload must not buy minutes of work. */
+function tooPacked(): AppError {
+  return new AppError(
+    "too_large",
+    `This zip unpacks to over ${importLimits.ratio} times its size. Zip its files again without compression.`,
+  );
 }
 
 function tooLarge(): AppError {

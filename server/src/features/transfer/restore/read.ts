@@ -1,5 +1,5 @@
 import { setImmediate as letOthersIn } from "node:timers/promises";
-import { JSONParser } from "@streamparser/json";
+import { JSONParser, TokenType } from "@streamparser/json";
 import { KB, MB } from "@wiki/contract/limits";
 import { importLimits } from "@wiki/contract/transfer";
 import type * as z from "zod";
@@ -9,6 +9,8 @@ import type { Archive } from "../zip.ts";
 import { type Records, recordSchemas } from "./records.ts";
 
 const BYTES_AT_A_TIME = 128 * KB;
+/** Far deeper than any record. Each open level takes memory. */
+const DEEPEST = 100;
 
 /** Checks every record before anything is written. */
 export async function readExport(archive: Archive): Promise<{ manifest: Manifest; records: Records }> {
@@ -37,6 +39,12 @@ async function readValues<Value>(
   if (!bytes) throw unreadable(path, "It is damaged in the zip.");
   const values: Value[] = [];
   const parser = new JSONParser({ paths: [selector], keepStack: false });
+  let depth = 0;
+  parser.onToken = ({ token }) => {
+    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth += 1;
+    if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth -= 1;
+    if (depth > DEEPEST) throw unreadable(path, "It is nested too deeply.");
+  };
   parser.onValue = ({ value }) => {
     const { data, error } = schema.safeParse(value);
     if (error) throw unreadable(path, `Record ${values.length + 1}: ${invalidInput(error).message}`);
