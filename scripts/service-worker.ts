@@ -13,7 +13,7 @@ export async function buildServiceWorker(folder: string): Promise<void> {
   await generateSW({
     swDest: join(folder, "service-worker.js"),
     globDirectory: folder,
-    globPatterns: ["index.html", "{_expo,assets}/**/*.{js,css,woff2}"],
+    globPatterns: ["index.html", "manifest.webmanifest", "icons/*.png", "{_expo,assets}/**/*.{js,css,woff2}"],
     // Expo puts fonts under a folder named node_modules, which is ignored by default.
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 20 * MB,

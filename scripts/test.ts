@@ -1,6 +1,7 @@
 import { join } from "node:path";
 import { buildWeb } from "./build-web.ts";
 import { root, run } from "./commands.ts";
+import { checkNativeProjects, exportBundles } from "./phones.ts";
 import { ensureCaddy, ensureChromium, ensurePostgres } from "./programs.ts";
 
 const app = join(root, "app");
@@ -19,23 +20,7 @@ const steps: Record<string, () => Promise<string>> = {
     return run("vitest", ["run", "--config", "faults/vitest.config.ts"], { env: { FAULTS: "quick" } });
   },
   app: () => run("jest", [], { cwd: app }),
-  // Catches imports that only the web accepts. It needs no native SDK.
-  phones: () =>
-    run(
-      "expo",
-      [
-        "export",
-        "-p",
-        "ios",
-        "-p",
-        "android",
-        "--no-bytecode",
-        "--no-minify",
-        "--output-dir",
-        ".cache/phones",
-      ],
-      { cwd: app },
-    ),
+  phones: async () => (await exportBundles()) + (await checkNativeProjects()),
   browser: async () => {
     await buildWeb();
     return run("playwright", ["test"], { env: { CHROMIUM_PATH: await ensureChromium() } });
