@@ -1,7 +1,7 @@
 import { screenPaths } from "../app/src/features/frame/paths.ts";
 import { askConsent, overfill } from "../testing/overfull-workspace.ts";
 import { auditor } from "./audit.ts";
-import { expect, PHONE, test } from "./fixtures.ts";
+import { expect, PHONE, pinchOut, test } from "./fixtures.ts";
 
 /** The buttons that lead to each screen's main sheets. */
 const sheets = {
@@ -11,7 +11,7 @@ const sheets = {
   Connections: [["New token"], [/^Connect Claude/]],
   Run: [["Undo run"]],
   Inbox: [["Replace"], [/tariff/]],
-  Account: [[/^Set a password/], [/^Import/], [/^Notifications/], [/^Delete account/]],
+  Account: [[/^Set a password/], [/^Sign in a phone/], [/^Import/], [/^Notifications/], [/^Delete account/]],
 };
 const phoneSheets = { Dashboard: [["Account, sharing and help"]], Document: [["Comments"]] };
 
@@ -62,6 +62,24 @@ async function checkSheets(page, audit, name, ways) {
     await expect(within).toHaveCount(0);
   }
 }
+
+test.describe("with two fingers", () => {
+  test.use(PHONE);
+
+  test("every screen zooms", async ({ page, server, owner }) => {
+    const browser = await page.context().newCDPSession(page);
+    // A page and nothing around it zooms, as acceptance check 11 shows.
+    for (const [name, path] of await overfullScreens(server, owner)) {
+      if (name === "Document") continue;
+      await page.goto(`/${path}`);
+      await page.getByRole("main").waitFor();
+      await browser.send("Emulation.resetPageScaleFactor");
+      expect(await page.evaluate(() => visualViewport.scale), name).toBe(1);
+      await pinchOut(browser);
+      await expect.poll(() => page.evaluate(() => visualViewport.scale), name).toBeGreaterThan(2);
+    }
+  });
+});
 
 for (const [device, options] of Object.entries({ "a phone": PHONE, "a desktop": {} })) {
   test.describe(`on ${device}`, () => {

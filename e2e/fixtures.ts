@@ -35,3 +35,18 @@ export async function signInOn(page, server, email) {
   await page.getByRole("button", { name: "Continue" }).click();
   await page.getByRole("navigation", { name: "Main" }).waitFor();
 }
+
+/** Spreads two fingers across a phone, through the browser's own touch handling. */
+export async function pinchOut(cdp) {
+  const fingers = (type, apart) =>
+    cdp.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: [
+        { id: 0, x: 180 - apart, y: 450 },
+        { id: 1, x: 180 + apart, y: 450 },
+      ],
+    });
+  await fingers("touchStart", 8);
+  for (let apart = 12; apart <= 172; apart += 8) await fingers("touchMove", apart);
+  await cdp.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}

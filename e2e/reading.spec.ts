@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { hasOutsideData, markdownPages, outsideData } from "../testing/outside-data.ts";
-import { expect, PHONE, test } from "./fixtures.ts";
+import { expect, PHONE, pinchOut, test } from "./fixtures.ts";
 
 test.describe("on a phone", () => {
   test.use(PHONE);
@@ -14,18 +14,7 @@ test.describe("on a phone", () => {
     const words = page.getByText("Some words to read.");
     await expect(words).toHaveCSS("font-size", "18px");
     const toolbar = await page.getByRole("toolbar").boundingBox();
-    const cdp = await page.context().newCDPSession(page);
-    const fingers = (type, apart) =>
-      cdp.send("Input.dispatchTouchEvent", {
-        type,
-        touchPoints: [
-          { id: 0, x: 180 - apart, y: 450 },
-          { id: 1, x: 180 + apart, y: 450 },
-        ],
-      });
-    await fingers("touchStart", 8);
-    for (let apart = 12; apart <= 172; apart += 4) await fingers("touchMove", apart);
-    await cdp.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+    await pinchOut(await page.context().newCDPSession(page));
 
     await expect(page.getByText("400%")).toBeVisible();
     await expect(words).toHaveCSS("font-size", "72px");

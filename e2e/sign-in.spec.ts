@@ -1,4 +1,5 @@
-import { expect, test } from "./fixtures.ts";
+import readQrCode from "jsqr";
+import { expect, PHONE, test } from "./fixtures.ts";
 
 test("acceptance check 1: a new account shows the empty prompts and zero counts", async ({
   page,
@@ -28,4 +29,36 @@ test("signing in by code opens the page that was asked for, and lasts through a 
   await expect(page).toHaveURL("/connections");
   await page.reload();
   await expect(page.getByRole("heading", { name: "Connections", level: 1 })).toBeVisible();
+});
+
+test("a QR code signs a phone in once, and the desktop says which", async ({ page, browser, owner }) => {
+  await page.emulateMedia({ colorScheme: "dark" });
+  await page.goto("/account");
+  await page.getByRole("button", { name: /^Sign in a phone/ }).click();
+  const photo = await page.getByRole("img", { name: /^QR code/ }).screenshot();
+  const { pixels, width, height } = await page.evaluate(
+    async (bytes) => {
+      const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+      const { width, height } = image;
+      const canvas = new OffscreenCanvas(width, height).getContext("2d");
+      canvas.drawImage(image, 0, 0);
+      return { pixels: canvas.getImageData(0, 0, width, height).data, width, height };
+    },
+    [...photo],
+  );
+  const link = readQrCode(pixels, width, height).data;
+
+  const phone = await browser.newPage(PHONE);
+  await phone.goto(link);
+  await expect(phone.getByRole("button", { name: "Open in the installed app" })).toBeVisible();
+  await phone.getByRole("button", { name: "Continue" }).click();
+  await expect(phone.getByRole("heading", { name: "Dashboard" })).toBeVisible();
+  await phone.goto(new URL("/account", link).href);
+  await expect(phone.getByText(owner.email)).toBeVisible();
+  await expect(page.getByText(/^Chrome on .* is signed in/)).toBeVisible();
+
+  await phone.goto(link);
+  await phone.getByRole("button", { name: "Continue" }).click();
+  await expect(phone.getByText(/expired or was already used/)).toBeVisible();
+  await phone.close();
 });

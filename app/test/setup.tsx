@@ -33,7 +33,11 @@ jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
 jest.mock("expo-crypto", () => ({
   randomUUID: () => require("node:crypto").randomUUID(),
 }));
-jest.mock("expo-linking", () => ({ useLinkingURL: () => null }));
+jest.mock("expo-linking", () => ({
+  getLinkingURL: () => null,
+  addEventListener: (type, listener) =>
+    require("react-native").DeviceEventEmitter.addListener(type, listener),
+}));
 jest.mock("expo-secure-store", () => {
   const items = new Map([["serverUrl", process.env.WIKI_URL]]);
   return {

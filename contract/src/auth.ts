@@ -47,10 +47,26 @@ export const requestLink = route({
 export const confirmLink = route({
   method: "POST",
   path: "/api/auth/link/confirm",
-  summary: "Sign in with the token of a mailed link.",
+  summary: "Sign in with the token of a mailed link or a QR code.",
   input: z.object({ token: Secret }),
   output: SignedIn,
   refreshToken: "issues",
+});
+
+export const makePhoneLink = route({
+  method: "POST",
+  path: "/api/me/phone-link",
+  summary: "Make a link that signs in one more device within `seconds`, in place of this device's last.",
+  input: Nothing,
+  output: z.object({ url: z.string(), seconds: z.int() }),
+});
+
+export const withdrawPhoneLink = route({
+  method: "DELETE",
+  path: "/api/me/phone-link",
+  summary: "Withdraw this device's link.",
+  input: Nothing,
+  output: Nothing,
 });
 
 export const signInWithCode = route({

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { refresh, type SignedIn, signOut as signOutRoute, type User } from "@wiki/contract/auth";
 import { create } from "zustand";
-import { storedRefreshToken, storeRefreshToken } from "./device";
+import { serverUrl, setServerUrl, storedRefreshToken, storeRefreshToken } from "./device";
 import { ApiError, send } from "./send.ts";
 
 const USER_KEY = "user";
@@ -27,6 +27,20 @@ export async function beginSession({ user, refreshToken, ...signedIn }: SignedIn
   await Promise.all([storeRefreshToken(refreshToken), AsyncStorage.setItem(USER_KEY, JSON.stringify(user))]);
   accessToken = signedIn.accessToken;
   useSession.setState({ user });
+}
+
+/** Points a phone at another server, if `firstCall` succeeds there. */
+export async function moveToServer<Reply>(url: string, firstCall: () => Promise<Reply>): Promise<Reply> {
+  const before = serverUrl();
+  if (url === before) return firstCall();
+  // This account's tokens and drafts must never reach another server.
+  if (useSession.getState().user)
+    throw new ApiError("forbidden", `You are signed in at ${new URL(before).host}. Sign out there first.`);
+  setServerUrl(url);
+  return firstCall().catch((error) => {
+    setServerUrl(before);
+    throw error;
+  });
 }
 
 /** Needs the server, because only it can end a browser's session. */

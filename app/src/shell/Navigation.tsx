@@ -2,6 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  type NavigationState,
   StackActions,
   useNavigationContainerRef,
 } from "@react-navigation/native";
@@ -11,10 +12,11 @@ import { useColorScheme } from "react-native";
 import { useSession } from "../data/session.ts";
 import { phoneTabOf } from "../features/frame/places.ts";
 import type { ScreenName, ScreenParams } from "../features/frame/screens.ts";
-import { useDestination } from "../features/sign-in/destination.ts";
+import { takeDestination } from "../features/sign-in/destination.ts";
+import { Magnifier } from "../ui/Magnifier";
 import { useColors } from "../ui/theme.ts";
 import { Chrome } from "./Chrome.tsx";
-import { linkingFor, stateFor } from "./linking.ts";
+import { linkingFor } from "./linking.ts";
 import { OwnerTools } from "./OwnerTools.tsx";
 import { guestScreens, privateScreens, publicScreens } from "./screens.ts";
 
@@ -42,18 +44,20 @@ export function Navigation({ signedIn }: { signedIn: boolean }): ReactNode {
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
         layout={({ state, children }) => (
-          <Chrome
-            screen={state.routes[state.index]?.name as ScreenName}
-            onOpen={(name) => container.resetRoot({ index: 0, routes: [{ name }] })}
-          >
-            {children}
-            {ready && signedIn && !guest && (
-              <OwnerTools
-                route={state.routes[state.index]}
-                onOpen={(name, params) => container.dispatch(StackActions.push(name, params))}
-              />
-            )}
-          </Chrome>
+          <Magnifier subject={screenOf(state)} off={screenOf(state) === "Document"}>
+            <Chrome
+              screen={screenOf(state)}
+              onOpen={(name) => container.resetRoot({ index: 0, routes: [{ name }] })}
+            >
+              {children}
+              {ready && signedIn && !guest && (
+                <OwnerTools
+                  route={state.routes[state.index]}
+                  onOpen={(name, params) => container.dispatch(StackActions.push(name, params))}
+                />
+              )}
+            </Chrome>
+          </Magnifier>
         )}
       >
         {(Object.entries(screens) as [ScreenName, ComponentType][]).map(([name, component]) => (
@@ -69,8 +73,6 @@ export function Navigation({ signedIn }: { signedIn: boolean }): ReactNode {
   );
 }
 
-function takeDestination(): ReturnType<typeof stateFor> {
-  const { path } = useDestination.getState();
-  useDestination.setState({ path: undefined });
-  return path === undefined ? undefined : stateFor(path);
+function screenOf({ routes, index }: NavigationState): ScreenName {
+  return routes[index]?.name as ScreenName;
 }

@@ -1,20 +1,15 @@
-import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
-import { screenPaths } from "../features/frame/paths.ts";
+import type { LinkingOptions } from "@react-navigation/native";
+import { APP_SCHEME, screenPaths } from "../features/frame/paths.ts";
 import type { ScreenParams } from "../features/frame/screens.ts";
+import { stateFor } from "../features/frame/state-for.ts";
 import { useDestination } from "../features/sign-in/destination.ts";
 import { publicScreens } from "./screens.ts";
-
-const config = { screens: screenPaths };
-
-export function stateFor(path: string): ReturnType<typeof getStateFromPath<ScreenParams>> {
-  return getStateFromPath<ScreenParams>(path.replace(/#.*/, ""), config);
-}
 
 /** Signed out, any private URL leads to Sign in and is remembered for afterwards. */
 export function linkingFor(signedIn: boolean): LinkingOptions<ScreenParams> {
   return {
-    prefixes: ["workspacewiki://"],
-    config,
+    prefixes: [APP_SCHEME],
+    config: { screens: screenPaths },
     getStateFromPath(path) {
       const state = stateFor(path);
       const screen = state?.routes[0]?.name;

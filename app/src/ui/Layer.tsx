@@ -1,6 +1,7 @@
 import { createContext, type ReactNode } from "react";
 import { Modal, Platform, Pressable, StyleSheet } from "react-native";
 import { useReturnFocus } from "./keyboard";
+import { Magnifier } from "./Magnifier";
 import { Backdrop } from "./motion";
 import { useColors } from "./theme.ts";
 
@@ -31,13 +32,15 @@ export function Layer({ label, clear, onClose, children }: LayerProps): ReactNod
       onRequestClose={onClose}
     >
       <Backdrop style={[{ flex: 1 }, !clear && { backgroundColor: colors.scrim }]}>
-        <Pressable
-          aria-hidden
-          {...neverFocused}
-          onPress={onClose}
-          style={[StyleSheet.absoluteFill, { cursor: "auto" }]}
-        />
-        <InsideLayer value>{children}</InsideLayer>
+        <Magnifier subject={label}>
+          <Pressable
+            aria-hidden
+            {...neverFocused}
+            onPress={onClose}
+            style={[StyleSheet.absoluteFill, { cursor: "auto" }]}
+          />
+          <InsideLayer value>{children}</InsideLayer>
+        </Magnifier>
       </Backdrop>
     </Modal>
   );

@@ -3,6 +3,7 @@ import Bell from "lucide-react-native/icons/bell";
 import Cpu from "lucide-react-native/icons/cpu";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Lock from "lucide-react-native/icons/lock";
+import QrCode from "lucide-react-native/icons/qr-code";
 import Trash from "lucide-react-native/icons/trash";
 import Upload from "lucide-react-native/icons/upload";
 import { type ReactNode, useState } from "react";
@@ -20,13 +21,14 @@ import { Devices } from "./Devices.tsx";
 import { ExportRow } from "./ExportRow.tsx";
 import { ImportSheet } from "./ImportSheet.tsx";
 import { PasswordSheet } from "./PasswordSheet.tsx";
+import { PhoneSheet } from "./PhoneSheet.tsx";
 import { SignOutRow } from "./SignOutRow.tsx";
 
 export function AccountScreen(): ReactNode {
   const go = useGo();
   const remembered = useUser();
   const user = useRead(getMe, {}).data ?? remembered;
-  const [sheet, setSheet] = useState<"password" | "import" | "notifications" | "delete">();
+  const [sheet, setSheet] = useState<"password" | "phone" | "import" | "notifications" | "delete">();
   const close = (): void => setSheet(undefined);
   return (
     <Page title="Account">
@@ -36,6 +38,12 @@ export function AccountScreen(): ReactNode {
           title={user.hasPassword ? "Change password" : "Set a password"}
           detail="An e-mailed link always works too"
           onPress={() => setSheet("password")}
+        />
+        <Row
+          icon={QrCode}
+          title="Sign in a phone"
+          detail="By scanning a code"
+          onPress={() => setSheet("phone")}
         />
         <SignOutRow />
       </Section>
@@ -69,6 +77,7 @@ export function AccountScreen(): ReactNode {
         <Row icon={Trash} tone="danger" title="Delete account" onPress={() => setSheet("delete")} />
       </Section>
       {sheet === "password" && <PasswordSheet onClose={close} />}
+      {sheet === "phone" && <PhoneSheet onClose={close} />}
       {sheet === "import" && <ImportSheet onClose={close} />}
       {sheet === "notifications" && <NotificationsSheet onClose={close} />}
       {sheet === "delete" && <DeleteAccountSheet onClose={close} />}

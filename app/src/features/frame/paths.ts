@@ -1,5 +1,8 @@
 import type { ScreenName } from "./screens.ts";
 
+/** Followed by a screen's path, it opens the phone app there. */
+export const APP_SCHEME = "workspacewiki://";
+
 /** The URL of every screen. The browser tests read it too, so it imports only types. */
 export const screenPaths: Record<ScreenName, string> = {
   SignIn: "sign-in",

@@ -1,41 +1,56 @@
+import { useMutation } from "@tanstack/react-query";
 import { confirmLink } from "@wiki/contract/auth";
 import type { ReactNode } from "react";
-import { useAction } from "../../data/queries.ts";
-import { beginSession } from "../../data/session.ts";
+import { Platform } from "react-native";
+import { serverUrl } from "../../data/device";
+import { type ApiError, send } from "../../data/send.ts";
+import { beginSession, moveToServer } from "../../data/session.ts";
 import { Button } from "../../ui/Button.tsx";
 import { Problem } from "../../ui/Notice.tsx";
 import { Text } from "../../ui/Text.tsx";
+import { APP_SCHEME } from "../frame/paths.ts";
 import { useDestination } from "./destination.ts";
+import { useFragment } from "./fragment";
+import { ServerAddress } from "./server-address.ts";
 
-interface ConfirmLinkProps {
-  token: string;
-  next: string | null;
-  onStartOver(): void;
-}
+const inBrowser = Platform.OS === "web";
 
 /** The token is spent only by a press, because mail scanners open links. */
-export function ConfirmLink({ token, next, onStartOver }: ConfirmLinkProps): ReactNode {
-  const confirm = useAction(confirmLink, {
-    async onSuccess(signedIn) {
-      useDestination.setState({ path: next ?? "/" });
+export function ConfirmLink({ token }: { token: string }): ReactNode {
+  const fragment = useFragment();
+  const linked = inBrowser ? undefined : ServerAddress.safeParse(fragment.get("server")).data;
+  const server = linked ?? serverUrl();
+  const confirm = useMutation<void, ApiError>({
+    async mutationFn() {
+      const signedIn = await moveToServer(server, () => send(confirmLink, { token }));
+      useDestination.setState(({ path }) => ({ path: fragment.get("next") ?? path ?? "/" }));
       await beginSession(signedIn);
-      onStartOver();
+      forgetLink();
     },
   });
+  const openInApp = (): void =>
+    location.assign(`${APP_SCHEME}sign-in#${fragment}&${new URLSearchParams({ server })}`);
   return (
     <>
-      <Text tone="secondary">Continue to sign in on this device.</Text>
+      <Text tone="secondary">
+        {linked
+          ? `Continue only if ${new URL(linked).host} is your server.`
+          : "Continue to sign in on this device."}
+      </Text>
       <Problem error={confirm.error} />
       {confirm.error?.code === "unauthenticated" ? (
-        <Button kind="filled" label="Get a new link" onPress={onStartOver} />
+        <Button kind="filled" label="Get a new link" onPress={forgetLink} />
       ) : (
-        <Button
-          kind="filled"
-          label="Continue"
-          busy={confirm.isPending}
-          onPress={() => confirm.mutate({ token })}
-        />
+        <Button kind="filled" label="Continue" busy={confirm.isPending} onPress={() => confirm.mutate()} />
       )}
+      {inBrowser && matchMedia("(pointer: coarse)").matches && (
+        <Button kind="quiet" label="Open in the installed app" onPress={openInApp} />
+      )}
+      {!inBrowser && <Button kind="quiet" label="Cancel" onPress={forgetLink} />}
     </>
   );
+}
+
+function forgetLink(): void {
+  useFragment.setState(new URLSearchParams(), true);
 }

@@ -4,20 +4,15 @@ import { getHealth } from "@wiki/contract/server";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import * as z from "zod";
-import { serverUrl, setServerUrl } from "../../data/device";
+import { serverUrl } from "../../data/device";
 import { send } from "../../data/send.ts";
+import { moveToServer } from "../../data/session.ts";
 import { Button } from "../../ui/Button.tsx";
 import { Problem } from "../../ui/Notice.tsx";
 import { FormField } from "../../ui/TextField.tsx";
+import { ServerAddress } from "./server-address.ts";
 
-const Server = z.object({
-  url: z
-    .string()
-    .trim()
-    .overwrite((url) => (url.includes("://") ? url : `https://${url}`))
-    .pipe(z.url({ protocol: /^https?$/, error: "Enter an address such as wiki.example.com." }))
-    .transform((url) => new URL(url).origin),
-});
+const Server = z.object({ url: ServerAddress });
 
 /** A phone has to be told which server to use. The web app uses the one that served it. */
 export function ServerForm({ onChosen }: { onChosen(): void }): ReactNode {
@@ -26,10 +21,7 @@ export function ServerForm({ onChosen }: { onChosen(): void }): ReactNode {
     defaultValues: { url: serverUrl() },
   });
   const choose = useMutation({
-    mutationFn(url: string) {
-      setServerUrl(url);
-      return send(getHealth, {});
-    },
+    mutationFn: (url: string) => moveToServer(url, () => send(getHealth, {})),
     onSuccess: onChosen,
   });
   const submit = handleSubmit(({ url }) => choose.mutate(url));

@@ -1,38 +1,38 @@
-import { type ReactNode, useState } from "react";
+import { CommonActions } from "@react-navigation/native";
+import { type ReactNode, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { serverUrl } from "../../data/device";
+import { useSession } from "../../data/session.ts";
 import { Button } from "../../ui/Button.tsx";
 import { PlainPage } from "../frame/PlainPage.tsx";
+import { useGo } from "../frame/screens.ts";
 import { AddressForm } from "./AddressForm.tsx";
 import { CodeForm } from "./CodeForm.tsx";
 import { ConfirmLink } from "./ConfirmLink.tsx";
+import { takeDestination } from "./destination.ts";
 import { useFragment } from "./fragment";
 import { ServerForm } from "./ServerForm.tsx";
 
 export function SignInScreen(): ReactNode {
   const fragment = useFragment();
   const token = fragment.get("token");
-  const [spentToken, setSpentToken] = useState<string>();
+  const signedIn = useSession((session) => Boolean(session.user));
   const [email, setEmail] = useState("");
   const [mailed, setMailed] = useState(false);
   const [choosingServer, setChoosingServer] = useState(serverUrl() === "");
 
+  if (token && (serverUrl() || fragment.has("server"))) {
+    return (
+      <PlainPage title="Welcome">
+        <ConfirmLink key={token} token={token} />
+      </PlainPage>
+    );
+  }
+  if (signedIn) return <Onwards />;
   if (choosingServer) {
     return (
       <PlainPage title="Your server">
         <ServerForm onChosen={() => setChoosingServer(false)} />
-      </PlainPage>
-    );
-  }
-  if (token && token !== spentToken) {
-    return (
-      <PlainPage title="Welcome">
-        <ConfirmLink
-          key={token}
-          token={token}
-          next={fragment.get("next")}
-          onStartOver={() => setSpentToken(token)}
-        />
       </PlainPage>
     );
   }
@@ -51,8 +51,22 @@ export function SignInScreen(): ReactNode {
         }}
       />
       {Platform.OS !== "web" && (
-        <Button kind="quiet" label="Change the server" onPress={() => setChoosingServer(true)} />
+        <Button
+          kind="quiet"
+          label={`Change the server (${new URL(serverUrl()).host})`}
+          onPress={() => setChoosingServer(true)}
+        />
       )}
     </PlainPage>
   );
+}
+
+/** Somebody who is signed in has nothing to do here. */
+function Onwards(): ReactNode {
+  const go = useGo();
+  useEffect(
+    () => go.dispatch(CommonActions.reset(takeDestination() ?? { routes: [{ name: "Dashboard" }] })),
+    [go],
+  );
+  return null;
 }

@@ -1,8 +1,8 @@
-import { useLinkingURL } from "expo-linking";
-import { useMemo } from "react";
+import { addEventListener, getLinkingURL } from "expo-linking";
+import { create } from "zustand";
+
+const read = (url: string | null): URLSearchParams => new URLSearchParams(url?.split("#")[1]);
 
 /** What follows the `#` of the link that opened the app. Secrets travel there, unseen by servers. */
-export function useFragment(): URLSearchParams {
-  const url = useLinkingURL();
-  return useMemo(() => new URLSearchParams(url?.split("#")[1]), [url]);
-}
+export const useFragment = create(() => read(getLinkingURL()));
+addEventListener("url", ({ url }) => useFragment.setState(read(url), true));

@@ -1,11 +1,7 @@
 import { create } from "zustand";
 
-const read = (): { fragment: URLSearchParams } => ({ fragment: new URLSearchParams(location.hash.slice(1)) });
+const read = (): URLSearchParams => new URLSearchParams(location.hash.slice(1));
 
 // Read as the app loads, because navigation rewrites the URL without it.
-const useStore = create(read);
-window.addEventListener("popstate", () => location.hash && useStore.setState(read()));
-
-export function useFragment(): URLSearchParams {
-  return useStore((state) => state.fragment);
-}
+export const useFragment = create(read);
+window.addEventListener("popstate", () => location.hash && useFragment.setState(read(), true));

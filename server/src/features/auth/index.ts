@@ -8,6 +8,7 @@ import { countAgainst, pruneRateCounts } from "../../core/rate-limit/privileged.
 import { DevMailbox } from "../../outside/dev-mailbox.ts";
 import { linkOperations } from "./links.ts";
 import { passwordMatches } from "./passwords.ts";
+import { phoneLinkOperations } from "./phone-links.ts";
 import { endSession, findAccount, pruneSignIns } from "./privileged.ts";
 import { signInLimits } from "./rate-limits.ts";
 import { openSession, resumeSession } from "./sessions.ts";
@@ -15,6 +16,7 @@ import { openSession, resumeSession } from "./sessions.ts";
 export const auth: Feature = {
   operations: [
     ...linkOperations,
+    ...phoneLinkOperations,
 
     stagedOperation(signInWithPassword, "anyone", async ({ services, origin }, { email, password }) => {
       await countAgainst(services, signInLimits.triesFromAddress, origin.address);

@@ -6,7 +6,7 @@ import { type Operation, stagedOperation } from "../../core/operation.ts";
 import { countAgainst } from "../../core/rate-limit/privileged.ts";
 import type { Services } from "../../core/services.ts";
 import { admissionOf } from "./admission.ts";
-import { spendCode, spendLink, storeLink } from "./privileged.ts";
+import { spendCode, spendLink, spendPhoneLink, storeLink } from "./privileged.ts";
 import { signInLimits } from "./rate-limits.ts";
 import { openSession } from "./sessions.ts";
 
@@ -25,7 +25,7 @@ export const linkOperations: Operation[] = [
 
   stagedOperation(confirmLink, "anyone", async ({ services, origin }, { token }) => {
     await countAgainst(services, signInLimits.triesFromAddress, origin.address);
-    const userId = await spendLink(services, token);
+    const userId = (await spendLink(services, token)) ?? (await spendPhoneLink(services, token));
     if (!userId)
       throw new AppError("unauthenticated", "This link has expired or was already used. Ask for a new one.");
     return openSession(services, userId, origin);
@@ -44,11 +44,15 @@ export const linkOperations: Operation[] = [
   }),
 ];
 
+export function signInUrl({ publicUrl }: Services, token: string, next?: string): string {
+  return `${publicUrl}/sign-in#${new URLSearchParams({ token, ...(next && { next }) })}`;
+}
+
 async function mailLink(services: Services, email: string, guest: boolean, next?: string): Promise<void> {
   const token = newToken("wwl");
   const code = String(randomInt(100_000_000)).padStart(8, "0");
   await storeLink(services, { email, token, code, guest });
-  const link = `${services.publicUrl}/sign-in#${new URLSearchParams({ token, ...(next && { next }) })}`;
+  const link = signInUrl(services, token, next);
   await services.mailer.send({
     to: email,
     subject: "Sign in to Workspace Wiki",

@@ -61,6 +61,19 @@ export function spendLink(services: Services, token: string): Promise<string | n
   return services.database.privileged(({ db }) => redeem(services, db, hashToken(token)));
 }
 
+export async function spendPhoneLink({ database, clock }: Services, token: string): Promise<string | null> {
+  const session = await database.privilegedQuery((db) =>
+    db
+      .updateTable("sessions")
+      .set({ phoneLinkHash: null })
+      .where("phoneLinkHash", "=", hashToken(token))
+      .where("phoneLinkExpiresAt", ">", clock.now())
+      .returning("ownerId")
+      .executeTakeFirst(),
+  );
+  return session?.ownerId ?? null;
+}
+
 /** A try counts against every live code of the address, and is committed even when it is wrong. */
 export function spendCode(services: Services, email: string, code: string): Promise<string | null> {
   return services.database.privileged(async ({ db }) => {

@@ -78,6 +78,28 @@ describe("with the dev mailbox", () => {
     expect(await response.json()).not.toHaveProperty("refreshToken");
   });
 
+  test("a QR code's link signs in one device, and only while it is shown", async () => {
+    const ada = await workspace.signIn();
+    const show = async () => ({ token: (await ada.post("/api/me/phone-link")).url.split("#token=")[1] });
+    const link = await show();
+    const tries = await Promise.all(
+      [1, 2, 3].map(() => visitor.request("POST", "/api/auth/link/confirm", link)),
+    );
+    expect(tries.flatMap(({ body }) => body.user?.id ?? [])).toEqual([ada.id]);
+    expect((await ada.get("/api/me/devices")).items).toHaveLength(2);
+
+    for (const end of [
+      show,
+      () => ada.request("DELETE", "/api/me/phone-link"),
+      () => workspace.advanceClock(2 * MINUTE),
+      () => visitor.post("/api/auth/sign-out", { refreshToken: ada.refreshToken }),
+    ]) {
+      const shown = await show();
+      await end();
+      expect(await post("link/confirm", shown)).toBe(401);
+    }
+  });
+
   test("the mailbox needs its key", async () => {
     expect((await visitor.request("POST", "/api/mailbox", { key: "guess" })).status).toBe(403);
   });

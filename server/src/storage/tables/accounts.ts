@@ -13,7 +13,13 @@ export interface AccountTables {
     guest: boolean;
     createdAt: string;
   };
-  sessions: OwnedRow & { refreshHash: string; userAgent: Sealed<string>; lastUsedAt: string };
+  sessions: OwnedRow & {
+    refreshHash: string;
+    userAgent: Sealed<string>;
+    lastUsedAt: string;
+    phoneLinkHash: string | null;
+    phoneLinkExpiresAt: string | null;
+  };
   signInLinks: {
     tokenHash: string;
     emailHash: string;

@@ -1,0 +1,1 @@
+throw new Error("This library is left out of the web app. Give the module that needs it a .web twin.");
