@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, test } from "vitest";
 import { dragged, pinched, UNMAGNIFIED } from "./magnify.ts";
 
@@ -11,10 +11,10 @@ test("what lies between the fingers stays there", () => {
   expect(pinched(twice, 10, focus, frame)).toEqual({ scale: 4, x: -300, y: -600 });
 });
 
-test("no gesture leaves 100% to 400%, or shows past an edge", () => {
+test("no gesture leaves 100% to 400%, or shows past an edge", async () => {
   const place = fc.integer({ min: -1000, max: 1000 });
   const gesture = fc.record({ by: fc.double({ min: 0.1, max: 10, noNaN: true }), x: place, y: place });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(gesture), (gestures) => {
       const { scale, x, y } = gestures.reduce(
         (lens, { by, x, y }) => dragged(pinched(lens, by, { x, y }, frame), y, x, frame),
