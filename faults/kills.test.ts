@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { expect, test } from "vitest";
-import { chance, report, sized } from "./lib/form.ts";
+import { chance, FULL, report, sized } from "./lib/form.ts";
 import { newLoad } from "./lib/load.ts";
 import { ENGINES, newServer, newStorage } from "./lib/servers.ts";
 import { runOneTask } from "./lib/tasks.ts";
@@ -30,7 +30,7 @@ test.each(ENGINES)(
     let startMs = 1500;
     for (let first = 0; first < FIRST_STARTS; first++) {
       await server?.kill();
-      server = newServer((await newStorage(engine, { fromNothing: true })).env);
+      server = newServer((await newStorage(engine, { fromNothing: FULL })).env);
       // A little past the start, because the job queue makes its tables in the background.
       await killWhileStarting(server, 1.2 * startMs);
       startMs = Math.max(startMs, await timedStart(server));

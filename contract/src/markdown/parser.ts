@@ -60,10 +60,17 @@ export interface Blocks {
   env: Env;
 }
 
-export function parseBlocks(body: string): Blocks {
+type Wanted = (token: Token, lastKept: Token | undefined) => boolean;
+
+/** A page can make half a million tokens. Holding only the `wanted` ones takes far less time and memory. */
+export function parseBlocks(body: string, wanted?: Wanted): Blocks {
   const source = body.replace(/^\uFEFF/, "").replace(/\r\n?/g, "\n");
   const [whole = "", properties = ""] = FRONT_MATTER.exec(source) ?? [];
-  const blocks: Blocks = { frontMatter: properties.split("\n").slice(0, -1), tokens: [], env: {} };
+  const blocks: Blocks = {
+    frontMatter: properties.split("\n").slice(0, -1),
+    tokens: wanted ? sieve(wanted) : [],
+    env: {},
+  };
   // Blank lines stand in for the front matter, so that line numbers stay true.
   parser.block.parse(
     whole.replace(/[^\n]/g, "") + source.slice(whole.length),
@@ -72,6 +79,24 @@ export function parseBlocks(body: string): Blocks {
     blocks.tokens,
   );
   return blocks;
+}
+
+/** A token is filled in after it is pushed, so each is judged when the next arrives. The last always stays. */
+function sieve(wanted: Wanted): Token[] {
+  const tokens: Token[] = [];
+  const push = (token: Token): number => {
+    const last = tokens.at(-1);
+    tokens[last && !wanted(last, tokens.at(-2)) ? tokens.length - 1 : tokens.length] = token;
+    return tokens.length;
+  };
+  return Object.defineProperty(tokens, "push", { value: push });
+}
+
+/** Like `parseInline`, without the slow search for bare addresses. */
+export function parseWrittenLinks(text: string, env: Env): Token[] {
+  const tokens: Token[] = [];
+  parser.inline.parse(text, parser, env, tokens);
+  return tokens;
 }
 
 export function parseInline(text: string, env: Env): Token[] {

@@ -9,6 +9,9 @@ type Place = Pick<PlannedPage, "path" | "folder" | "title">;
 const TARGET =
   /(?<=\[\[)[^[\]|#\\\n]{1,1000}|(?<=\]\(<)[^<>#\n]{1,2000}|(?<=\]\(|\]: )(?:[^\s()<#]|\([^\s()]{0,200}\)){1,2000}/g;
 
+/** On one page. Further links come in as they are written. */
+const MOST_MENDED = 20_000;
+
 const REMOTE = /^[a-z][\w+.-]*:|^\/\//i;
 
 /** The relative paths in a page's Markdown links, by the comparable name of the file that each leads to. */
@@ -36,8 +39,9 @@ export class LinkMender {
   mend(pagePath: string, text: string): PreparedPage {
     const files = new Map<string, string>();
     const taken = new Set<string>();
+    let links = 0;
     const body = text.replace(TARGET, (target, at: number) => {
-      if (REMOTE.test(target)) return target;
+      if (REMOTE.test(target) || ++links > MOST_MENDED) return target;
       const spell = text[at - 1] === "[" ? (name: string): string => name : escapeName;
       const written = attachmentNameOf(target);
       const path = comparable(
