@@ -1,6 +1,5 @@
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { DataProvider } from "../data/DataProvider.tsx";
 import { restoreSession, useSession } from "../data/session.ts";
@@ -14,14 +13,12 @@ export function App(): ReactNode {
   useEffect(() => void restoreSession(), []);
   if (!fontsReady || user === undefined) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <SafeAreaProvider>
-        <StatusBar />
-        <DataProvider key={user?.id} userId={user?.id} onMessage={showToast}>
-          <Navigation signedIn={user !== null} />
-        </DataProvider>
-        <Toasts />
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <StatusBar />
+      <DataProvider key={user?.id} userId={user?.id} onMessage={showToast}>
+        <Navigation signedIn={user !== null} />
+      </DataProvider>
+      <Toasts />
+    </SafeAreaProvider>
   );
 }

@@ -16,6 +16,7 @@ import { takeDestination } from "../features/sign-in/destination.ts";
 import { Magnifier } from "../ui/Magnifier";
 import { useColors } from "../ui/theme.ts";
 import { Chrome } from "./Chrome.tsx";
+import { prefetchScreens } from "./later-screen";
 import { linkingFor } from "./linking.ts";
 import { OwnerTools } from "./OwnerTools.tsx";
 import { guestScreens, privateScreens, publicScreens } from "./screens.ts";
@@ -35,7 +36,10 @@ export function Navigation({ signedIn }: { signedIn: boolean }): ReactNode {
   return (
     <NavigationContainer
       ref={container}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        setReady(true);
+        if (signedIn) prefetchScreens();
+      }}
       linking={linking}
       initialState={initialState}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}

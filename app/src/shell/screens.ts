@@ -1,28 +1,9 @@
 import type { ComponentType } from "react";
-import { AccountScreen } from "../features/account/AccountScreen.tsx";
-import { ApprovalsScreen } from "../features/approvals/ApprovalsScreen.tsx";
-import { ConnectionScreen } from "../features/connections/ConnectionScreen.tsx";
-import { ConnectionsScreen } from "../features/connections/ConnectionsScreen.tsx";
-import { ConsentScreen } from "../features/consent/ConsentScreen.tsx";
 import { DashboardScreen } from "../features/dashboard/DashboardScreen.tsx";
-import { DocumentScreen } from "../features/document/DocumentScreen.tsx";
-import { EditorScreen } from "../features/editor/EditorScreen.tsx";
 import type { ScreenName, ScreenProps } from "../features/frame/screens.ts";
-import { HelpScreen } from "../features/help/HelpScreen.tsx";
-import { HistoryScreen } from "../features/history/HistoryScreen.tsx";
-import { InboxScreen } from "../features/inbox/InboxScreen.tsx";
-import { InstructionsScreen } from "../features/instructions/InstructionsScreen.tsx";
-import { MemoryScreen } from "../features/memory/MemoryScreen.tsx";
-import { ModelScreen } from "../features/model/ModelScreen.tsx";
-import { RunScreen } from "../features/runs/RunScreen.tsx";
-import { GuestScreen } from "../features/sharing/SharedWithMe.tsx";
-import { SharingScreen } from "../features/sharing/SharingScreen.tsx";
 import { MailboxScreen } from "../features/sign-in/MailboxScreen.tsx";
 import { SignInScreen } from "../features/sign-in/SignInScreen.tsx";
-import { TaskScreen } from "../features/tasks/TaskScreen.tsx";
-import { TasksScreen } from "../features/tasks/TasksScreen.tsx";
-import { TrashScreen } from "../features/wiki/TrashScreen.tsx";
-import { WikiScreen } from "../features/wiki/WikiScreen.tsx";
+import { laterScreen } from "./later-screen";
 
 export type Screens = { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> };
 
@@ -31,34 +12,34 @@ export const publicScreens: Screens = { SignIn: SignInScreen, Mailbox: MailboxSc
 /** Signing in leads to the first. */
 export const privateScreens: Screens = {
   Dashboard: DashboardScreen,
-  Editor: EditorScreen,
-  Wiki: WikiScreen,
-  Trash: TrashScreen,
-  History: HistoryScreen,
-  Approvals: ApprovalsScreen,
-  Run: RunScreen,
-  Tasks: TasksScreen,
-  Task: TaskScreen,
-  Model: ModelScreen,
-  Inbox: InboxScreen,
-  Help: HelpScreen,
-  Instructions: InstructionsScreen,
-  Memory: MemoryScreen,
-  Document: DocumentScreen,
-  Sharing: SharingScreen,
-  Account: AccountScreen,
-  Connections: ConnectionsScreen,
-  Connection: ConnectionScreen,
-  Consent: ConsentScreen,
+  Editor: laterScreen((later) => later.EditorScreen),
+  Wiki: laterScreen((later) => later.WikiScreen),
+  Trash: laterScreen((later) => later.TrashScreen),
+  History: laterScreen((later) => later.HistoryScreen),
+  Approvals: laterScreen((later) => later.ApprovalsScreen),
+  Run: laterScreen((later) => later.RunScreen),
+  Tasks: laterScreen((later) => later.TasksScreen),
+  Task: laterScreen((later) => later.TaskScreen),
+  Model: laterScreen((later) => later.ModelScreen),
+  Inbox: laterScreen((later) => later.InboxScreen),
+  Help: laterScreen((later) => later.HelpScreen),
+  Instructions: laterScreen((later) => later.InstructionsScreen),
+  Memory: laterScreen((later) => later.MemoryScreen),
+  Document: laterScreen((later) => later.DocumentScreen),
+  Sharing: laterScreen((later) => later.SharingScreen),
+  Account: laterScreen((later) => later.AccountScreen),
+  Connections: laterScreen((later) => later.ConnectionsScreen),
+  Connection: laterScreen((later) => later.ConnectionScreen),
+  Consent: laterScreen((later) => later.ConsentScreen),
 };
 
 /** A guest can only read and comment on what is shared with them. */
 export const guestScreens: Screens = {
-  Dashboard: GuestScreen,
-  Wiki: GuestScreen,
-  Help: HelpScreen,
-  Document: DocumentScreen,
-  Account: AccountScreen,
+  Dashboard: laterScreen((later) => later.GuestScreen),
+  Wiki: laterScreen((later) => later.GuestScreen),
+  Help: laterScreen((later) => later.HelpScreen),
+  Document: laterScreen((later) => later.DocumentScreen),
+  Account: laterScreen((later) => later.AccountScreen),
 };
 
 /** These fill the window, with no tabs or sidebar. */

@@ -6,6 +6,7 @@ import { type Heading, headings } from "@wiki/contract/markdown/outline";
 import { parseBlocks } from "@wiki/contract/markdown/parser";
 import Quote from "lucide-react-native/icons/quote";
 import { type ReactNode, useCallback, useMemo, useRef, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { usePage } from "../../data/drafts/usePage.ts";
 import { Button } from "../../ui/Button.tsx";
 import { Pane } from "../../ui/Detail.tsx";
@@ -135,16 +136,19 @@ function OpenPage({
           onComments={stored && !hasPane ? () => setSheet("comments") : undefined}
           onMenu={(stored && !shared) || outline.length > 1 ? () => setSheet("menu") : undefined}
         />
-        <Reader
-          ref={list}
-          rows={rows}
-          reading={reading}
-          initialRow={rowOf(heading)}
-          onZoom={setZoom}
-          onEditLine={edit}
-          header={<PageHeader page={page} zoom={zoom} />}
-          footer={stored && !shared ? <Backlinks id={id} /> : undefined}
-        />
+        <GestureHandlerRootView style={{ flex: 1 }}>
+          {" "}
+          <Reader
+            ref={list}
+            rows={rows}
+            reading={reading}
+            initialRow={rowOf(heading)}
+            onZoom={setZoom}
+            onEditLine={edit}
+            header={<PageHeader page={page} zoom={zoom} />}
+            footer={stored && !shared ? <Backlinks id={id} /> : undefined}
+          />
+        </GestureHandlerRootView>
         {selected !== "" && stored && shared?.role !== "read" && (
           <Button
             kind="filled"

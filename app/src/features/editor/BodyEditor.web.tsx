@@ -1,30 +1,14 @@
-import { lazy, type ReactNode, Suspense } from "react";
-import { Button } from "../../ui/Button.tsx";
+import type { ReactNode } from "react";
+import { Later, laterChunk } from "../../ui/later-chunk.tsx";
 import { Stack } from "../../ui/Stack.tsx";
-import { Empty } from "../../ui/States.tsx";
 import type { BodyEditorProps } from "./body-editor.ts";
 
-const CodeMirror = lazy<(props: BodyEditorProps) => ReactNode>(() =>
-  import("./codemirror/CodeMirror.tsx").then(
-    (loaded) => ({ default: loaded.CodeMirror }),
-    () => ({ default: NotLoaded }),
-  ),
-);
+const chunk = laterChunk(() => import("./codemirror/CodeMirror.tsx"));
 
 export function BodyEditor(props: BodyEditorProps): ReactNode {
   return (
     <Stack grow style={{ minHeight: 0 }}>
-      <Suspense>
-        <CodeMirror {...props} />
-      </Suspense>
+      <Later chunk={chunk} pick={(loaded) => loaded.CodeMirror} props={props} />
     </Stack>
-  );
-}
-
-function NotLoaded(): ReactNode {
-  return (
-    <Empty text="The editor could not be loaded. Check your connection and reload.">
-      <Button label="Reload" onPress={() => location.reload()} />
-    </Empty>
   );
 }

@@ -1,0 +1,13 @@
+import { createElement } from "react";
+import { Later, laterChunk } from "../ui/later-chunk.tsx";
+import type * as onPhones from "./later-screen.ts";
+
+const chunk = laterChunk(() => import("./later-screens.ts"));
+
+export const laterScreen: typeof onPhones.laterScreen = (pick) => (props) =>
+  createElement(Later<typeof import("./later-screens.ts"), typeof props>, { chunk, pick, props });
+
+/** Once the first screen is drawn, so that no later one waits. */
+export function prefetchScreens(): void {
+  setTimeout(chunk.getState().load, 500);
+}
