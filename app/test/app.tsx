@@ -1,8 +1,20 @@
 import { act, render } from "@testing-library/react-native";
 import { AppState, DeviceEventEmitter } from "react-native";
 import { beginSession, forgetSession, useSession } from "../src/data/session.ts";
+import { stateFor } from "../src/features/frame/state-for.ts";
 import { useDestination } from "../src/features/sign-in/destination.ts";
 import { App } from "../src/shell/App.tsx";
+
+const opened = new Set();
+
+/** A test whose title starts with the name of a screen, which it must open. Every screen needs one. */
+export function testScreen(title, run) {
+  test(title, async () => {
+    opened.clear();
+    await run();
+    expect([...opened]).toContain(title.split(":")[0]);
+  });
+}
 
 /** Calls the server as another device would. */
 export async function call(method, path, body?, token?) {
@@ -33,11 +45,17 @@ export async function newPerson(email = newEmail()) {
   return {
     email,
     api,
-    async open(path = "/") {
-      await beginSession(signedIn);
+    async open(path = "/", user = {}) {
+      opened.add(stateFor(path).routes[0].name);
+      await beginSession({ ...signedIn, user: { ...signedIn.user, ...user } });
       useSession.setState({ user: undefined });
       useDestination.setState({ path });
       return render(<App />);
+    },
+    async writePage(title, body) {
+      const id = require("node:crypto").randomUUID();
+      await api("POST", `/api/documents/${id}/save`, { version: 0, title, body });
+      return id;
     },
     /** Returns a function that calls the agent's tools. */
     async connectAgent() {
@@ -48,6 +66,7 @@ export async function newPerson(email = newEmail()) {
 }
 
 export async function openSignedOut() {
+  opened.add("SignIn");
   await forgetSession();
   return render(<App />);
 }

@@ -9,6 +9,7 @@ import type { ScreenName, ScreenParams } from "../features/frame/screens.ts";
 import { Stack } from "../ui/Stack.tsx";
 import { Text } from "../ui/Text.tsx";
 import { useColors, useLayout } from "../ui/theme.ts";
+import { useBackButton } from "./back-button.ts";
 import { Sidebar } from "./Sidebar.tsx";
 import { immersiveScreens, standaloneScreens } from "./screens.ts";
 import { TabBar } from "./TabBar.tsx";
@@ -35,6 +36,7 @@ export function Chrome({ screen, onOpen, children }: ChromeProps): ReactNode {
       history.pushState(null, "", location.pathname + location.search);
     onOpen(place);
   }
+  useBackButton(screen, onOpen);
   return (
     <Stack
       row

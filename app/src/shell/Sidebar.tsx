@@ -1,6 +1,7 @@
 import Search from "lucide-react-native/icons/search";
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useUser } from "../data/session.ts";
 import { PendingCount } from "../features/dashboard/PendingCount.tsx";
 import { avatarPlaces, guestPlaces, type Place, placeIcons } from "../features/frame/places.ts";
@@ -25,6 +26,7 @@ interface SidebarProps {
 export function Sidebar({ current, pageId, onOpen }: SidebarProps): ReactNode {
   const colors = useColors();
   const textScale = useTextScale();
+  const { bottom } = useSafeAreaInsets();
   const { guest } = useUser();
   const links = (places: readonly Place[]): ReactNode =>
     places
@@ -52,7 +54,9 @@ export function Sidebar({ current, pageId, onOpen }: SidebarProps): ReactNode {
       aria-label="Main"
       style={{ width: widths.sidebar * Math.min(textScale, WIDEST), backgroundColor: colors.sidebar }}
     >
-      <ScrollView contentContainerStyle={{ flexGrow: 1, padding: space.m, gap: 2 }}>
+      <ScrollView
+        contentContainerStyle={{ flexGrow: 1, padding: space.m, paddingBottom: space.m + bottom, gap: 2 }}
+      >
         <Text
           variant="heading2"
           maxFontSizeMultiplier={WIDEST}

@@ -12,12 +12,6 @@ async function scanned(person, server = process.env.WIKI_URL) {
   return `sign-in${new URL(url).hash}&${new URLSearchParams({ server })}`;
 }
 
-async function writePage(person, body) {
-  const id = require("node:crypto").randomUUID();
-  await person.api("POST", `/api/documents/${id}/save`, { version: 0, title: "Plan", body });
-  return id;
-}
-
 test("a scanned code gives a new phone its server and signs it in, once", async () => {
   const link = await scanned(await newPerson());
   setServerUrl("");
@@ -55,7 +49,10 @@ test("a link cannot turn a signed-in phone to another server", async () => {
 
 test("a page's link opens it, after signing in if need be", async () => {
   const ada = await newPerson();
-  const [first, second] = [await writePage(ada, "First words"), await writePage(ada, "Second words")];
+  const [first, second] = [
+    await ada.writePage("Plan", "First words"),
+    await ada.writePage("Plan", "Second words"),
+  ];
   await openSignedOut();
   await screen.findByLabelText("E-mail address");
   await follow(`documents/${first}`);
@@ -78,7 +75,7 @@ test("a pinch zooms a screen until Reset zoom or the next screen, and a page zoo
 
   await pinch("Dashboard");
   await screen.findByText("Reset zoom");
-  await follow(`documents/${await writePage(ada, "Some words")}`);
+  await follow(`documents/${await ada.writePage("Plan", "Some words")}`);
   await screen.findByText("Some words");
   await pinch("Document");
   expect(screen.queryByText("Reset zoom")).toBeNull();

@@ -27,7 +27,10 @@ export function Layer({ label, clear, onClose, children }: LayerProps): ReactNod
       transparent
       statusBarTranslucent
       // On the web a modal ignores Escape and traps no focus until its own animation has ended.
-      animationType={Platform.OS === "web" ? "none" : "fade"}
+      // iOS refuses to present one while another fades away, as when a menu leads to a sheet.
+      animationType={Platform.OS === "android" ? "fade" : "none"}
+      // Otherwise an iPhone turns upright for every sheet.
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       aria-label={label}
       onRequestClose={onClose}
     >

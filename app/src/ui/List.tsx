@@ -1,15 +1,8 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import {
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from "react";
+import { type ReactElement, type ReactNode, type RefObject, useEffect, useMemo, useRef } from "react";
 import { View } from "react-native";
 import { type Fetching, Loaded } from "./States.tsx";
+import { useScrolling } from "./scrolling";
 import { useSteadyScroll } from "./steady-scroll.ts";
 import { type Space, space, useLayout, widths } from "./theme.ts";
 
@@ -47,15 +40,11 @@ export function List<Item extends { id: string }>({
   const column = useColumn(gutter ?? layout.gutter);
   const redrawOn = useMemo(() => [extraData, column.maxWidth], [extraData, column.maxWidth]);
   const list = useReveal(query, reveal);
-  const [refreshing, setRefreshing] = useState(false);
-  const refresh = (): void => {
-    setRefreshing(true);
-    void Promise.resolve(query.refetch()).finally(() => setRefreshing(false));
-  };
   return (
     <LegendList
       ref={list}
       {...useSteadyScroll()}
+      {...useScrolling()}
       style={{ flex: 1 }}
       contentContainerStyle={{ paddingBottom: space.huge }}
       data={query.data ?? []}
@@ -63,11 +52,8 @@ export function List<Item extends { id: string }>({
       keyExtractor={(item) => item.id}
       estimatedItemSize={itemHeight}
       recycleItems={false}
-      keyboardShouldPersistTaps="handled"
       onEndReached={query.loadMore}
       onEndReachedThreshold={2}
-      refreshing={refreshing}
-      onRefresh={refresh}
       renderItem={({ item, index }) => (
         <View style={[column, gap && { paddingBottom: space[gap] }]}>{renderItem(item, index)}</View>
       )}

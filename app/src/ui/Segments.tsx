@@ -1,19 +1,14 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { movedByArrows, tabStop } from "./keyboard";
+import { movedByArrows } from "./keyboard";
+import { type OptionsProps, optionsAs } from "./options.ts";
 import { Stack } from "./Stack.tsx";
-import type { OptionsProps } from "./Tabs.tsx";
 import { Text } from "./Text.tsx";
 import { Touchable } from "./Touchable.tsx";
 import { radius, space, useColors } from "./theme.ts";
 
 /** Tabs in one track, for where a second row of `Tabs` would look like the first. */
-export function Segments<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: OptionsProps<Value>): ReactNode {
+export function Segments<Value extends string>(props: OptionsProps<Value>): ReactNode {
   const colors = useColors();
   const track = {
     position: "absolute",
@@ -24,51 +19,45 @@ export function Segments<Value extends string>({
     borderRadius: radius,
   } as const;
   return (
-    <Stack row role="tablist" aria-label={label} {...movedByArrows} style={{ paddingHorizontal: 3 }}>
+    <Stack row role="tablist" aria-label={props.label} {...movedByArrows} style={{ paddingHorizontal: 3 }}>
       <View style={[track, { backgroundColor: colors.sidebar }]} />
-      {options.map((option) => {
-        const selected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={selected}
-            {...tabStop(selected)}
-            onPress={() => onChange(option.value)}
-            style={{
-              flexGrow: 1,
-              flexShrink: 1,
-              paddingVertical: space.xs + 3,
-              backgroundColor: "transparent",
-            }}
+      {optionsAs("tab", props).map(({ value, label, chosen, control }) => (
+        <Touchable
+          key={value}
+          {...control}
+          style={{
+            flexGrow: 1,
+            flexShrink: 1,
+            paddingVertical: space.xs + 3,
+            backgroundColor: "transparent",
+          }}
+        >
+          <Stack
+            align="center"
+            justify="center"
+            style={[
+              {
+                flexGrow: 1,
+                paddingHorizontal: space.xs,
+                borderRadius: radius - 3,
+                borderWidth: 1,
+                borderColor: "transparent",
+              },
+              chosen && { backgroundColor: colors.card, borderColor: colors.divider },
+            ]}
           >
-            <Stack
-              align="center"
-              justify="center"
-              style={[
-                {
-                  flexGrow: 1,
-                  paddingHorizontal: space.xs,
-                  borderRadius: radius - 3,
-                  borderWidth: 1,
-                  borderColor: "transparent",
-                },
-                selected && { backgroundColor: colors.card, borderColor: colors.divider },
-              ]}
+            <Text
+              variant={chosen ? "strong" : "row"}
+              tone={chosen ? "text" : "secondary"}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+              style={{ fontSize: 15 }}
             >
-              <Text
-                variant={selected ? "strong" : "row"}
-                tone={selected ? "text" : "secondary"}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.15}
-                style={{ fontSize: 15 }}
-              >
-                {option.label}
-              </Text>
-            </Stack>
-          </Touchable>
-        );
-      })}
+              {label}
+            </Text>
+          </Stack>
+        </Touchable>
+      ))}
     </Stack>
   );
 }

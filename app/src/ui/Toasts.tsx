@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { Button } from "./Button.tsx";
 import { Card } from "./Card.tsx";
+import { useKeyboardHeight } from "./keyboard-height.ts";
 import { Stack } from "./Stack.tsx";
 import { Text } from "./Text.tsx";
 import { floatingShadow, space } from "./theme.ts";
@@ -44,5 +45,8 @@ const config: ToastConfig = {
 };
 
 export function Toasts(): ReactNode {
-  return <Toast config={config} position="bottom" bottomOffset={useSafeAreaInsets().bottom + ABOVE_TABS} />;
+  const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const above = Math.max(ABOVE_TABS, useKeyboardHeight() + space.s);
+  return <Toast config={config} position="bottom" avoidKeyboard={false} bottomOffset={bottom + above} />;
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { newPerson } from "../../../test/app.tsx";
+import { newPerson, testScreen } from "../../../test/app.tsx";
 
-test("the account is deleted only after typing DELETE", async () => {
+testScreen("Account: the account is deleted only after typing DELETE", async () => {
   const ada = await newPerson();
   await ada.open("/account");
   expect(await screen.findByText("This device")).toBeOnTheScreen();
@@ -15,7 +15,7 @@ test("the account is deleted only after typing DELETE", async () => {
   await expect(ada.api("GET", "/api/me")).rejects.toThrow("unauthenticated");
 });
 
-test("an empty Inbox sends a sample, which opens with its note apart", async () => {
+testScreen("Inbox: an empty Inbox sends a sample, which opens with its note apart", async () => {
   await (await newPerson()).open("/inbox");
   await fireEvent.press(await screen.findByText("Send a sample mail"));
   await fireEvent.press(await screen.findByText("Your electricity tariff changes on 1 March"));

@@ -11,7 +11,7 @@ import { FormField } from "../../ui/TextField.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
 
 export function PasswordSheet({ onClose }: { onClose(): void }): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(setPassword.input),
     defaultValues: { password: "" },
   });
@@ -25,6 +25,7 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactNode {
   return (
     <Sheet
       title="Password"
+      unsaved={formState.isDirty}
       onClose={onClose}
       width={440}
       footer={<Button kind="filled" label="Save password" busy={save.isPending} onPress={submit} />}

@@ -35,21 +35,20 @@ export function ApprovalCard({ approval, position }: { approval: Approval; posit
       }
       consequence={online ? consequenceOf(approval, usesMailbox) : "You can decide once you are back online."}
       actions={
-        <>
-          {!denying && (
-            <>
-              <Button
-                kind="filled"
-                label="Approve"
-                disabled={!online || !settled}
-                busy={approve.isPending}
-                onPress={() => approve.mutate({ id })}
-              />
-              <Button label="Deny" disabled={!online} onPress={() => setDenying(true)} />
-            </>
-          )}
-          <DenyForm id={id} hidden={!denying} onCancel={() => setDenying(false)} />
-        </>
+        denying ? (
+          <DenyForm id={id} onCancel={() => setDenying(false)} />
+        ) : (
+          <>
+            <Button
+              kind="filled"
+              label="Approve"
+              disabled={!online || !settled}
+              busy={approve.isPending}
+              onPress={() => approve.mutate({ id })}
+            />
+            <Button label="Deny" disabled={!online} onPress={() => setDenying(true)} />
+          </>
+        )
       }
     >
       <Text variant="strong" heading={2}>

@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { approvalLimits, denyAction } from "@wiki/contract/approvals";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useOnline } from "../../data/network.ts";
 import { useAction } from "../../data/queries.ts";
@@ -10,24 +10,18 @@ import { Stack } from "../../ui/Stack.tsx";
 import { FormField } from "../../ui/TextField.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
 
-export function DenyForm({
-  id,
-  hidden,
-  onCancel,
-}: {
-  id: string;
-  hidden: boolean;
-  onCancel(): void;
-}): ReactNode {
+// Kept outside the form, so that a typed reason outlives Cancel, scrolling away and leaving the screen.
+const reasons = new Map<string, string>();
+
+export function DenyForm({ id, onCancel }: { id: string; onCancel(): void }): ReactNode {
   const online = useOnline();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues } = useForm({
     resolver: zodResolver(denyAction.input),
-    defaultValues: { id, reason: "" },
+    defaultValues: { id, reason: reasons.get(id) ?? "" },
   });
   const deny = useAction(denyAction, { onSuccess: () => showToast("Denied. Nothing was done.") });
   const submit = handleSubmit((values) => deny.mutate(values));
-  // Stays mounted while hidden, so a reason that was typed outlives Cancel.
-  if (hidden) return null;
+  useEffect(() => () => void reasons.set(id, getValues("reason") ?? ""), [id, getValues]);
   return (
     <Stack gap="m" grow>
       <FormField

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { call, newPerson } from "../../../test/app.tsx";
+import { call, newPerson, testScreen } from "../../../test/app.tsx";
 
-test("a new token is shown once, and its limits can be changed later", async () => {
+testScreen("Connections: a new token is shown once, and its limits can be changed later", async () => {
   const ada = await newPerson();
   const work = await ada.api("POST", "/api/folders", { name: "Work" });
   await ada.open("/connections");
@@ -25,7 +25,7 @@ test("a new token is shown once, and its limits can be changed later", async () 
   ]);
 });
 
-test("a revoked connection is deleted", async () => {
+testScreen("Connections: a revoked connection is deleted", async () => {
   const ada = await newPerson();
   const { id } = await ada.api("POST", "/api/connections", { label: "Old" });
   await ada.api("DELETE", `/api/connections/${id}`);
@@ -34,7 +34,7 @@ test("a revoked connection is deleted", async () => {
   await waitFor(() => expect(screen.queryByText("Revoked")).toBeNull());
 });
 
-test("consent names who asks, and Allow returns to them with a code", async () => {
+testScreen("Consent: it names who asks, and Allow returns to them with a code", async () => {
   const openURL = jest.spyOn(Linking, "openURL").mockResolvedValue(true);
   const { client_id } = await call("POST", "/oauth/register", {
     client_name: "Cursor",
@@ -47,4 +47,16 @@ test("consent names who asks, and Allow returns to them with a code", async () =
   await fireEvent.press(screen.getByText("Allow"));
   expect(await screen.findByText("Allowed")).toBeOnTheScreen();
   expect(openURL).toHaveBeenCalledWith(expect.stringMatching(/^cursor:\/\/back\?code=/));
+});
+
+testScreen("Connection: revoking shuts its agent out", async () => {
+  const ada = await newPerson();
+  const agent = await ada.connectAgent();
+  await agent("start_run");
+  await ada.open(`/connections/${(await ada.api("GET", "/api/connections")).items[0].id}`);
+  await screen.findByText(/^It last read your brief while/);
+  await fireEvent.press(screen.getByText("Revoke"));
+  await fireEvent.press(screen.getAllByText("Revoke").at(-1));
+  await screen.findByText("This connection has been revoked.");
+  await expect(agent("start_run")).rejects.toThrow();
 });

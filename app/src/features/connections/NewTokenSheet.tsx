@@ -1,9 +1,8 @@
 import { type Connection, createConnection } from "@wiki/contract/connections";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useOnline } from "../../data/network.ts";
 import { useAction } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
-import { Confirm } from "../../ui/Confirm.tsx";
 import { CopyField } from "../../ui/CopyField.tsx";
 import { Problem } from "../../ui/Notice.tsx";
 import { Sheet } from "../../ui/Sheet.tsx";
@@ -23,7 +22,6 @@ export function NewTokenSheet({
   const create = useAction(createConnection);
   const submit = form.handleSubmit((terms) => create.mutate(terms));
   const online = useOnline();
-  const [discarding, setDiscarding] = useState(false);
   const { isDirty } = form.formState;
   const made = create.data;
   if (made) {
@@ -44,7 +42,8 @@ export function NewTokenSheet({
   return (
     <Sheet
       title="New token"
-      onClose={isDirty ? () => setDiscarding(true) : onClose}
+      unsaved={isDirty}
+      onClose={onClose}
       footer={
         <Button
           kind="filled"
@@ -57,15 +56,6 @@ export function NewTokenSheet({
     >
       <TermsFields form={form} autoFocus onSubmit={submit} />
       <Problem error={create.error} />
-      {discarding && (
-        <Confirm
-          title="Discard this token?"
-          message="It has not been made yet."
-          verb="Discard"
-          onConfirm={onClose}
-          onClose={() => setDiscarding(false)}
-        />
-      )}
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from "react-native-gesture-handler";
+import { useScrolling } from "../../ui/scrolling";
 import { useSteadyScroll } from "../../ui/steady-scroll.ts";
 import { space, useLayout, widths } from "../../ui/theme.ts";
 import { Block } from "../markdown/Block.tsx";
@@ -83,6 +84,7 @@ export function Reader({
           <LegendList
             ref={ref}
             {...useSteadyScroll()}
+            {...useScrolling()}
             tabIndex={0}
             style={{ flex: 1 }}
             data={rows}

@@ -2,13 +2,15 @@ import Bold from "lucide-react-native/icons/bold";
 import Code from "lucide-react-native/icons/code";
 import Heading from "lucide-react-native/icons/heading";
 import Italic from "lucide-react-native/icons/italic";
+import KeyboardOff from "lucide-react-native/icons/keyboard-off";
 import Link from "lucide-react-native/icons/link";
 import List from "lucide-react-native/icons/list";
 import ListTodo from "lucide-react-native/icons/list-todo";
 import Paperclip from "lucide-react-native/icons/paperclip";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
+import { Keyboard, Platform, useWindowDimensions } from "react-native";
 import { IconButton } from "../../ui/Button.tsx";
+import { useKeyboardHeight } from "../../ui/keyboard-height.ts";
 import { Stack } from "../../ui/Stack.tsx";
 import { useLayout } from "../../ui/theme.ts";
 import { markLines, wrap } from "./commands.ts";
@@ -33,8 +35,10 @@ export function FormatBar({
 }): ReactNode {
   const { width } = useWindowDimensions();
   const { target } = useLayout();
+  // An iPhone's keyboard has no key to hide it, and the editor has no empty space to tap.
+  const hidesKeyboard = useKeyboardHeight() > 0 && Platform.OS === "ios";
   // Where not all fit at a thumb's size, the rarest go first. They are also the easiest to type.
-  const room = Math.floor(width / target) - 1;
+  const room = Math.floor(width / target) - (hidesKeyboard ? 2 : 1);
   const shown = formats.filter(({ rank }) => rank <= room);
   return (
     <Stack row role="toolbar" aria-label="Formatting" justify="space-evenly">
@@ -42,6 +46,7 @@ export function FormatBar({
         <IconButton key={label} label={label} icon={icon} onPress={() => onCommand(command)} />
       ))}
       <IconButton label="Attach a file" icon={Paperclip} onPress={onAttach} />
+      {hidesKeyboard && <IconButton label="Hide keyboard" icon={KeyboardOff} onPress={Keyboard.dismiss} />}
     </Stack>
   );
 }

@@ -27,7 +27,7 @@ export function NameSheet({
   onSubmit,
   onClose,
 }: NameSheetProps): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ name: rule })),
     defaultValues: { name: initial },
   });
@@ -35,6 +35,7 @@ export function NameSheet({
   return (
     <Sheet
       title={title}
+      unsaved={formState.isDirty}
       onClose={onClose}
       width={440}
       footer={<Button kind="filled" label={verb} busy={action.isPending} onPress={submit} />}

@@ -3,15 +3,13 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import { IconButton } from "../../ui/Button.tsx";
 import { space } from "../../ui/theme.ts";
-import { placeOf } from "./places.ts";
+import { parentOf } from "./places.ts";
 import { type ScreenName, useGo } from "./screens.ts";
 
 export function BackButton(): ReactNode {
   const go = useGo();
   const screen = useRoute().name as ScreenName;
-  const parent = placeOf(screen);
-  const goBack = (): void =>
-    go.canGoBack() ? go.goBack() : go.replace(parent === screen ? "Dashboard" : parent);
+  const goBack = (): void => (go.canGoBack() ? go.goBack() : go.replace(parentOf(screen)));
   return (
     <IconButton
       label="Back"

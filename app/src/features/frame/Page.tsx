@@ -4,6 +4,7 @@ import { ScrollView } from "react-native";
 import { useColumn } from "../../ui/List.tsx";
 import { Segments } from "../../ui/Segments.tsx";
 import { Stack } from "../../ui/Stack.tsx";
+import { useScrolling } from "../../ui/scrolling";
 import { Text } from "../../ui/Text.tsx";
 import { useIsCramped } from "../../ui/text-size.ts";
 import { space, useLayout } from "../../ui/theme.ts";
@@ -27,6 +28,7 @@ interface PageProps {
 /** The frame of a screen: its header, and a scrolling column. */
 export function Page({ title, actions, fill, detail, children }: PageProps): ReactNode {
   const column = useColumn();
+  const scrolling = useScrolling();
   return (
     <Screen row align="stretch" title={title}>
       <Stack grow>
@@ -35,7 +37,7 @@ export function Page({ title, actions, fill, detail, children }: PageProps): Rea
           children
         ) : (
           <ScrollView
-            keyboardShouldPersistTaps="handled"
+            {...scrolling}
             contentContainerStyle={[
               column,
               { gap: space.xxl, paddingTop: space.xs, paddingBottom: space.huge },

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView } from "react-native";
 import { Stack } from "../../ui/Stack.tsx";
+import { useScrolling } from "../../ui/scrolling";
 import { Text } from "../../ui/Text.tsx";
 import { space } from "../../ui/theme.ts";
 import { Screen } from "./Screen.tsx";
@@ -18,7 +19,7 @@ export function PlainPage({
   return (
     <Screen title={title}>
       <ScrollView
-        keyboardShouldPersistTaps="handled"
+        {...useScrolling()}
         contentContainerStyle={{ flexGrow: 1, justifyContent: "center", padding: space.xl }}
       >
         <Stack gap="l" style={{ width: "100%", maxWidth: width, alignSelf: "center" }}>

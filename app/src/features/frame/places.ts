@@ -58,9 +58,14 @@ const parents: Partial<Record<ScreenName, Place>> = {
   Model: "Account",
 };
 
-/** The place that a screen belongs to, and that Back leads to when it was opened by its URL. */
+/** The place that a screen belongs to. */
 export function placeOf(screen: ScreenName): Place {
   return screen in placeIcons ? (screen as Place) : (parents[screen] ?? "Dashboard");
+}
+
+/** Where Back leads from a screen that has none behind it. */
+export function parentOf(screen: ScreenName): Place {
+  return parents[screen] ?? "Dashboard";
 }
 
 export function phoneTabOf(screen: ScreenName): PhoneTab | undefined {

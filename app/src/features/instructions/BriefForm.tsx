@@ -17,7 +17,14 @@ import { TextField } from "../../ui/TextField.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
 import { useLayout } from "../../ui/theme.ts";
 import { BriefConflict } from "./BriefConflict.tsx";
-import { briefLines, rebaseBriefDraft, setBriefDraft, useBriefDraft } from "./draft.ts";
+import {
+  briefLines,
+  isUnsaved,
+  rebaseBriefDraft,
+  setBriefDraft,
+  useBriefDraft,
+  withoutBlankRules,
+} from "./draft.ts";
 import { starterBriefs } from "./starters.ts";
 
 export function BriefForm({ saved, onConflict }: { saved: Brief; onConflict(): unknown }): ReactNode {
@@ -37,8 +44,8 @@ export function BriefForm({ saved, onConflict }: { saved: Brief; onConflict(): u
     onError: (error) => error.code === "conflict" && onConflict(),
   });
 
-  const content = { name, rules: rules.filter((rule) => rule.trim() !== ""), behaviour };
-  const isChanged = briefLines(content) !== briefLines(base);
+  const content = withoutBlankRules({ name, rules, behaviour });
+  const isChanged = isUnsaved(draft);
   const overtaken = saved.version > base.version && !save.isPending;
   // An untouched form follows the brief when it changes elsewhere.
   useEffect(() => {

@@ -6,9 +6,11 @@ import { Card } from "../../ui/Card.tsx";
 import { Loaded } from "../../ui/States.tsx";
 import { Tabs } from "../../ui/Tabs.tsx";
 import { Text } from "../../ui/Text.tsx";
+import { LeaveGuard } from "../frame/LeaveGuard.tsx";
 import { Page } from "../frame/Page.tsx";
 import type { ScreenProps } from "../frame/screens.ts";
 import { BriefForm } from "./BriefForm.tsx";
+import { isUnsaved, useBriefDraft } from "./draft.ts";
 import { Suggestions } from "./Suggestions.tsx";
 import { Versions } from "./Versions.tsx";
 
@@ -16,6 +18,12 @@ const tabs = [
   { value: "brief", label: "Brief" },
   { value: "history", label: "What your AI reads" },
 ] as const;
+
+const LEAVE_UNSAVED = {
+  title: "Leave your brief unsaved?",
+  message: "Your changes stay on this device, but no agent reads them until you save.",
+  verb: "Leave",
+};
 
 export function InstructionsScreen({ route, navigation }: ScreenProps<"Instructions">): ReactNode {
   const tab = route.params?.tab === "history" ? "history" : "brief";
@@ -47,6 +55,7 @@ export function InstructionsScreen({ route, navigation }: ScreenProps<"Instructi
           )
         }
       </Loaded>
+      <LeaveGuard when={isUnsaved(useBriefDraft())} question={LEAVE_UNSAVED} />
     </Page>
   );
 }

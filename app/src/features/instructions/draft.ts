@@ -43,6 +43,15 @@ export function rebaseBriefDraft(saved: Brief): void {
   setBriefDraft({ base: saved, content: useDraftStore.getState().draft?.content ?? saved });
 }
 
+/** What saving would send. */
+export function withoutBlankRules({ name, rules, behaviour }: BriefContent): BriefContent {
+  return { name, rules: rules.filter((rule) => rule.trim() !== ""), behaviour };
+}
+
+export function isUnsaved(draft: BriefDraft | null | undefined): boolean {
+  return draft ? briefLines(withoutBlankRules(draft.content)) !== briefLines(draft.base) : false;
+}
+
 /** The owner's own words, for showing what changed between two briefs. */
 export function briefLines({ name, rules, behaviour }: BriefContent): string {
   return [name && `Name: ${name}`, ...rules.map((rule) => `Rule: ${rule}`), behaviour]

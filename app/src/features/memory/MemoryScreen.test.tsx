@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { newPerson } from "../../../test/app.tsx";
+import { newPerson, testScreen } from "../../../test/app.tsx";
 
-test("search opens the memory that it found", async () => {
+testScreen("Wiki: search opens the memory that it found", async () => {
   const ada = await newPerson();
   await ada.api("POST", "/api/memories", { text: "Ada likes tea.", kind: "fact" });
   await ada.open("/wiki");
@@ -11,7 +11,7 @@ test("search opens the memory that it found", async () => {
   expect(await screen.findByDisplayValue("Ada likes tea.")).toBeOnTheScreen();
 });
 
-test("a discarded memory is deleted only after a question", async () => {
+testScreen("Memory: a discarded memory is deleted only after a question", async () => {
   const ada = await newPerson();
   const { id } = await ada.api("POST", "/api/memories", { text: "Ada likes tea.", kind: "fact" });
   await ada.api("POST", `/api/memories/${id}/discard`, {});

@@ -1,13 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { limits } from "@wiki/contract/limits";
 import { addMemory, editMemory, listMemoryRuns, type Memory, MemoryContent } from "@wiki/contract/memories";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useOnline } from "../../data/network.ts";
 import { useAction, useList } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { AiByline } from "../../ui/Byline.tsx";
-import { Confirm } from "../../ui/Confirm.tsx";
 import { Notice, Problem } from "../../ui/Notice.tsx";
 import { Sheet } from "../../ui/Sheet.tsx";
 import { Stack } from "../../ui/Stack.tsx";
@@ -32,7 +31,6 @@ export function MemorySheet({
   });
   const online = useOnline();
   const { isDirty } = formState;
-  const [leaving, setLeaving] = useState(false);
   const edit = useAction(editMemory, { onSuccess: onClose });
   const add = useAction(addMemory, {
     onSuccess() {
@@ -43,20 +41,11 @@ export function MemorySheet({
   const submit = handleSubmit((values) =>
     memory ? edit.mutate({ id: memory.id, ...values }) : add.mutate(values),
   );
-  if (leaving)
-    return (
-      <Confirm
-        title="Discard your changes?"
-        message="They have not been saved."
-        verb="Discard"
-        onConfirm={onClose}
-        onClose={() => setLeaving(false)}
-      />
-    );
   return (
     <Sheet
       title={memory ? "Edit memory" : "Add a memory"}
-      onClose={() => (isDirty ? setLeaving(true) : onClose())}
+      unsaved={isDirty}
+      onClose={onClose}
       footer={
         <Button
           kind="filled"

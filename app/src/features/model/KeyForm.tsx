@@ -11,6 +11,7 @@ import { Choice } from "../../ui/Tabs.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { FormField } from "../../ui/TextField.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
+import { LeaveGuard } from "../frame/LeaveGuard.tsx";
 
 const Form = OwnModel.extend({
   apiKey: z
@@ -71,6 +72,7 @@ export function KeyForm({ saved }: { saved: ModelSetup["inUse"] }): ReactNode {
           onPress={submit}
         />
       </Stack>
+      <LeaveGuard when={Boolean(watch("apiKey"))} />
     </Stack>
   );
 }

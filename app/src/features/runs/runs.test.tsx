@@ -1,12 +1,12 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
-import { newPerson } from "../../../test/app.tsx";
+import { newPerson, testScreen } from "../../../test/app.tsx";
 
 const press = async (name) => {
   await waitFor(() => expect(screen.getByRole("button", { name })).toBeEnabled());
   await userEvent.press(screen.getByRole("button", { name }));
 };
 
-test("a run shows what it did, and is undone after a preview", async () => {
+testScreen("Run: a run shows what it did, and is undone after a preview", async () => {
   const ada = await newPerson();
   const agent = await ada.connectAgent();
   const { run_id } = await agent("create_document", { title: "Findings", text: "Draft" });
@@ -19,7 +19,7 @@ test("a run shows what it did, and is undone after a preview", async () => {
   await screen.findByText("Created · now in Trash");
 });
 
-test("an approval shows hidden characters, and its outcome is in the history", async () => {
+testScreen("Approvals: an approval shows hidden characters, and its outcome is in the history", async () => {
   const ada = await newPerson();
   const agent = await ada.connectAgent();
   await agent("request_action", {
@@ -32,4 +32,21 @@ test("an approval shows hidden characters, and its outcome is in the history", a
   await screen.findByText(/Nothing waits for you/);
   await userEvent.press(screen.getByRole("tab", { name: "History" }));
   await screen.findByText("Dev mailbox");
+});
+
+testScreen("Approvals: a reason for denying outlives a look at the history", async () => {
+  const ada = await newPerson();
+  await (await ada.connectAgent())("request_action", {
+    action: "email.send",
+    payload: { to: "bo@example.com", subject: "Hi", text: "See you" },
+  });
+  await ada.open("/approvals");
+  await press("Deny");
+  await userEvent.paste(screen.getByLabelText("Reason (optional)"), "Too soon");
+  await userEvent.press(screen.getByRole("tab", { name: "History" }));
+  await userEvent.press(screen.getAllByRole("tab")[0]);
+  await press("Deny");
+  await press("Deny request");
+  await screen.findByText(/Nothing waits for you/);
+  expect(JSON.stringify(await ada.api("GET", "/api/approvals"))).toContain("Too soon");
 });

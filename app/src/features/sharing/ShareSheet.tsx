@@ -20,7 +20,7 @@ export function ShareSheet({ id, onClose }: { id: string; onClose(): void }): Re
   const online = useOnline();
   const shares = useList(listDocumentShares, { id });
   const release = useRead(getRelease, { id });
-  const { control, handleSubmit, resetField } = useForm({
+  const { control, handleSubmit, resetField, formState } = useForm({
     resolver: zodResolver(createShare.input),
     defaultValues: { id, email: "", role: "read" as Role },
   });
@@ -28,7 +28,7 @@ export function ShareSheet({ id, onClose }: { id: string; onClose(): void }): Re
   const autoRelease = useAction(setAutoRelease);
   const submit = handleSubmit((values) => share.mutate(values));
   return (
-    <Sheet title="Share" onClose={onClose}>
+    <Sheet title="Share" unsaved={formState.dirtyFields.email} onClose={onClose}>
       <FormField
         control={control}
         name="email"

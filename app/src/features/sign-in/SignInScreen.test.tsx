@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { lastMailTo, newEmail, openSignedOut } from "../../../test/app.tsx";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
+import { lastMailTo, newEmail, newPerson, openSignedOut, testScreen } from "../../../test/app.tsx";
 
-test("a mailed code leads to the Dashboard, and a bad address is named first", async () => {
+testScreen("SignIn: a mailed code leads to the Dashboard, and a bad address is named first", async () => {
   const email = newEmail();
   await openSignedOut();
   await fireEvent.press(await screen.findByText("E-mail me a link"));
@@ -13,4 +14,13 @@ test("a mailed code leads to the Dashboard, and a bad address is named first", a
   await fireEvent.changeText(field, /app: (\d{8})/.exec(await lastMailTo(email))[1]);
   await fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
   expect(await screen.findByText("Connect your first agent")).toBeOnTheScreen();
+});
+
+testScreen("Mailbox: it shows what the server would have sent, but only with its key", async () => {
+  const ada = await newPerson();
+  await ada.open("/mailbox");
+  await screen.findByText("Try again");
+  const url = `workspacewiki://mailbox#key=${process.env.WIKI_MAILBOX_KEY}`;
+  await act(() => DeviceEventEmitter.emit("url", { url }));
+  expect(await screen.findByText(new RegExp(`^To ${ada.email}`))).toBeOnTheScreen();
 });

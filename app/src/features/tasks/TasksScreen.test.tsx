@@ -1,8 +1,8 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { newPerson } from "../../../test/app.tsx";
+import { newPerson, testScreen } from "../../../test/app.tsx";
 
-test("a task is scheduled from the empty list, and Run now gives it a run", async () => {
+testScreen("Tasks: a task is scheduled from the empty list, and Run now gives it a run", async () => {
   const ada = await newPerson();
   await ada.open("/tasks");
   await fireEvent.press(await screen.findByText("Schedule a task"));
@@ -22,9 +22,23 @@ test("a task is scheduled from the empty list, and Run now gives it a run", asyn
   ]);
 });
 
-test("the Model screen names who would receive a run's content", async () => {
+testScreen("Model: it names who would receive a run's content", async () => {
   await (await newPerson()).open("/model");
   await fireEvent.press(await screen.findByText("Mistral"));
   expect(screen.getByText(/^Mistral will receive/)).toBeOnTheScreen();
   expect(screen.getByLabelText("Model name")).toHaveDisplayValue("mistral-large-latest");
+});
+
+testScreen("Task: a change is saved, and deleting leads back to the list", async () => {
+  const ada = await newPerson();
+  const schedule = { type: "daily", time: "07:00" };
+  const { id } = await ada.api("POST", "/api/tasks", { title: "Tidy", prompt: "Tidy up.", schedule });
+  await ada.open(`/tasks/${id}`);
+  await fireEvent.changeText(await screen.findByLabelText("Prompt"), "Tidy the notes.");
+  await fireEvent.press(screen.getByText("Save"));
+  await screen.findByText("Task saved");
+  expect(await ada.api("GET", `/api/tasks/${id}`)).toMatchObject({ prompt: "Tidy the notes." });
+  await fireEvent.press(screen.getByText("Delete task"));
+  await fireEvent.press(screen.getByText("Delete"));
+  expect(await screen.findByText("Schedule a task")).toBeOnTheScreen();
 });
