@@ -32,8 +32,9 @@ export function Sheet({ tall, width = 520, unsaved, ...panel }: SheetProps): Rea
       <Text variant="strong" role="alert" style={{ width: "100%" }}>
         Discard your changes?
       </Text>
-      <Button label="Keep editing" onPress={close} />
-      <Button kind="filled" danger label="Discard" onPress={panel.onClose} />
+      <Button danger label="Discard" onPress={panel.onClose} />
+      {/* Where Save was, so that a hasty tap loses nothing. */}
+      <Button kind="filled" label="Keep editing" onPress={close} />
     </>
   );
   const shape = wide

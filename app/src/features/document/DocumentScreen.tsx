@@ -137,7 +137,6 @@ function OpenPage({
           onMenu={(stored && !shared) || outline.length > 1 ? () => setSheet("menu") : undefined}
         />
         <GestureHandlerRootView style={{ flex: 1 }}>
-          {" "}
           <Reader
             ref={list}
             rows={rows}
