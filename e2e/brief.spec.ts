@@ -15,6 +15,9 @@ test("unsaved edits outlive a reload and merge with another device's, and the pr
   await behaviour.fill("Lead with the answer.");
   await owner.put("/api/brief", { ...brief, rules: ["Be brief", "Cite sources"] });
   await expect(page.getByText("Changed meanwhile")).toBeVisible();
+  await expect
+    .poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true })))
+    .toContain("Lead with the answer.");
   await page.reload();
   await expect(behaviour).toHaveValue("Lead with the answer.");
   await page.getByRole("button", { name: "Merge" }).click();
@@ -30,6 +33,23 @@ test("unsaved edits outlive a reload and merge with another device's, and the pr
   await page.getByRole("button", { name: "Restore" }).click();
   await expect(page.getByRole("button", { name: /^Version 4.*Current/ })).toBeVisible();
   expect(await owner.get("/api/brief")).toEqual({ ...brief, version: 4 });
+});
+
+test("a field grows with a long text and shrinks again when most of it is cut", async ({
+  page,
+  owner: _,
+}) => {
+  await page.goto("/instructions");
+  const behaviour = page.getByRole("textbox", { name: "Behaviour" });
+  const height = async () => (await behaviour.boundingBox()).height;
+  await behaviour.fill("Short.");
+  const short = await height();
+  await behaviour.fill("A line.\n".repeat(10));
+  expect(await behaviour.evaluate((field) => field.scrollHeight - field.clientHeight)).toBe(0);
+  await behaviour.fill("A line.\n".repeat(40));
+  expect(await height()).toBeGreaterThan(short + 150);
+  await behaviour.fill("Short.");
+  await expect.poll(height).toBe(short);
 });
 
 test("the sidebar counts suggestions while the keyboard clears them", async ({ page, owner }) => {

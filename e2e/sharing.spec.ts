@@ -26,6 +26,7 @@ test("acceptance check 10: a hidden share moves to Hidden, and the owner still l
   await page.keyboard.press("Enter");
   const revoke = page.getByRole("button", { name: `Revoke ${email}` });
   await expect(revoke).toBeVisible();
+  await expect(page.getByText("The people you share this page with see your comments too.")).toBeVisible();
 
   const theirs = await (await browser.newContext()).newPage();
   await signInOn(theirs, server, email);

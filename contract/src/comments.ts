@@ -11,8 +11,9 @@ export type Outcome = z.infer<typeof Outcome>;
 export const Comment = z.object({
   id: Id,
   documentId: Id,
-  authorId: Id,
-  /** Known for a recipient while their share lasts and, to recipients, for the owner. */
+  /** Null for a recipient's comment that an import brought back. */
+  authorId: Id.nullable(),
+  /** The owner learns a recipient's, and recipients the owner's. */
   authorEmail: z.string().nullable(),
   /** Runs receive it while it is open. A recipient's comment needs Send to AI first. */
   instructs: z.boolean(),

@@ -14,6 +14,8 @@ export const Memory = MemoryContent.extend({
   id: Id,
   state: MemoryState,
   pinned: z.boolean(),
+  /** By an agent, whose run may since have been deleted. */
+  proposed: z.boolean(),
   sourceRunId: Id.nullable(),
   sourceLabel: z.string().nullable(),
   replacesId: Id.nullable(),

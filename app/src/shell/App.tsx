@@ -6,6 +6,7 @@ import { restoreSession, useSession } from "../data/session.ts";
 import { useFontsReady } from "../ui/load-fonts";
 import { showToast, Toasts } from "../ui/Toasts.tsx";
 import { Navigation } from "./Navigation.tsx";
+import { Recovery } from "./Recovery.tsx";
 
 export function App(): ReactNode {
   const fontsReady = useFontsReady();
@@ -16,7 +17,9 @@ export function App(): ReactNode {
     <SafeAreaProvider>
       <StatusBar />
       <DataProvider key={user?.id} userId={user?.id} onMessage={showToast}>
-        <Navigation signedIn={user !== null} />
+        <Recovery>
+          <Navigation signedIn={user !== null} />
+        </Recovery>
       </DataProvider>
       <Toasts />
     </SafeAreaProvider>

@@ -1,7 +1,8 @@
 import { countCodePoints } from "@wiki/contract/fields";
-import { type ComponentRef, type ReactNode, type Ref, useId, useState } from "react";
+import { type ComponentRef, type ReactNode, type Ref, useId, useImperativeHandle, useRef } from "react";
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 import { TextInput, type TextInputProps } from "react-native";
+import { useGrowing } from "./growing";
 import { Stack } from "./Stack.tsx";
 import { Text } from "./Text.tsx";
 import { atReadersSize } from "./text-size.ts";
@@ -34,19 +35,28 @@ export function TextField({
   lines,
   onSubmit,
   style,
+  ref,
   ...props
 }: TextFieldProps): ReactNode {
   const colors = useColors();
   const { target } = useLayout();
-  const [contentHeight, setContentHeight] = useState(0);
+  const input = useRef<ComponentRef<typeof TextInput>>(null);
+  useImperativeHandle(ref, () => input.current as ComponentRef<typeof TextInput>, []);
   const noteId = useId();
   const count = limit ? countCodePoints(props.value ?? "") : 0;
   const showsCount = limit !== undefined && count >= limit * COUNT_FROM;
   const least = Math.max(target + space.xs, (lines ?? 1) * typography.row.lineHeight + 2 * space.m);
+  const { minHeight, ...growing } = useGrowing(input, {
+    least,
+    most: TALLEST,
+    value: props.value,
+    multiline: lines !== undefined,
+  });
   return (
     <Stack gap="xs">
       {!hideLabel && <Text variant="label">{label}</Text>}
       <TextInput
+        ref={input}
         aria-label={label}
         aria-describedby={error || hint ? noteId : undefined}
         aria-invalid={Boolean(error)}
@@ -59,12 +69,12 @@ export function TextField({
           >;
           if (lines && key === "Enter" && (metaKey || ctrlKey)) onSubmit?.();
         }}
-        onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+        {...growing}
         {...props}
         style={atReadersSize([
           typography.row,
           {
-            minHeight: lines && props.value ? Math.max(least, Math.min(contentHeight, TALLEST)) : least,
+            minHeight,
             paddingHorizontal: space.m,
             paddingVertical: lines ? space.m - 1 : 0,
             textAlignVertical: lines ? "top" : "center",

@@ -1,6 +1,7 @@
 import { CommentBody, createComment, listComments } from "@wiki/contract/comments";
 import type { Document } from "@wiki/contract/documents";
 import { limits } from "@wiki/contract/limits";
+import { listDocumentShares } from "@wiki/contract/shares";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useMemo } from "react";
 import { useOnline } from "../../data/network.ts";
@@ -46,6 +47,8 @@ export function Comments({ page, composing, linkedId }: CommentsProps): ReactNod
 function Composer({ page: { id, shared }, autoFocus }: { page: Document; autoFocus: boolean }): ReactNode {
   const online = useOnline();
   const { body, quote } = useCommentDraft(id);
+  const hasRecipients = Boolean(useList(listDocumentShares, { id }, { enabled: !shared }).data?.length);
+  const audience = hasRecipients ? "The people you share this page with see your comments too." : undefined;
   const send = useAction(createComment, {
     onSuccess: () => changeCommentDraft(id, { body: "", quote: null }),
   });
@@ -73,7 +76,7 @@ function Composer({ page: { id, shared }, autoFocus }: { page: Document; autoFoc
         placeholder={shared ? "Write a comment" : "Tell your AI what to do next"}
         limit={limits.comment}
         value={body}
-        hint={online ? undefined : "Comments need a connection. What you type is kept."}
+        hint={online ? audience : "Comments need a connection. What you type is kept."}
         error={(body.trim() && problem) || send.error?.message}
         onChangeText={(text) => changeCommentDraft(id, { body: text })}
         onSubmit={submit}

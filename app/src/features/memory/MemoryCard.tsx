@@ -30,7 +30,7 @@ export function MemoryCard({ memory, current, onDecide, onEdit }: MemoryCardProp
   const source = (
     <Stack row gap="s">
       <Stack grow>
-        {sourceRunId || state === "pending" ? (
+        {memory.proposed ? (
           <AiByline
             label={memory.sourceLabel}
             at={createdAt}

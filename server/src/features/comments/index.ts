@@ -15,6 +15,7 @@ import { operation } from "../../core/operation.ts";
 import { newestFirst } from "../../core/paging.ts";
 import type { Tx } from "../../core/transaction.ts";
 import type { Tables } from "../../storage/tables/index.ts";
+import { readUser } from "../account/user.ts";
 import { requireDocument } from "../documents/read.ts";
 import { findShare, selectSharedComments, withdrawComment } from "../shares/recipient-view.ts";
 import { selectComments } from "./read.ts";
@@ -45,6 +46,7 @@ export const comments: Feature = {
           id,
           documentId,
           authorId: tx.userId,
+          authorEmail: share ? key.seal((await readUser(tx)).email) : null,
           body: key.seal(body),
           quote: quote ? key.seal(quote) : null,
           // A recipient's comment is discussion until the owner sends it to AI.
@@ -86,7 +88,7 @@ export const comments: Feature = {
 async function load(
   tx: Tx,
   id: string,
-): Promise<{ documentId: string; authorId: string; instructedAt: string | null }> {
+): Promise<{ documentId: string; authorId: string | null; instructedAt: string | null }> {
   const query = tx.db.selectFrom("comments").select(["documentId", "authorId", "instructedAt"]);
   return found(
     await query.where("ownerId", "=", tx.userId).where("id", "=", id).executeTakeFirst(),

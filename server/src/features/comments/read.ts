@@ -11,8 +11,11 @@ const change = sql<Comment["change"]>`(
     and revisions.run_id = comments.handled_by_run_id
   having count(*) > 0)`;
 
-const authorEmail = sql<string | null>`(select email from shares where shares.owner_id = comments.owner_id
-  and shares.document_id = comments.document_id and shares.recipient_id = comments.author_id)`;
+// Comments that were stored without an address have it from their share.
+const authorEmail = sql<
+  string | null
+>`coalesce(comments.author_email, (select email from shares where shares.owner_id = comments.owner_id
+  and shares.document_id = comments.document_id and shares.recipient_id = comments.author_id))`;
 
 export function selectComments(tx: Tx): SelectQueryBuilder<Tables, "comments", Comment> {
   return tx.db

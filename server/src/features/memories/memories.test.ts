@@ -49,3 +49,23 @@ test("a run's proposals raise one notification, and stop when the queue is full"
     { event: "memories_pending" },
   ]);
 });
+
+test("undoing Keep brings back only a memory that it replaced, and a proposal outlives its run", async () => {
+  const ada = await workspace.signIn();
+  const agent = await ada.connectAgent();
+  const old = await ada.post("/api/memories", { text: "The budget is 10", kind: "fact" });
+  const { run_id } = await agent.call("start_run");
+  const replace = (text) => agent.call("propose_memory", { text, kind: "fact", replaces: old.id });
+  const [first, second] = [await replace("The budget is 11"), await replace("The budget is 12")];
+  const review = ({ id }, state) => ada.post("/api/memories/review", { ids: [id], state });
+  const kept = async () => (await ada.get("/api/memories?state=kept")).items;
+
+  await review(first, "kept");
+  await review(second, "kept");
+  await review(second, "pending");
+  await agent.call("finish_run", { run_id, summary: "Done" });
+  await ada.delete(`/api/runs/${run_id}`);
+  expect(await kept()).toMatchObject([{ id: first.id, sourceRunId: null, proposed: true }]);
+  await review(first, "pending");
+  expect(await kept()).toMatchObject([{ id: old.id, proposed: false }]);
+});

@@ -61,6 +61,7 @@ function selectMemories(tx: Tx): SelectQueryBuilder<Tables, "memories", Row> {
       "kind",
       "state",
       "pinned",
+      "proposed",
       "replacesId",
       "sourceRunId",
       "createdAt",

@@ -41,6 +41,7 @@ export async function insertMemory(
       id,
       text: tx.seal(text),
       textHash: hashText(tx, text),
+      proposed: memory.state === "pending",
       createdAt: tx.now,
     })
     .execute();
@@ -51,6 +52,11 @@ export async function insertMemory(
 /** Keeping a replacement discards the memory that it replaces, and undoing that brings it back. */
 export async function review(tx: Tx, ids: readonly string[], state: MemoryState): Promise<void> {
   const own = sql`owner_id = ${tx.userId}`;
+  // What was discarded before is not this decision's doing, so Undo must not bring it back.
+  if (state === "kept") {
+    await sql`update memories set replaces_id = null where ${own} and id = any(${ids}) and state != 'kept'
+      and replaces_id in (select id from memories where ${own} and state = 'discarded')`.execute(tx.db);
+  }
   if (state !== "discarded") {
     const [before, from, to] =
       state === "kept" ? ["pending", "kept", "discarded"] : ["kept", "discarded", "kept"];

@@ -2,17 +2,18 @@ import { setImmediate as letOthersIn } from "node:timers/promises";
 import { attachmentLimits, FILE_TOO_LARGE_MESSAGE } from "@wiki/contract/attachments";
 import { Body } from "@wiki/contract/documents";
 import { limits, MB, TOO_LARGE_MESSAGE } from "@wiki/contract/limits";
-import type { Tx } from "../../core/transaction.ts";
+import { AppError } from "../../core/errors.ts";
 import { storeAttachment } from "../attachments/store.ts";
-import { hashTitle } from "../documents/read.ts";
 import type { Write } from "./insert-rows.ts";
 import type { FindFolder } from "./make-folders.ts";
 import { type PlannedPage, type PreparedPage, Skip } from "./plan.ts";
+import { missingFiles, presentPages } from "./present-pages.ts";
 import { type ReadyPage, storePages } from "./store-pages.ts";
 import type { Archive } from "./zip.ts";
 
 const BATCH = { pages: 50, characters: MB / 4 };
 const DAMAGED = "It is missing from the zip, or damaged.";
+const FILES_ADDED = "It is already in your wiki, and got the files that it lacked.";
 const TOO_MANY_FILES = `A page holds at most ${attachmentLimits.perPage} files.`;
 
 export interface Importing {
@@ -30,7 +31,7 @@ export async function importPages(
   findFolder: FindFolder,
 ): Promise<number> {
   const { write, archive, progress, used } = importing;
-  const whyPresent = await write(presentPages);
+  const findPresent = await write((tx) => presentPages(tx, pages));
   let imported = 0;
   let batch: ReadyPage[] = [];
   const flush = async (): Promise<void> => {
@@ -46,8 +47,13 @@ export async function importPages(
     try {
       const ready = { ...page, ...(await readPage(archive, page)), folderId: findFolder(page.folder) };
       for (const file of ready.files) used.add(file.path);
-      const reason = whyPresent(ready);
-      if (reason) throw new Skip(reason);
+      const present = findPresent(ready);
+      if (present) {
+        const missing =
+          ready.files.length > 0 ? await write((tx) => missingFiles(tx, present.id, ready)) : [];
+        const attached = await attachFiles(importing, present.id, missing);
+        throw new Skip(attached > 0 ? FILES_ADDED : present.reason);
+      }
       batch.push(ready);
     } catch (error) {
       if (!(error instanceof Skip)) throw error;
@@ -74,33 +80,26 @@ async function readPage(archive: Archive, page: PlannedPage): Promise<PreparedPa
   return prepared;
 }
 
+/** Returns how many were attached. */
 async function attachFiles(
   { write, archive }: Importing,
   pageId: string,
   files: PreparedPage["files"],
-): Promise<void> {
-  for (const [index, { path, name }] of files.entries()) {
+): Promise<number> {
+  let attached = 0;
+  for (const { path, name } of files) {
     const file = archive.files.get(path);
-    let refusal = index < attachmentLimits.perPage ? undefined : TOO_MANY_FILES;
-    if (file && file.size > attachmentLimits.bytes) refusal = FILE_TOO_LARGE_MESSAGE;
-    const bytes = refusal ? null : await file?.read();
-    if (bytes) await write((tx) => storeAttachment(tx, pageId, name, bytes));
-    else archive.skipped.push({ path, reason: refusal ?? DAMAGED });
+    try {
+      if (attached >= attachmentLimits.perPage) throw new Skip(TOO_MANY_FILES);
+      if (file && file.size > attachmentLimits.bytes) throw new Skip(FILE_TOO_LARGE_MESSAGE);
+      const bytes = await file?.read();
+      if (!bytes) throw new Skip(DAMAGED);
+      await write((tx) => storeAttachment(tx, pageId, name, bytes));
+      attached += 1;
+    } catch (error) {
+      if (!(error instanceof Skip || (error instanceof AppError && error.code === "too_large"))) throw error;
+      archive.skipped.push({ path, reason: error.message });
+    }
   }
-}
-
-/** Tells whether a page was there before this import, so that importing again makes no duplicates. */
-async function presentPages(tx: Tx): Promise<(page: ReadyPage) => string | undefined> {
-  const rows = await tx.db
-    .selectFrom("documents")
-    .select(["id", "folderId", "titleHash", "deletedAt"])
-    .where("ownerId", "=", tx.userId)
-    .execute();
-  const ids = new Set(rows.map(({ id }) => id));
-  const places = Map.groupBy(rows, (row) => `${row.folderId} ${row.titleHash} ${Boolean(row.deletedAt)}`);
-  return ({ id, folderId, title, inTrash = false }) => {
-    if (id && ids.has(id)) return "It is already in your wiki.";
-    const taken = places.has(`${folderId} ${hashTitle(tx, title)} ${inTrash}`);
-    return taken ? "A page with this title is already in that folder." : undefined;
-  };
+  return attached;
 }

@@ -64,6 +64,65 @@ test("two images of one name both arrive, and a Notion link loses its id", async
   });
 });
 
+test("each link gets the file that its editor shows", async () => {
+  const ada = await workspace.signIn();
+  const id = "0123456789abcdef0123456789abcdef";
+  const uploaded = `uploads/${crypto.randomUUID()}/${crypto.randomUUID()}/x.png`;
+  const pages = {
+    "From the top": ["![[a/x.png]] ![[b/x.png|300]]", "A", "B"],
+    "Only a name": ["![[x.png]]", "Top"],
+    Moved: ["![](old/only.png)", "Only"],
+    Lost: ["![](old/x.png)"],
+    Html: ['<img src="../b/x.png" width="200">', "B"],
+    Outline: [`![](https://s3.example.com/team/${uploaded})`, "Uploaded"],
+    Remote: ["![](https://example.com/a/x.png)"],
+    Notion: [`[View](View%20${id}.csv)`],
+  };
+  await upload(
+    ada,
+    await zipOf({
+      ...Object.fromEntries(Object.entries(pages).map(([title, [text]]) => [`V/Notes/${title}.md`, text])),
+      "V/a/x.png": "A",
+      "V/x.png": "Top",
+      "V/b/x.png": "B",
+      "V/b/only.png": "Only",
+      [`V/Notes/${uploaded}`]: "Uploaded",
+      [`V/Notes/View ${id}.md`]: "",
+    }),
+  );
+  const files = await unzip(await download(ada));
+  for (const { title, files: attached } of pagesOf(files))
+    expect(
+      attached.map(({ path }) => files[path]),
+      title,
+    ).toEqual(pages[title]?.slice(1) ?? []);
+  expect(files).toMatchObject({
+    "V/Notes/From the top.md": "![[a/x.png]] ![[2 x.png|300]]",
+    "V/Notes/Outline.md": "![](x.png)",
+    "V/Notes/Remote.md": pages.Remote[0],
+    "V/Notes/Notion.md": "[View](V/Notes/View.md)",
+  });
+});
+
+test("importing again brings the files that a cut-off import left out, but none to another page of that title", async () => {
+  const ada = await workspace.signIn();
+  await ada.writePage("Cut off", "![[a.png]] and my words");
+  await ada.writePage("Mine", "No pictures");
+  const zip = await zipOf({
+    "Cut off.md": "![[a.png]]",
+    "Mine.md": "![[b.png]]",
+    "a.png": "A",
+    "b.png": "B",
+  });
+  await upload(ada, zip);
+  await upload(ada, zip);
+  const files = await unzip(await download(ada));
+  const names = Object.fromEntries(
+    pagesOf(files).map((page) => [page.title, page.files.map(({ name }) => name)]),
+  );
+  expect(names).toEqual({ "Cut off": ["a.png"], Mine: [] });
+});
+
 test("an export puts each file where its link says, unless that is taken, invalid or outside", async () => {
   const ada = await workspace.signIn();
   const folder = await ada.post("/api/folders", { name: "Notes" });
@@ -167,7 +226,7 @@ test.skipIf(!hasOutsideData)(
     expect([await foam.follows("wikilinks"), foam.images.length > 5]).toEqual([true, true]);
     expect(await (await imported(await vault("vault-kepano"), 103)).follows("Kevin Kelly")).toBe(true);
     const outline = await imported(file("export-outline/outline.zip"), 15);
-    expect(outline.images.length).toBeGreaterThanOrEqual(3);
+    expect(outline.images).toHaveLength(4);
     expect(Object.keys(outline.files).join()).toContain("000 - 读写汉字");
 
     const notion = await imported(file("export-notion/Notion.Test.Export.zip"), 278);

@@ -5,7 +5,9 @@ import type { OwnedRow, Sealed, SealedOrNull } from "./columns.ts";
 export interface CommentTables {
   comments: OwnedRow & {
     documentId: string;
-    authorId: string;
+    /** Null for a recipient's comment that an import brought back. */
+    authorId: string | null;
+    authorEmail: SealedOrNull<string>;
     body: Sealed<string>;
     quote: SealedOrNull<string>;
     state: Generated<Comment["state"]>;

@@ -10,6 +10,7 @@ export interface MemoryTables {
     state: MemoryState;
     changeNumber: Generated<number>;
     pinned: Generated<boolean>;
+    proposed: Generated<boolean>;
     replacesId: string | null;
     sourceRunId: string | null;
   };

@@ -45,6 +45,7 @@ export async function restoreProposals(restoring: Restoring): Promise<void> {
     id: ids.of(row.id),
     text: tx.seal(row.text),
     textHash: hashText(tx, row.text),
+    proposed: row.proposed ?? (row.sourceRunId !== null || row.state === "pending"),
     replacesId: null,
     sourceRunId: ids.stored("runs", row.sourceRunId),
   }));

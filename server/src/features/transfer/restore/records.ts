@@ -49,9 +49,10 @@ export const recordSchemas = {
   comments: Comment.pick({ state: true, outcome: true }).extend({
     ...owned,
     ownerId: Id,
-    authorId: Id,
+    authorId: Id.nullable(),
+    authorEmail: Email.nullish(),
     documentId: Id,
-    // A recipient's comment has grown by their address.
+    // Earlier releases put a recipient's address before their imported comment.
     body: text(5000),
     quote: Remark,
     reply: Remark,
@@ -78,6 +79,7 @@ export const recordSchemas = {
     id: Id.default(newId),
     state: MemoryState,
     pinned: z.boolean(),
+    proposed: z.boolean().optional(),
     replacesId: Reference,
     sourceRunId: Reference,
   }),
