@@ -1,4 +1,4 @@
-import { unzip, zipOf } from "../testing/zips.ts";
+import { transfer, unzip, zipOf } from "../testing/zips.ts";
 import { expect, test } from "./fixtures.ts";
 
 const PICTURE = '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="40"/>';
@@ -93,6 +93,31 @@ test("files are attached by picker, paste and drop, and one over 10 MB is refuse
     page.getByText("dropped.txt").click(),
   ]);
   expect(download.suggestedFilename()).toBe("dropped.txt");
+});
+
+test("a link downloads its file whatever the extension, for the owner and for a recipient", async ({
+  page,
+  owner,
+  server,
+}) => {
+  const sharer = await server.signIn();
+  const body = "[Makefile](Makefile) [data.7z](data.7z) [[report.pdf]]";
+  const [own, shared] = [await owner.writePage("Own", body), await sharer.writePage("Shared", body)];
+  await sharer.post(`/api/documents/${shared}/shares`, { email: owner.email, role: "read" });
+  for (const [person, id] of [
+    [owner, own],
+    [sharer, shared],
+  ]) {
+    for (const name of ["Makefile", "data.7z", "report.pdf"]) {
+      await transfer(server, person, `/api/documents/${id}/attachments?name=${name}`, "bytes");
+      await page.goto(`/documents/${id}`);
+      const [download] = await Promise.all([
+        page.waitForEvent("download"),
+        page.getByRole("link", { name }).click(),
+      ]);
+      expect(download.suggestedFilename()).toBe(name);
+    }
+  }
 });
 
 test("Ideas are added with one tap, and Help opens offline", async ({ page, owner, context }) => {

@@ -6,6 +6,7 @@ import { api } from "./api.ts";
 import { serverUrl } from "./device";
 import { useNetwork } from "./network.ts";
 import { refetchFor } from "./queries.ts";
+import { refetch } from "./refetch.ts";
 import { getAccessToken } from "./session.ts";
 
 const FIRST_RETRY_MS = 500;
@@ -36,7 +37,7 @@ export function followLiveUpdates(client: QueryClient): () => void {
       const message: LiveMessage = JSON.parse(data);
       if (message.type === "hint") return onHint(message.topic, message.id);
       retryMs = FIRST_RETRY_MS;
-      void client.invalidateQueries();
+      void refetch(client);
     };
   }
 

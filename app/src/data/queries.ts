@@ -13,6 +13,7 @@ import type { Topic } from "@wiki/contract/live";
 import type { InputOf, OutputOf, Route } from "@wiki/contract/route";
 import { useMemo } from "react";
 import { api } from "./api.ts";
+import { refetch } from "./refetch.ts";
 import type { ApiError, ReplyOf } from "./send.ts";
 
 type QueryKey = readonly [path: string, input: { id?: string }, staleOn: readonly Topic[], shape?: "pages"];
@@ -102,12 +103,10 @@ export function refetchFor(
   topic: Topic,
   ids: ReadonlySet<string | null>,
 ): Promise<void> {
-  return client.invalidateQueries({
-    predicate(query) {
-      const [, input, staleOn] = query.queryKey as QueryKey;
-      const aboutAnother =
-        staleOn?.[0] === topic && input.id !== undefined && !ids.has(null) && !ids.has(input.id);
-      return Boolean(staleOn?.includes(topic)) && !aboutAnother;
-    },
+  return refetch(client, (query) => {
+    const [, input, staleOn] = query.queryKey as QueryKey;
+    const aboutAnother =
+      staleOn?.[0] === topic && input.id !== undefined && !ids.has(null) && !ids.has(input.id);
+    return Boolean(staleOn?.includes(topic)) && !aboutAnother;
   });
 }

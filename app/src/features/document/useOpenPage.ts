@@ -1,14 +1,17 @@
 import { useQueryClient } from "@tanstack/react-query";
+import { listAttachments } from "@wiki/contract/attachments";
 import { saveDocument } from "@wiki/contract/documents";
+import { comparable } from "@wiki/contract/fields";
 import { resolveLink } from "@wiki/contract/links";
 import { randomUUID } from "expo-crypto";
 import { useCallback } from "react";
 import { api } from "../../data/api.ts";
 import { queryKey } from "../../data/queries.ts";
 import { showToast } from "../../ui/Toasts.tsx";
+import { downloadAttachment } from "../attachments/download.ts";
 import { useGo } from "../frame/screens.ts";
 
-/** Follows a wikilink. One to a missing page offers to create it, beside the page that holds the link. */
+/** Follows a link to a page, or else to an attached file. One to neither offers to create the page, beside the page that holds the link. */
 export function useOpenPage(
   from: string,
   folderId: string | null,
@@ -29,8 +32,13 @@ export function useOpenPage(
         .fetchQuery({ queryKey: key, queryFn: () => api(resolveLink, { target, from }), staleTime: 0 })
         // Offline, a link that was followed before still works.
         .catch((error) => client.getQueryData<{ id: string | null }>(key) ?? Promise.reject(error))
-        .then(({ id }) => {
-          if (id) go.push("Document", { id, ...(heading && { heading }) });
+        .then(async ({ id }) => {
+          if (id) return go.push("Document", { id, ...(heading && { heading }) });
+          const { items } = await api(listAttachments, { id: from });
+          const file = items.find(
+            ({ name }) => comparable(name) === comparable(target.split("/").at(-1) ?? ""),
+          );
+          if (file) await downloadAttachment(from, file.name);
           else
             showToast(`There is no page “${title}” yet.`, {
               label: "Create it",

@@ -142,7 +142,7 @@ function stretchesOf(tokens: Token[], reading: Reading): Stretch[] {
       else
         write(label, {
           open:
-            embeds && IS_FILE.test(target)
+            (embeds || !reading.openPage) && IS_FILE.test(target)
               ? openerOf(encodeURI(target), reading)
               : reading.openPage && (() => reading.openPage?.(target, heading)),
         });
@@ -157,7 +157,8 @@ function stretchesOf(tokens: Token[], reading: Reading): Stretch[] {
 function openerOf(href: string, { openPage, documentId }: Reading): Piece["open"] {
   if (HAS_SCHEME.test(href)) return OPENS.test(href) ? () => void Linking.openURL(href) : undefined;
   const [path = "", heading] = href.split("#");
-  if (IS_FILE.test(path))
+  // A recipient follows no links to pages, so what is not plainly one may be a file.
+  if (IS_FILE.test(path) || (!openPage && !/^$|\.md$/i.test(path)))
     return documentId ? () => void downloadAttachment(documentId, attachmentNameOf(path)) : undefined;
   return (
     openPage &&
