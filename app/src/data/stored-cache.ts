@@ -2,7 +2,7 @@ import type { InfiniteData, Query, QueryClient } from "@tanstack/react-query";
 import { getDocument } from "@wiki/contract/documents";
 import { MB } from "@wiki/contract/limits";
 import { listSharedWithMe } from "@wiki/contract/shares";
-import { watchForRevoked } from "./revoked-pages.ts";
+import { noteShared, watchForRevoked } from "./revoked-pages.ts";
 import { ApiError } from "./send.ts";
 import { readStored, storedKeys, updateStored } from "./storage";
 
@@ -48,6 +48,7 @@ export function storeCache(client: QueryClient, userId: string): () => void {
     const json = JSON.stringify(
       queryKey.at(-1) === "pages" ? firstPages(data as InfiniteData<unknown>) : data,
     );
+    if (!stopped) await noteShared(`${prefix}shared`, queryKey[0], data);
     await Promise.all([
       changeIndex((index) =>
         newest([...index.filter(([hash]) => hash !== queryHash), [queryHash, json.length]]),
