@@ -143,6 +143,9 @@ test("an invited guest signs in from the mail, and can only read and comment", a
 
     await page.goto(`${server.url}/tasks`);
     await expect(page.getByRole("heading", { name: "Shared with me" })).toBeVisible();
+    await page.goto(`${server.url}/account`);
+    await page.getByRole("button", { name: "Delete account" }).click();
+    await expect(page.getByText("Your comments are erased at once")).toBeVisible();
     await page.goto(`${server.url}/help`);
     await expect(page.getByRole("tab", { name: "Reference" })).toBeVisible();
     await expect(page.getByRole("tab", { name: "Ideas" })).toHaveCount(0);
