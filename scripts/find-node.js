@@ -44,7 +44,7 @@ export function findNode(cache) {
  */
 export function handOver(node, args, given, cache) {
   // Left alone, V8 and glibc each hold on to about 100 MB that the server has no use for.
-  const flags = ["--max-semi-space-size=8", "--heap-growing-percent=50"];
+  const flags = ["--max-semi-space-size=8", "--heap-growing-percent=50", "--expose-gc"];
   const env = { MALLOC_ARENA_MAX: "2", NODE_COMPILE_CACHE: join(cache, "compiled"), ...given };
   if (process.execve && !onWindows) process.execve(node, [node, ...flags, ...args], env);
   const child = spawn(node, [...flags, ...args], { stdio: "inherit", env });

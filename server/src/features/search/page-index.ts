@@ -52,10 +52,12 @@ export class PageIndex {
     this.#snapshotAfter(done, services, ownerId, Math.max(SNAPSHOT_AFTER_CHANGES, this.text.size / 10));
     // Every change since the snapshot delays the first search after a restart.
     clearTimeout(this.#lull);
-    this.#lull = setTimeout(
-      () => this.#snapshotAfter(this.#turn, services, ownerId, SNAPSHOT_IN_A_LULL_AFTER_CHANGES),
-      LULL,
-    ).unref();
+    this.#lull = setTimeout(() => {
+      if (this.#unsavedChanges < SNAPSHOT_IN_A_LULL_AFTER_CHANGES) return;
+      this.#snapshotAfter(this.#turn, services, ownerId, SNAPSHOT_IN_A_LULL_AFTER_CHANGES);
+      // Sealing leaves several copies of the index behind, which an idle server would never collect.
+      void this.#turn.then(() => globalThis.gc?.());
+    }, LULL).unref();
     return done;
   }
 
