@@ -5,6 +5,7 @@ import { Bytes, FileReply, route } from "./route.ts";
 
 export const attachmentLimits = { bytes: 10 * MB, perPage: 500 } as const;
 export const FILE_TOO_LARGE_MESSAGE = "A file can be at most 10 MB.";
+export const TOO_MANY_FILES_MESSAGE = `A page holds at most ${attachmentLimits.perPage} files.`;
 
 const FileName = name(200).refine((value) => !/[/\\]/.test(value), "A file's name has no slash.");
 const ByName = ById.extend({ name: FileName });
@@ -37,6 +38,16 @@ export function attachmentNameOf(target: string): string {
   } catch {
     return last;
   }
+}
+
+/** How a Markdown link spells a name, so that `attachmentNameOf` gives it back. */
+export function linkTargetOf(name: string): string {
+  return encodeURIComponent(name).replaceAll("(", "%28").replaceAll(")", "%29");
+}
+
+/** Whether a link leads out of the wiki: it names a scheme or a host. */
+export function isRemote(target: string): boolean {
+  return /^([a-z][\w+.-]*:|\/\/)/i.test(target);
 }
 
 export const Attachment = z.object({ id: Id, name: z.string(), size: z.int(), createdAt: Timestamp });

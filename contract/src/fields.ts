@@ -31,6 +31,11 @@ export function countCodePoints(value: string): number {
   return count;
 }
 
+/** The start of a text, followed by `ending`, in at most `most` code points together. */
+export function cutTo(value: string, most: number, ending = ""): string {
+  return [...value].slice(0, most - countCodePoints(ending)).join("") + ending;
+}
+
 export function countBytes(value: string): number {
   return new TextEncoder().encode(value).length;
 }

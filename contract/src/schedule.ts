@@ -38,3 +38,7 @@ export const Schedule = z.discriminatedUnion("type", [
   }),
 ]);
 export type Schedule = z.infer<typeof Schedule>;
+
+export function hasOffset(at: string): boolean {
+  return /(Z|[+-]\d\d:\d\d)$/.test(at);
+}

@@ -1,6 +1,6 @@
 import type { ErrorCode } from "@wiki/contract/errors";
 import pg from "pg";
-import type { ZodError } from "zod";
+import type { output, ZodError, ZodType } from "zod";
 import { UnknownUserError } from "../storage/database.ts";
 import { NO_ROOM } from "../storage/engine.ts";
 
@@ -24,6 +24,12 @@ export function found<Row>(row: Row | null | undefined, noun: string, hint = "")
 
 export function notFound(noun: string, hint = ""): AppError {
   return new AppError("not_found", `That ${noun} was not found. ${hint}`.trim());
+}
+
+export function parseInput<Schema extends ZodType>(schema: Schema, input: unknown): output<Schema> {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  throw invalidInput(parsed.error);
 }
 
 export function invalidInput({ issues }: ZodError): AppError {

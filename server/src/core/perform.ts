@@ -1,7 +1,7 @@
 import type { OutputOf, ParsedInputOf, Route } from "@wiki/contract/route";
 import type { Actor } from "./actor.ts";
 import { spendAllowance } from "./allowance.ts";
-import { AppError, invalidInput, toAppError } from "./errors.ts";
+import { AppError, parseInput, toAppError } from "./errors.ts";
 import type { Audience, Call, Operation } from "./operation.ts";
 
 /** The one way into every operation. Whatever goes wrong, it throws an `AppError`. */
@@ -12,11 +12,10 @@ export async function perform<R extends Route>(
 ): Promise<OutputOf<R>> {
   const refusal = refusalOf(operation.audience, call.actor);
   if (refusal) throw refusal;
-  const parsed = operation.route.input.safeParse(input);
-  if (!parsed.success) throw invalidInput(parsed.error);
+  const parsed = parseInput(operation.route.input, input);
   try {
     if (call.actor) await spendAllowance(call.services, call.actor, operation.route, input as object);
-    return await operation.execute(call, parsed.data as ParsedInputOf<R>);
+    return await operation.execute(call, parsed as ParsedInputOf<R>);
   } catch (error) {
     if (!(error instanceof AppError)) {
       call.services.log.failure("operation_failed", error, { path: operation.route.path });

@@ -1,3 +1,4 @@
+import { cutTo } from "@wiki/contract/fields";
 import { type Provider, providers } from "@wiki/contract/models";
 import type { LanguageModel, ToolSet } from "ai";
 
@@ -65,6 +66,6 @@ export async function describeFailure(error: unknown, access: ModelAccess): Prom
   if (status === 429) return `${name} says that the key's rate limit or quota is used up. Try again later.`;
   if (status >= 500) return `${name} is having trouble (status ${status}). Try again later.`;
   if (!own || !access.apiKey) return `${name} did not accept the request (status ${status}). ${advice}`;
-  const detail = [...cause.message.replaceAll(access.apiKey, "[key]")].slice(0, LONGEST_DETAIL).join("");
+  const detail = cutTo(cause.message.replaceAll(access.apiKey, "[key]"), LONGEST_DETAIL);
   return `${name} did not accept the request: ${detail}`;
 }

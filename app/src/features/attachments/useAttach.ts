@@ -3,6 +3,7 @@ import {
   attachmentLimits,
   FILE_TOO_LARGE_MESSAGE,
   imageTypeOf,
+  linkTargetOf,
 } from "@wiki/contract/attachments";
 import { MB } from "@wiki/contract/limits";
 import { useEffect, useEffectEvent, useState } from "react";
@@ -28,8 +29,7 @@ export function useAttach({ id, isOnServer, save, insert }: Attaching): (files: 
         if (file.size > attachmentLimits.bytes) throw new Error(FILE_TOO_LARGE_MESSAGE);
         if (file.size > MB) showToast(`Attaching ${file.name}…`);
         const { name } = await api(attachFile, { id, name: nameFor(file), bytes: await file.bytes() });
-        const address = encodeURIComponent(name).replaceAll("(", "%28").replaceAll(")", "%29");
-        insert(`${imageTypeOf(name) ? "!" : ""}[${name.replace(/[[\]]/g, "\\$&")}](${address})\n`);
+        insert(`${imageTypeOf(name) ? "!" : ""}[${name.replace(/[[\]]/g, "\\$&")}](${linkTargetOf(name)})\n`);
       } catch (error) {
         showToast(`${file.name} was not attached. ${(error as Error).message}`);
       }

@@ -1,4 +1,5 @@
 import type { Schedule } from "@wiki/contract/schedule";
+import { hasOffset } from "@wiki/contract/schedule";
 import { deviceZone } from "./schedule-text.ts";
 
 const DAY_MS = 86_400_000;
@@ -28,9 +29,7 @@ export function draftOf(schedule?: Schedule): ScheduleDraft {
   if (schedule?.type === "hourly")
     return { ...usual, type: "hourly", minute: schedule.time?.slice(3) ?? "00" };
   if (schedule?.type !== "once") return { ...usual, ...schedule };
-  const local = /(Z|[+-]\d\d:\d\d)$/.test(schedule.at)
-    ? wallClock(new Date(schedule.at), timeZone)
-    : schedule.at;
+  const local = hasOffset(schedule.at) ? wallClock(new Date(schedule.at), timeZone) : schedule.at;
   return { ...usual, type: "once", at: local.slice(0, 10), time: local.slice(11, 16) };
 }
 

@@ -4,7 +4,7 @@ import type { Context, Hono } from "hono";
 import { auth as basicCredentials } from "hono/utils/basic-auth";
 import * as z from "zod";
 import { HOUR } from "../../core/clock.ts";
-import { AppError, invalidInput } from "../../core/errors.ts";
+import { AppError, parseInput } from "../../core/errors.ts";
 import { sameSecret } from "../../core/ids.ts";
 import type { Services } from "../../core/services.ts";
 import { type Message, parseMime } from "../../features/inbox/message.ts";
@@ -48,7 +48,7 @@ export function mountInboundMail(app: Hono, services: Services): void {
       if (!to) throw new AppError("invalid", "Give the envelope recipient as ?to=.");
       await receiveMail(services, to, await parseMime(await readBytes(c, LARGEST_DELIVERY)));
     } else {
-      const { to, ...message } = parse(Plain, await readJson(c, LARGEST_DELIVERY));
+      const { to, ...message } = parseInput(Plain, await readJson(c, LARGEST_DELIVERY));
       await receiveMail(services, to, withSize(message));
     }
     return c.json({});
@@ -56,7 +56,7 @@ export function mountInboundMail(app: Hono, services: Services): void {
 
   app.post("/api/inbound-email/postmark", async (c) => {
     requireSecret(c, services);
-    const mail = parse(Postmark, await readJson(c, LARGEST_DELIVERY));
+    const mail = parseInput(Postmark, await readJson(c, LARGEST_DELIVERY));
     const { Name, Email } = mail.FromFull;
     const message = withSize({
       from: Name ? `${Name} <${Email}>` : Email,
@@ -114,12 +114,6 @@ async function readForm(c: Context): Promise<FormData> {
     .catch(() => {
       throw new AppError("invalid", "The request body is not a form.");
     });
-}
-
-function parse<Schema extends z.ZodType>(schema: Schema, body: object): z.output<Schema> {
-  const parsed = schema.safeParse(body);
-  if (parsed.success) return parsed.data;
-  throw invalidInput(parsed.error);
 }
 
 function withSize(message: Omit<Message, "size">): Message {

@@ -6,6 +6,7 @@ import { operation } from "../../core/operation.ts";
 import { wholeList } from "../../core/paging.ts";
 import type { Tx } from "../../core/transaction.ts";
 import { loadDocument } from "../documents/read.ts";
+import { findShare } from "../shares/recipient-view.ts";
 import { hashFileName, storeAttachment } from "./store.ts";
 
 export const attachments: Feature = {
@@ -61,13 +62,9 @@ function ownFile(tx: Tx, id: string, name: string): Promise<{ content: Uint8Arra
 }
 
 async function sharedFile(tx: Tx, id: string, name: string): Promise<{ content: Uint8Array } | undefined> {
-  const page = await tx.db
-    .selectFrom("sharedPages")
-    .select("ownerId")
-    .where("id", "=", id)
-    .executeTakeFirst();
-  if (!page) return undefined;
-  const nameHash = hashFileName(await tx.keyOf(page.ownerId), name);
+  const share = await findShare(tx, id);
+  if (!share) return undefined;
+  const nameHash = hashFileName(await tx.keyOf(share.ownerId), name);
   return tx.db
     .selectFrom("sharedAttachments")
     .select("content")

@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { type Attachment, attachmentLimits } from "@wiki/contract/attachments";
+import { type Attachment, attachmentLimits, TOO_MANY_FILES_MESSAGE } from "@wiki/contract/attachments";
 import { comparable } from "@wiki/contract/fields";
 import { AppError } from "../../core/errors.ts";
 import { newId } from "../../core/ids.ts";
@@ -31,7 +31,7 @@ export async function storeAttachment(
     name = wanted.replace(/(\.[^.]*)?$/, ` ${number++}$1`);
   }
   if (existing.length >= attachmentLimits.perPage) {
-    throw new AppError("too_large", `A page holds at most ${attachmentLimits.perPage} files.`);
+    throw new AppError("too_large", TOO_MANY_FILES_MESSAGE);
   }
   const attachment = { id: newId(), name, size: bytes.length, createdAt: tx.now };
   await tx.db

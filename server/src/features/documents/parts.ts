@@ -1,4 +1,5 @@
 import { AppError } from "../../core/errors.ts";
+import { badCursor } from "../../core/paging.ts";
 
 /** Clients cut a result off at 25,000 tokens, and MCP carries the text twice. */
 const TOKENS_IN_A_PART = 11_000;
@@ -28,7 +29,7 @@ function startOf(cursor: string, text: string, version: number): number {
     throw new AppError("conflict", "The page changed between parts. Fetch it again without a cursor.");
   }
   if (Number(offset) <= text.length) return Number(offset);
-  throw new AppError("invalid", "That cursor is not valid. Leave it out to start from the beginning.");
+  throw badCursor();
 }
 
 /** An estimate on the high side, for a character inside JSON: tokenizers differ, and prose is the cheapest text. */

@@ -1,4 +1,4 @@
-import { comparable, Id } from "@wiki/contract/fields";
+import { comparable, cutTo, Id } from "@wiki/contract/fields";
 import { type Folder, FolderName } from "@wiki/contract/folders";
 import { limits } from "@wiki/contract/limits";
 import { isLimitedToFolders } from "../../core/access.ts";
@@ -110,10 +110,8 @@ export class FolderTree {
   /** The name itself, or else the first of "Name (2)", "Name (3)"… that no child of `parentId` has. */
   freeName(name: string, parentId: string | null): string {
     let free = name;
-    for (let number = 2; this.#childNamed(parentId, free); number++) {
-      const suffix = ` (${number})`;
-      free = [...name].slice(0, limits.folderName - suffix.length).join("") + suffix;
-    }
+    for (let number = 2; this.#childNamed(parentId, free); number++)
+      free = cutTo(name, limits.folderName, ` (${number})`);
     return free;
   }
 

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { text } from "@wiki/contract/fields";
+import { cutTo, text } from "@wiki/contract/fields";
 import { limits } from "@wiki/contract/limits";
 import * as z from "zod";
 import { hashToken, newToken, sameSecret } from "../../core/ids.ts";
@@ -115,7 +115,7 @@ function metadataOf({ client_name, redirect_uris }: z.infer<typeof Declared>): C
     .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();
   return {
-    name: [...visible].slice(0, limits.label).join("") || "Unnamed assistant",
+    name: cutTo(visible, limits.label) || "Unnamed assistant",
     redirectUris: redirect_uris.filter(isSafeRedirect),
   };
 }

@@ -1,6 +1,6 @@
 import type { InputOf, OutputOf, Route } from "@wiki/contract/route";
 import type { Agent } from "../../core/actor.ts";
-import { invalidInput } from "../../core/errors.ts";
+import { parseInput } from "../../core/errors.ts";
 import type { Operation } from "../../core/operation.ts";
 import { perform } from "../../core/perform.ts";
 import type { Services } from "../../core/services.ts";
@@ -22,9 +22,7 @@ export class AgentTools {
   async within<R extends Route>(tx: Tx<Agent>, route: R, input: InputOf<R>): Promise<OutputOf<R>> {
     const { within } = this.#find(route);
     if (!within) throw new Error(`${route.path} opens its own transactions.`);
-    const parsed = route.input.safeParse(input);
-    if (!parsed.success) throw invalidInput(parsed.error);
-    return within(tx, parsed.data as Parameters<typeof within>[1]);
+    return within(tx, parseInput(route.input, input) as Parameters<typeof within>[1]);
   }
 
   #find<R extends Route>(route: R): Operation<R> {

@@ -1,3 +1,4 @@
+import { cutTo } from "@wiki/contract/fields";
 import { limits } from "@wiki/contract/limits";
 import type { InputOf, Route } from "@wiki/contract/route";
 import { requestActionTool } from "@wiki/contract/tools/approvals";
@@ -61,7 +62,7 @@ export async function applyResult(
     await propose(suggestBriefChangeTool, { ...suggestion, run_id });
   for (const request of result.outbound) await propose(requestActionTool, { ...request, run_id });
 
-  const summary = [...notes.join("\n\n").toWellFormed()].slice(0, limits.summary).join("");
+  const summary = cutTo(notes.join("\n\n").toWellFormed(), limits.summary);
   await tools.within(tx, finishRunTool, { run_id, summary, answers: result.answers });
 }
 
@@ -74,7 +75,7 @@ async function datedTitle(
 ): Promise<string> {
   for (let tries = 0; ; tries += 1) {
     const suffix = ` · ${[localTime.slice(0, 10), localTime][tries] ?? `${localTime} (${tries})`}`;
-    const dated = [...title].slice(0, limits.title - suffix.length).join("") + suffix;
+    const dated = cutTo(title, limits.title, suffix);
     if (!(await findByTitle(tx, dated, folderId))) return dated;
   }
 }

@@ -1,3 +1,4 @@
+import { cutTo } from "@wiki/contract/fields";
 import { emptyResult, type ModelRunner, type RunInput } from "./model-runner.ts";
 
 const MOST_LISTED = 20;
@@ -43,18 +44,13 @@ async function digest({ task, comments, wiki }: RunInput, publicUrl: string): Pr
   const link = (id: string, title: string): string => `[${plain(title)}](${publicUrl}/documents/${id})`;
   const mail = task.quoted_mail;
   const listed = ((await wiki?.list({ folder: task.folder }))?.documents ?? []).slice(0, MOST_LISTED);
-  const query = [...`${task.title} ${mail ? "" : task.prompt}`].slice(0, 200).join("");
+  const query = cutTo(`${task.title} ${mail ? "" : task.prompt}`, 200);
   const related = ((await wiki?.search({ query }))?.results ?? [])
     .filter(
       ({ id, title }) => !listed.some((page) => page.id === id) && !title.startsWith(`${task.title} · `),
     )
     .slice(0, MOST_RELATED);
-  const mailLines =
-    mail &&
-    [...`From: ${mail.from}\n\n${mail.text}`]
-      .slice(0, LONGEST_QUOTE)
-      .join("")
-      .split(/\r\n?|\n/);
+  const mailLines = mail && cutTo(`From: ${mail.from}\n\n${mail.text}`, LONGEST_QUOTE).split(/\r\n?|\n/);
   return [
     ...section("The task", [plain(task.prompt)]),
     ...section("The mail", mailLines?.map((line) => `> ${plain(line)}  `) ?? []),

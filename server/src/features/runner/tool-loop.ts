@@ -1,3 +1,4 @@
+import { cutTo } from "@wiki/contract/fields";
 import { type ModelSetup, providers, type Usage } from "@wiki/contract/models";
 import { SECOND } from "../../core/clock.ts";
 import { AppError } from "../../core/errors.ts";
@@ -77,5 +78,5 @@ function failure(reason: string): AppError {
 }
 
 function quoted(words: string): string {
-  return words.trim() ? `“${[...words.trim()].slice(0, LONGEST_REASON).join("")}”` : "it gave no reason.";
+  return words.trim() ? `“${cutTo(words.trim(), LONGEST_REASON)}”` : "it gave no reason.";
 }

@@ -1,3 +1,4 @@
+import { cutTo } from "@wiki/contract/fields";
 import { limits } from "@wiki/contract/limits";
 import { sql } from "kysely";
 import type { Tx } from "../../core/transaction.ts";
@@ -47,7 +48,7 @@ export async function runLog(
   ];
   const suffix = ` · ${run.startedAt.slice(0, 16).replace("T", " ")} UTC`;
   return {
-    title: [...run.label].slice(0, limits.title - suffix.length).join("") + suffix,
+    title: cutTo(run.label, limits.title, suffix),
     body: `${sections.filter(Boolean).join("\n\n")}\n`,
   };
 }

@@ -1,4 +1,5 @@
 import { type Payload, SEND_EMAIL } from "@wiki/contract/approvals";
+import { cutTo } from "@wiki/contract/fields";
 import type { Proposal } from "@wiki/contract/receipts";
 import type { Tx } from "../../core/transaction.ts";
 import { currentState } from "../approvals/read.ts";
@@ -47,5 +48,5 @@ export async function proposalsOf(tx: Tx, runId: string): Promise<(Proposal & { 
 function gistOf(action: string, payload: Payload): string {
   const values = action === SEND_EMAIL ? [payload.to, payload.subject] : Object.values(payload);
   const gist = values.filter((value) => typeof value !== "object").join(" · ");
-  return [...gist.replace(/\s+/g, " ")].slice(0, LONGEST_GIST).join("");
+  return cutTo(gist.replace(/\s+/g, " "), LONGEST_GIST);
 }

@@ -6,6 +6,7 @@ import type { Tx } from "../../core/transaction.ts";
 import { type Content, loadDocument } from "../documents/read.ts";
 import { trashDocument } from "../documents/trash.ts";
 import { reviseDocument } from "../documents/write.ts";
+import { folderExists } from "../folders/require.ts";
 import { contentAt } from "../history/content.ts";
 import { wasCreated } from "./outputs.ts";
 import type { Reversal } from "./reversal.ts";
@@ -30,7 +31,11 @@ export async function reversePage(tx: Tx, output: Output): Promise<Reversal> {
   if (!fitsInDocument(content.body)) left.add("too_large");
   // Half of a run's edits could leave a text that nobody wrote, so the text goes back whole or not at all.
   if (left.has("text_overlaps") || left.has("too_large")) content = { ...content, body: current.body };
-  if (content.folderId !== current.folderId && !(await folderExists(tx, content.folderId))) {
+  if (
+    content.folderId &&
+    content.folderId !== current.folderId &&
+    !(await folderExists(tx, content.folderId))
+  ) {
     left.add("folder_gone");
     content = { ...content, folderId: current.folderId };
   }
@@ -70,16 +75,6 @@ async function isUsed(
       tx.db,
     );
   return rows.length > 0 || !isSame(current, await contentAt(tx, id, creation.lastVersion));
-}
-
-async function folderExists(tx: Tx, id: string | null): Promise<boolean> {
-  if (id === null) return true;
-  const query = tx.db
-    .selectFrom("folders")
-    .select("id")
-    .where("ownerId", "=", tx.userId)
-    .where("id", "=", id);
-  return Boolean(await query.executeTakeFirst());
 }
 
 function isSame(one: Content, other: Content): boolean {

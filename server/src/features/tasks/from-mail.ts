@@ -1,3 +1,4 @@
+import { cutTo } from "@wiki/contract/fields";
 import { limits } from "@wiki/contract/limits";
 import type { QuotedMail } from "@wiki/contract/tasks";
 import { newId } from "../../core/ids.ts";
@@ -22,7 +23,7 @@ export async function createMailTask(tx: Tx, mail: QuotedMail): Promise<{ taskId
     .values({
       ownerId: tx.userId,
       id,
-      title: tx.seal([...`Research: ${subject}`].slice(0, limits.title).join("").trim()),
+      title: tx.seal(cutTo(`Research: ${subject}`, limits.title).trim()),
       prompt: tx.seal(PROMPT),
       schedule: { type: "once", at: tx.now, timeZone: "UTC" },
       folderId: await (await FolderTree.load(tx)).findOrMake(FOLDER),

@@ -1,6 +1,6 @@
 import { Schedule } from "@wiki/contract/schedule";
 import { deleteTask, getTask, listTasks, previewSchedule, runTask } from "@wiki/contract/tasks";
-import { invalidInput } from "../../core/errors.ts";
+import { parseInput } from "../../core/errors.ts";
 import type { Feature } from "../../core/feature.ts";
 import { operation, stagedOperation } from "../../core/operation.ts";
 import { newestFirst } from "../../core/paging.ts";
@@ -42,10 +42,9 @@ export const tasks: Feature = {
     }),
 
     stagedOperation(previewSchedule, "owner", async ({ services }, fields) => {
-      const schedule = Schedule.safeParse(fields);
-      if (!schedule.success) throw invalidInput(schedule.error);
-      const first = firstRun(schedule.data, services.clock.now());
-      return { runs: [first, ...nextRuns(schedule.data, first, 2)] };
+      const schedule = parseInput(Schedule, fields);
+      const first = firstRun(schedule, services.clock.now());
+      return { runs: [first, ...nextRuns(schedule, first, 2)] };
     }),
   ],
   workers: [{ name: DUE_WORKER, run: startIfDue }],

@@ -1,7 +1,6 @@
 import type { Schedule } from "@wiki/contract/schedule";
+import { hasOffset } from "@wiki/contract/schedule";
 import { Temporal } from "temporal-polyfill";
-
-const HAS_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 
 /**
  * The first run strictly after an instant, or null when there is none. Temporal's default rule
@@ -29,9 +28,7 @@ function candidates(schedule: Schedule, now: Temporal.ZonedDateTime): { epochMil
   if (schedule.type === "once") {
     const { at } = schedule;
     return [
-      HAS_OFFSET.test(at)
-        ? Temporal.Instant.from(at)
-        : Temporal.PlainDateTime.from(at).toZonedDateTime(timeZone),
+      hasOffset(at) ? Temporal.Instant.from(at) : Temporal.PlainDateTime.from(at).toZonedDateTime(timeZone),
     ];
   }
   const plainTime = Temporal.PlainTime.from(schedule.time ?? "00:00");

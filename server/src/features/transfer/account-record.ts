@@ -1,6 +1,7 @@
 import type { Person } from "../../core/actor.ts";
 import type { Tx } from "../../core/transaction.ts";
 import { readUser } from "../account/user.ts";
+import { wantsNotice } from "../approvals/notice.ts";
 
 /** The account and its settings, without the forwarding address and the model's key. */
 export async function accountRecord(tx: Tx<Person>): Promise<object> {
@@ -10,15 +11,10 @@ export async function accountRecord(tx: Tx<Person>): Promise<object> {
     .select(["own", "webSearch"])
     .where("ownerId", "=", tx.userId)
     .executeTakeFirst();
-  const notice = await tx.db
-    .selectFrom("approvalNotices")
-    .select("ownerId")
-    .where("ownerId", "=", tx.userId)
-    .executeTakeFirst();
   return {
     ...user,
     model: choice?.own ? { provider: choice.own.provider, model: choice.own.model } : null,
     webSearch: choice?.webSearch ?? false,
-    mailsAboutApprovals: notice !== undefined,
+    mailsAboutApprovals: await wantsNotice(tx),
   };
 }

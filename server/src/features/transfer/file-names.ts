@@ -1,4 +1,4 @@
-import { comparable } from "@wiki/contract/fields";
+import { comparable, cutTo } from "@wiki/contract/fields";
 import filenamify from "filenamify";
 
 // File systems allow 255 bytes, and a character takes up to four.
@@ -48,7 +48,7 @@ function inside(folder: string, name: string): string {
 }
 
 function validName(name: string): string {
-  const fitting = Buffer.byteLength(name) > 4 * LONGEST ? [...name].slice(0, LONGEST).join("") : name;
+  const fitting = Buffer.byteLength(name) > 4 * LONGEST ? cutTo(name, LONGEST) : name;
   return (
     filenamify(fitting, { replacement: "-", maxLength: 4 * LONGEST }).replace(/^\.+|[. ]+$/g, "") ||
     "Untitled"

@@ -1,5 +1,5 @@
 import { setImmediate as letOthersIn } from "node:timers/promises";
-import { attachmentLimits, FILE_TOO_LARGE_MESSAGE } from "@wiki/contract/attachments";
+import { attachmentLimits, FILE_TOO_LARGE_MESSAGE, TOO_MANY_FILES_MESSAGE } from "@wiki/contract/attachments";
 import { Body } from "@wiki/contract/documents";
 import { limits, MB, TOO_LARGE_MESSAGE } from "@wiki/contract/limits";
 import { AppError } from "../../core/errors.ts";
@@ -14,7 +14,6 @@ import type { Archive } from "./zip.ts";
 const BATCH = { pages: 50, characters: MB / 4 };
 const DAMAGED = "It is missing from the zip, or damaged.";
 const FILES_ADDED = "It is already in your wiki, and got the files that it lacked.";
-const TOO_MANY_FILES = `A page holds at most ${attachmentLimits.perPage} files.`;
 
 export interface Importing {
   write: Write;
@@ -90,7 +89,7 @@ async function attachFiles(
   for (const { path, name } of files) {
     const file = archive.files.get(path);
     try {
-      if (attached >= attachmentLimits.perPage) throw new Skip(TOO_MANY_FILES);
+      if (attached >= attachmentLimits.perPage) throw new Skip(TOO_MANY_FILES_MESSAGE);
       if (file && file.size > attachmentLimits.bytes) throw new Skip(FILE_TOO_LARGE_MESSAGE);
       const bytes = await file?.read();
       if (!bytes) throw new Skip(DAMAGED);

@@ -3,6 +3,7 @@ import { type Insertable, sql } from "kysely";
 import type { Person } from "../../core/actor.ts";
 import type { Call } from "../../core/operation.ts";
 import { type Tx, transact } from "../../core/transaction.ts";
+import { snakeCase } from "../../storage/query-builder.ts";
 import type { Tables } from "../../storage/tables/index.ts";
 
 export type Write = <Result>(work: (tx: Tx<Person>) => Promise<Result>) => Promise<Result>;
@@ -37,8 +38,4 @@ export async function insertRows<Table extends keyof Tables>(
 
 function inJson(value: unknown): unknown {
   return Buffer.isBuffer(value) ? `\\x${value.toString("hex")}` : value;
-}
-
-function snakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }

@@ -1,5 +1,5 @@
 import { posix } from "node:path";
-import { attachmentNameOf } from "@wiki/contract/attachments";
+import { attachmentNameOf, isRemote, linkTargetOf } from "@wiki/contract/attachments";
 import { comparable } from "@wiki/contract/fields";
 import { FileFinder } from "./file-finder.ts";
 import type { PlannedPage, PreparedPage } from "./plan.ts";
@@ -13,8 +13,6 @@ const TARGET =
 /** On one page. Further links come in as they are written. */
 const MOST_MENDED = 20_000;
 
-const REMOTE = /^[a-z][\w+.-]*:|^\/\//i;
-
 /** Outline may link to the server that it was exported from, though the zip holds the file. */
 const OUTLINE_UPLOAD = /\/uploads\/[0-9a-f-]{36}\/[0-9a-f-]{36}\/[^/]+$/;
 
@@ -26,7 +24,7 @@ export function linkedNames(text: string): Set<string> {
 /** The relative paths in a page's Markdown links, by the comparable name of the file that each leads to. */
 export function linkedPaths(text: string): Map<string, string> {
   const targets = [...text.matchAll(TARGET)]
-    .filter(({ 0: target, index }) => text[index - 1] !== "[" && !REMOTE.test(target))
+    .filter(({ 0: target, index }) => text[index - 1] !== "[" && !isRemote(target))
     .map(([target]) => target.split("/").map(attachmentNameOf));
   return new Map(targets.map((parts) => [comparable(parts.at(-1) ?? ""), parts.join("/")]));
 }
@@ -48,10 +46,10 @@ export class LinkMender {
     const taken = new Set<string>();
     let links = 0;
     const body = text.replace(TARGET, (target, at: number) => {
-      const isRemote = REMOTE.test(target);
-      const local = isRemote ? OUTLINE_UPLOAD.exec(target)?.[0] : target;
+      const remote = isRemote(target);
+      const local = remote ? OUTLINE_UPLOAD.exec(target)?.[0] : target;
       if (!local || ++links > MOST_MENDED) return target;
-      const spell = text[at - 1] === "[" ? (name: string): string => name : escapeName;
+      const spell = text[at - 1] === "[" ? (name: string): string => name : linkTargetOf;
       const written = attachmentNameOf(target);
       const parts = local.split("/").map(attachmentNameOf);
       const path = comparable(posix.join(posix.dirname(pagePath), ...parts));
@@ -69,12 +67,12 @@ export class LinkMender {
         return stillFits ? target : `${[...page.folder, page.title].map(spell).join("/")}.md`;
       }
 
-      const file = beside ?? (isRemote ? undefined : this.#files.endingIn(parts));
+      const file = beside ?? (remote ? undefined : this.#files.endingIn(parts));
       if (!file) return target;
       const name = files.get(file) ?? freeName(posix.basename(file), taken);
       files.set(file, name);
       taken.add(comparable(name));
-      return !isRemote && comparable(name) === comparable(written) ? target : spell(name);
+      return !remote && comparable(name) === comparable(written) ? target : spell(name);
     });
     return { body, files: [...files].map(([path, name]) => ({ path, name })) };
   }
@@ -83,10 +81,6 @@ export class LinkMender {
 function freeName(wanted: string, taken: Set<string>): string {
   const name = [...wanted].slice(-190).join("");
   return taken.has(comparable(name)) ? `${taken.size + 1} ${name}` : name;
-}
-
-function escapeName(name: string): string {
-  return encodeURIComponent(name).replaceAll("(", "%28").replaceAll(")", "%29");
 }
 
 function slugOf(title: string): string {

@@ -2,7 +2,7 @@ import { isUtf8 } from "node:buffer";
 import { posix } from "node:path";
 import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import { UNTITLED } from "@wiki/contract/documents";
-import { comparable } from "@wiki/contract/fields";
+import { comparable, cutTo } from "@wiki/contract/fields";
 import { limits } from "@wiki/contract/limits";
 import { AppError } from "../../core/errors.ts";
 import { LinkMender } from "./mend-links.ts";
@@ -59,17 +59,8 @@ function folderOf(path: string): string[] {
 }
 
 function nameOf(part: string, longest: number): string {
-  return (
-    [
-      ...part
-        .replace(NOTION_ID, "")
-        .replace(/[\r\n]+/g, " ")
-        .trim(),
-    ]
-      .slice(0, longest)
-      .join("")
-      .trim() || UNTITLED
-  );
+  const name = part.replace(NOTION_ID, "").replace(/[\r\n]+/g, " ");
+  return cutTo(name.trim(), longest).trim() || UNTITLED;
 }
 
 export function decodeText(bytes: Uint8Array): string {
