@@ -1,8 +1,8 @@
 import { MB } from "@wiki/contract/limits";
 import { sql } from "kysely";
 import { isLimitedToFolders, reachableFolders } from "../../core/access.ts";
+import { ownerCaches } from "../../core/owner-cache.ts";
 import type { Tx } from "../../core/transaction.ts";
-import { ownerCaches } from "../search/owner-cache.ts";
 import { Outline } from "./outline.ts";
 
 /** An outline, and the change that it reflects. No number is used twice, not even after a rollback. */

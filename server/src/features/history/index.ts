@@ -4,7 +4,7 @@ import { found, notFound } from "../../core/errors.ts";
 import type { Feature } from "../../core/feature.ts";
 import { operation } from "../../core/operation.ts";
 import { loadDocument, requireDocument } from "../documents/read.ts";
-import { forgetUnusedTitles } from "../links/record.ts";
+import { forgetUnusedTitles } from "../links/former-titles.ts";
 import { notePurge } from "../runs/undo-purged.ts";
 import { noteErasure } from "../search/progress.ts";
 import { contentAt } from "./content.ts";

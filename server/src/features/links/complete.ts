@@ -1,9 +1,9 @@
 import { comparable } from "@wiki/contract/fields";
 import { MB } from "@wiki/contract/limits";
 import type { LinkedPage } from "@wiki/contract/links";
+import { ownerCaches } from "../../core/owner-cache.ts";
 import type { Tx } from "../../core/transaction.ts";
 import { FolderTree } from "../folders/tree.ts";
-import { ownerCaches } from "../search/owner-cache.ts";
 
 const MOST_OFFERED = 10;
 const BYTES_A_TITLE = 400;

@@ -1,8 +1,8 @@
 import { countCodePoints } from "@wiki/contract/fields";
 import { MB } from "@wiki/contract/limits";
 import type { MemoryKind } from "@wiki/contract/memories";
+import { ownerCaches } from "../../core/owner-cache.ts";
 import type { Tx } from "../../core/transaction.ts";
-import { ownerCaches } from "../search/owner-cache.ts";
 import { type Progress, readProgress } from "../search/progress.ts";
 import { TextIndex } from "../search/text-index.ts";
 

@@ -9,6 +9,7 @@ import { proposeMemoryTool } from "@wiki/contract/tools/memories";
 import { finishRunTool } from "@wiki/contract/tools/runs";
 import { searchTool } from "@wiki/contract/tools/search";
 import type { Tool, ToolSet } from "ai";
+import pLimit from "p-limit";
 import * as z from "zod";
 import { AppError } from "../../core/errors.ts";
 import { appendText, replaceOnce } from "../documents/edits.ts";
@@ -52,9 +53,9 @@ export function modelTools({ task, comments, wiki }: RunInput, draft: Draft): To
 function editingTools(wiki: ReadOnlyWiki, edits: Edit[]): ToolSet {
   const texts = new Map<string, string>();
   // A step's calls run side by side, but each edit must see the ones before it.
-  let turn: Promise<unknown> = Promise.resolve();
-  const tryEdit = (edit: Edit): Promise<string> => {
-    const tried = turn.then(async () => {
+  const oneAtATime = pLimit(1);
+  const tryEdit = (edit: Edit): Promise<string> =>
+    oneAtATime(async () => {
       const before = texts.get(edit.id) ?? (await wiki.textOf(edit.id));
       const after =
         "find" in edit ? replaceOnce(before, edit.find, edit.replace) : appendText(before, edit.text);
@@ -62,9 +63,7 @@ function editingTools(wiki: ReadOnlyWiki, edits: Edit[]): ToolSet {
       texts.set(edit.id, after);
       return addTo(edits)(edit);
     });
-    turn = Promise.allSettled([tried]);
-    return tried;
-  };
+
   return {
     edit_document: define(
       "Replace the one place on a page where the exact text `find` occurs.",

@@ -1,7 +1,7 @@
 import { deserialize, serialize } from "node:v8";
 import * as fc from "fast-check";
 import { expect, test } from "vitest";
-import { OwnerCache } from "./owner-cache.ts";
+import { OwnerCache } from "../../core/owner-cache.ts";
 import { Postings } from "./postings.ts";
 import { rank } from "./rank.ts";
 import { TextIndex } from "./text-index.ts";

@@ -1,7 +1,7 @@
 import { LRUCache } from "lru-cache";
-import { MINUTE } from "../../core/clock.ts";
-import { onErasure } from "../../core/hints.ts";
-import { perServer, type Services } from "../../core/services.ts";
+import { MINUTE } from "./clock.ts";
+import { onErasure } from "./hints.ts";
+import { perServer, type Services } from "./services.ts";
 
 const IDLE = 30 * MINUTE;
 const EMPTY_ENTRY_BYTES = 4096;
