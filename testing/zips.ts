@@ -27,3 +27,24 @@ export function transfer(server, person, path, body?) {
     headers: { authorization: `Bearer ${person.token}` },
   });
 }
+
+/** Every file of an export, with ids numbered as they appear and without what an import changes on purpose. */
+export function comparable(files, ignoredFields = []) {
+  const ignored = new Set(["enabled", "nextRunAt", "revokedAt", "sha256", ...ignoredFields]);
+  const numbers = new Map();
+  const numbered = (text) =>
+    text.replace(/localhost:\d+/g, "server").replace(/[0-9a-f]{8}-[0-9a-f-]{27}/g, (id) => {
+      if (!numbers.has(id)) numbers.set(id, `#${numbers.size}`);
+      return numbers.get(id);
+    });
+  return Object.fromEntries(
+    Object.keys(files)
+      .sort()
+      .filter((path) => !/\/(account|sessions|shares)\.json$/.test(path))
+      .map((path) => {
+        const text = numbered(files[path]);
+        if (!path.endsWith(".json")) return [path, text];
+        return [path, JSON.parse(text, (field, value) => (ignored.has(field) ? undefined : value))];
+      }),
+  );
+}

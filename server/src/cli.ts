@@ -1,4 +1,5 @@
-import { resolve } from "node:path";
+import { resolve, sep } from "node:path";
+import { namingTheSetting } from "./commands/complaint.ts";
 import { inboundSecret, sendTestMail } from "./commands/mail.ts";
 import { restore } from "./commands/restore.ts";
 import { runTask } from "./commands/run-task.ts";
@@ -24,7 +25,7 @@ const commands: Command[] = [
   {
     usage: "backup [file|folder]",
     summary: "Write an encrypted backup, also while the server runs",
-    run: (settings, [place]) => runTask(settings, "backup", place && resolve(place)).then(console.log),
+    run: (settings, [place]) => runTask(settings, "backup", place && absolute(place)).then(console.log),
   },
   { usage: "restore <file> [--replace]", summary: "Restore a backup, with the server stopped", run: restore },
   {
@@ -46,14 +47,24 @@ const commands: Command[] = [
 
 const [name = "serve", ...args] = process.argv.slice(2);
 try {
-  if (name === "--version") console.log(VERSION);
-  else if ([name, ...args].some((word) => ["--help", "-h"].includes(word))) console.log(help());
+  if (["--version", "-v"].includes(name)) console.log(VERSION);
+  else if (name === "help" || [name, ...args].some((word) => ["--help", "-h"].includes(word)))
+    console.log(help());
   else if (name === "--demo") await (await import("./commands/demo.ts")).demo();
-  else await commandFor(name, args).run(readSettings(process.env), args);
+  else await run(commandFor(name, args), readSettings(process.env));
 } catch (error) {
   if (!(error instanceof StartError)) throw error;
   process.stderr.write(`${error.message}\n`);
   process.exit(1);
+}
+
+function run(command: Command, settings: Settings): Promise<void> {
+  return command.run(settings, args).catch((error) => Promise.reject(namingTheSetting(error, settings)));
+}
+
+/** Keeps a closing slash, which says that a folder is meant. */
+function absolute(path: string): string {
+  return resolve(path) + (/[\\/]$/.test(path) ? sep : "");
 }
 
 function commandFor(name: string, args: string[]): Command {
@@ -61,7 +72,8 @@ function commandFor(name: string, args: string[]): Command {
   if (!command) throw new StartError(`There is no command "${name}": see --help.`);
   const words = command.usage.split(" ").slice(1);
   const unknownOption = args.some((arg) => arg.startsWith("--") && !words.includes(`[${arg}]`));
-  if (unknownOption || args.length > words.length)
+  const needed = words.filter((word) => word.startsWith("<"));
+  if (unknownOption || args.length > words.length || args.length < needed.length)
     throw new StartError(`Usage: workspace-wiki ${command.usage}`);
   return command;
 }

@@ -16,7 +16,7 @@ import { serveLiveUpdates } from "./entry/socket.ts";
 import { DevMailbox } from "./outside/dev-mailbox.ts";
 import { smtpMailer } from "./outside/smtp-mailer.ts";
 import { loadMasterKeys, makeKeyFileIfNew } from "./storage/master-key.ts";
-import { openDatabase } from "./storage/open.ts";
+import { type Opener, openDatabase } from "./storage/open.ts";
 import { StartError } from "./storage/start-error.ts";
 
 /** Longer than proxies keep an idle connection, or one might send a request just as this side closes it. */
@@ -73,9 +73,10 @@ export async function openServices(
   settings: Settings,
   port: number,
   { log, clock = systemClock }: ServerOptions,
+  opener: Opener = "server",
 ): Promise<Services & { jobs: Jobs }> {
   await makeKeyFileIfNew(settings, log.say);
-  const database = await openDatabase(settings, loadMasterKeys(settings), (error) =>
+  const database = await openDatabase(settings, loadMasterKeys(settings), opener, (error) =>
     log.failure("database_failed", error),
   );
   return {

@@ -11,6 +11,20 @@ const Key = z
   .transform((key) => Buffer.from(key, "base64"))
   .refine((key) => key.length === 32, "must be 32 bytes in base64");
 
+const Admitted = z
+  .string()
+  .regex(
+    /^(open|([^@*]*@)?[^@*./:]+(\.[^@*./:]+)+)$/,
+    "must be open, or list addresses and domains such as ada@example.com, example.org",
+  );
+
+const Origin = z
+  .string()
+  .regex(/^[a-z][a-z\d+.-]*:\/\/[^/*]+\/?$/, "must list origins such as https://chat.example.com")
+  .transform((origin) => origin.replace(/\/$/, ""));
+
+const ESCAPED = "with any of # / ? in its password percent-encoded";
+
 const Environment = z
   .object({
     PORT: z.coerce.number("must be a port number").int().min(0).max(65_535).default(4100),
@@ -24,20 +38,24 @@ const Environment = z
     DATA_DIR: z.string().default(() => envPaths("workspace-wiki", { suffix: "" }).data),
     DATABASE_URL: z
       .string()
-      .regex(/^postgres(ql)?:\/\//, "must begin with postgres://")
+      .regex(/^postgres(ql)?:\/\//, { error: "must begin with postgres://", abort: true })
+      // The host is left out for a Unix socket.
+      .refine((url) => URL.canParse(url.replace("@/", "@socket/")), `must be a valid address, ${ESCAPED}`)
       .optional(),
     MASTER_KEY: Key.optional(),
     OLD_MASTER_KEYS: z.string().default("").transform(wordsIn).pipe(z.array(Key)),
     BACKUP_DIR: z.string().optional(),
     IN_CONTAINER: z.string().optional(),
     TRUSTED_PROXIES: z.string().default("").transform(proxyTest),
-    SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp or smtps address" }).optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: `must be an smtp or smtps address, ${ESCAPED}` })
+      .optional(),
     MAIL_FROM: z.string().includes("@", "must hold an e-mail address").optional(),
-    SIGNUP: z.string().default(""),
+    SIGNUP: z.string().default("").transform(listIn).pipe(z.array(Admitted)),
     INBOUND_DOMAIN: z.hostname("must be a domain name").toLowerCase().default("localhost"),
     INBOUND_SECRET: z.string().optional(),
     MAILGUN_SIGNING_KEY: z.string().optional(),
-    MCP_ORIGINS: z.string().default(""),
+    MCP_ORIGINS: z.string().default("").transform(listIn).pipe(z.array(Origin)),
     OAUTH_PRIVATE_CLIENT_HOSTS: z.string().default(""),
     HOSTED_IN: z.string().optional(),
     RATE_LIMITS: z.enum(["on", "off"], "must be on or off").default("on"),
@@ -63,8 +81,8 @@ const Environment = z
     backsUp: !env.DATABASE_URL || Boolean(env.BACKUP_DIR),
     isTrustedProxy: env.TRUSTED_PROXIES,
     smtp: env.SMTP_URL && env.MAIL_FROM ? { url: env.SMTP_URL, from: env.MAIL_FROM } : undefined,
-    signup: listIn(env.SIGNUP),
-    mcpOrigins: listIn(env.MCP_ORIGINS).map((origin) => origin.replace(/\/$/, "")),
+    signup: env.SIGNUP,
+    mcpOrigins: env.MCP_ORIGINS,
     privateClientHosts: listIn(env.OAUTH_PRIVATE_CLIENT_HOSTS),
     inboundDomain: env.INBOUND_DOMAIN,
     inboundSecret: env.INBOUND_SECRET,
@@ -98,6 +116,7 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
   const result = Environment.safeParse(Object.fromEntries(given));
   const models = ModelEnvironment.safeParse(Object.fromEntries(given));
   if (result.success && models.success) return { ...result.data, models: models.data };
-  const issue = (result.error ?? models.error)?.issues[0];
-  throw new StartError(`The setting ${String(issue?.path[0])} ${issue?.message}.`);
+  const issues = [result, models].flatMap(({ error }) => error?.issues ?? []);
+  const complaints = issues.map(({ path, message }) => `The setting ${String(path[0])} ${message}.`);
+  throw new StartError([...new Set(complaints)].join("\n"));
 }

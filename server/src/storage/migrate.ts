@@ -8,6 +8,12 @@ import { StartError } from "./start-error.ts";
 const MIGRATIONS = join(import.meta.dirname, "migrations");
 const CREATES = /^create (?:unlogged |or replace )?(table|sequence|function|procedure) (\w+)/gm;
 
+/** By PostgreSQL's error code. */
+const ADVICE: Record<string, string> = {
+  "42501": "its role needs CREATEROLE and, if wiki_person and wiki_agent already exist, ADMIN OPTION on both",
+  "42P07": "give this server a database of its own",
+};
+
 type Queries = Pick<pg.ClientBase, "query">;
 
 export function knownMigrations(): string[] {
@@ -47,9 +53,15 @@ export async function migrateTo(client: Queries, names: string[]): Promise<void>
       alter table migrations enable row level security`);
   }
   for (const name of names.filter((name) => !applied.includes(name))) {
-    for (const statements of sqlOf(name)) await client.query(statements);
+    for (const statements of sqlOf(name)) await client.query(statements).catch(explainRefusal);
     await client.query("insert into migrations values ($1)", [name]);
   }
+}
+
+function explainRefusal(error: pg.DatabaseError): never {
+  const advice = ADVICE[error.code ?? ""];
+  if (!advice) throw error;
+  throw new StartError(`The database in DATABASE_URL cannot be set up (${error.message}): ${advice}.`);
 }
 
 /** What these migrations make. Backups and restores touch nothing else that may share the database. */

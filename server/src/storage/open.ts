@@ -1,4 +1,4 @@
-import { backUpInto } from "./backup/folder.ts";
+import { backUpInto, requireWritable } from "./backup/folder.ts";
 import { holdsAccounts } from "./backup/write.ts";
 import { Database } from "./database.ts";
 import { openEmbedded } from "./embedded.ts";
@@ -7,6 +7,7 @@ import { openKeyring, requireServerSecret } from "./keyring.ts";
 import type { MasterKeys } from "./master-key.ts";
 import { appliedMigrations, knownMigrations, migrate } from "./migrate.ts";
 import { openPostgres } from "./postgres.ts";
+import { StartError } from "./start-error.ts";
 
 export interface StorageSettings {
   dataDir: string;
@@ -15,6 +16,9 @@ export interface StorageSettings {
   /** Whether backups are taken daily and before a migration. */
   backsUp: boolean;
 }
+
+/** Only a server upgrades data: a command may be run while servers of the earlier release still use it. */
+export type Opener = "server" | "command";
 
 export function openEngine(
   { dataDir, databaseUrl }: StorageSettings,
@@ -26,13 +30,19 @@ export function openEngine(
 export async function openDatabase(
   settings: StorageSettings,
   master: MasterKeys,
+  opener: Opener,
   onError: (error: unknown) => void,
 ): Promise<Database> {
   const engine = await openEngine(settings, onError);
   try {
     const applied = await appliedMigrations(engine.pool);
+    if (opener === "server" && settings.backsUp) requireWritable(settings.backupDir);
     if (applied.length < knownMigrations().length) {
       if (await holdsAccounts(engine.pool)) {
+        if (opener === "command")
+          throw new StartError(
+            "The data is from an earlier release: start the server, which upgrades it, and run this again.",
+          );
         await requireServerSecret(engine.pool, master);
         if (settings.backsUp) await backUpInto(settings.backupDir, "before-upgrade", engine, master);
       }

@@ -45,7 +45,8 @@ export async function openPostgres(url: string, onError: (error: unknown) => voi
 async function requireUsable(pool: pg.Pool): Promise<void> {
   const { rows } = await pool
     .query(`select current_setting('server_version_num')::int as version,
-      has_schema_privilege(current_schema(), 'create') as creates`)
+      has_schema_privilege(current_schema(), 'create')
+        and (has_database_privilege(current_database(), 'create') or to_regnamespace('pgboss') is not null) as creates`)
     .catch((cause) => {
       throw new StartError(`The database in DATABASE_URL cannot be used: ${cause.message || cause.code}.`);
     });
@@ -53,6 +54,8 @@ async function requireUsable(pool: pg.Pool): Promise<void> {
     throw new StartError("The database in DATABASE_URL is too old: use PostgreSQL 15 or later.");
   }
   if (!rows[0].creates) {
-    throw new StartError("The role in DATABASE_URL may not make tables: make it the database's owner.");
+    throw new StartError(
+      "The role in DATABASE_URL may not make tables and schemas: make it the database's owner.",
+    );
   }
 }

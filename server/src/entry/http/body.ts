@@ -1,5 +1,5 @@
 import type { IncomingMessage } from "node:http";
-import { limits, MB } from "@wiki/contract/limits";
+import { KB, limits, MB } from "@wiki/contract/limits";
 import type { Context } from "hono";
 import { AppError } from "../../core/errors.ts";
 
@@ -8,7 +8,10 @@ const utf8 = new TextDecoder("utf-8", { fatal: true });
 /** Reads from Node's own stream, which is several times cheaper than building a web stream. */
 export async function readBytes(c: Context, maxBytes: number): Promise<Buffer> {
   const tooLarge = (): AppError =>
-    new AppError("too_large", `This request is larger than the limit of ${maxBytes / MB} MB.`);
+    new AppError(
+      "too_large",
+      `This request is larger than the limit of ${maxBytes < MB ? `${maxBytes / KB} KB` : `${maxBytes / MB} MB`}.`,
+    );
   if (Number(c.req.header("content-length")) > maxBytes) throw tooLarge();
   const chunks: Buffer[] = [];
   let size = 0;

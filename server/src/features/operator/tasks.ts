@@ -1,8 +1,6 @@
-import { existsSync, statSync } from "node:fs";
 import { Email } from "@wiki/contract/fields";
 import type { Services } from "../../core/services.ts";
-import { backUpInto } from "../../storage/backup/folder.ts";
-import { writeBackup } from "../../storage/backup/write.ts";
+import { backUpOnRequest } from "../../storage/backup/on-request.ts";
 import { rewrapKeys } from "../../storage/keyring.ts";
 import { keyFileOf, keyId, loadMasterKeys, replaceKeyFile } from "../../storage/master-key.ts";
 import { StartError } from "../../storage/start-error.ts";
@@ -26,28 +24,21 @@ async function invite(services: Services, address?: string): Promise<string> {
   if (!services.settings.smtp) return `No mail server is set, so anyone can already sign in at ${signIn}.`;
   await storeInvitation(services, hashEmail(services, email));
   const text = `You can now have a workspace of your own.\n\nWithin ${INVITATION_DAYS} days, sign in with this e-mail address at ${signIn}`;
-  await services.mailer.send({ to: email, subject: "Your invitation to Workspace Wiki", text }).catch(() => {
-    throw new StartError(`${email} may now sign in, but the mail was not sent: check SMTP_URL.`);
-  });
+  await services.mailer
+    .send({ to: email, subject: "Your invitation to Workspace Wiki", text })
+    .catch((error: Error) => {
+      throw new StartError(
+        `${email} may now sign in, but the mail was not sent: check SMTP_URL and MAIL_FROM.\n${error.message}`,
+      );
+    });
   return `Invited ${email}, who has ${INVITATION_DAYS} days to sign in at ${signIn}.`;
 }
 
-async function backup({ settings, database, clock }: Services, place?: string): Promise<string> {
-  const { engine, keyring } = database;
-  const write = async (): Promise<string> => {
-    if (!place || statSync(place, { throwIfNoEntry: false })?.isDirectory())
-      return backUpInto(place ?? settings.backupDir, "manual", engine, keyring.master, clock.now());
-    if (existsSync(place)) throw new StartError(`${place} already exists: give a new name.`);
-    await writeBackup(place, engine, keyring.master, clock.now());
-    return place;
-  };
-  const path = await write().catch((error: NodeJS.ErrnoException) => {
-    if (!error.syscall) throw error;
-    throw new StartError(
-      `The backup could not be written to ${place ?? settings.backupDir} (${error.code}).`,
-    );
-  });
-  return `Wrote ${path}\nIt opens with the master key ${keyId(keyring.master.current)}. Keep the two apart.`;
+function backup(
+  { settings, database: { engine, keyring }, clock }: Services,
+  place?: string,
+): Promise<string> {
+  return backUpOnRequest(engine, keyring.master, { place, backupDir: settings.backupDir, now: clock.now() });
 }
 
 async function rotateKey({ settings, database: { engine, keyring }, clock }: Services): Promise<string> {

@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, readdirSync, rmSync } from "node:fs";
+import { accessSync, constants, existsSync, mkdirSync, readdirSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import type { Engine } from "../engine.ts";
 import type { MasterKeys } from "../master-key.ts";
@@ -28,10 +28,24 @@ export async function backUpInto(
   master: MasterKeys,
   now: string = new Date().toISOString(),
 ): Promise<string> {
-  mkdirSync(folder, { recursive: true, mode: 0o700 });
+  makeFolder(folder);
   const path = join(folder, `${now.replaceAll(":", "")}-${occasion}${BACKUP_EXTENSION}`);
   await writeBackup(path, engine, master, now);
   return path;
+}
+
+/** Fails at start, and not at night when a backup is due. A full disk must not keep the server down. */
+export function requireWritable(folder: string): void {
+  try {
+    makeFolder(folder);
+    accessSync(folder, constants.R_OK | constants.W_OK);
+  } catch (error) {
+    if (!["ENOSPC", "EDQUOT"].includes(Object(error).code)) throw error;
+  }
+}
+
+function makeFolder(folder: string): void {
+  mkdirSync(folder, { recursive: true, mode: 0o700 });
 }
 
 /** Oldest first. Files under other names are somebody else's, and are left alone. */
