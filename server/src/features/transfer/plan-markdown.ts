@@ -6,10 +6,12 @@ import { comparable, cutTo } from "@wiki/contract/fields";
 import { limits } from "@wiki/contract/limits";
 import { AppError } from "../../core/errors.ts";
 import { LinkMender } from "./mend-links.ts";
+import { fromOutline } from "./outline-syntax.ts";
 import { MARKDOWN, type Plan, type PlannedPage, Skip } from "./plan.ts";
 import type { Archive } from "./zip.ts";
 
 export const HIDDEN = /(^|\/)\.[^/]*\//;
+const OBSIDIAN_SETTINGS = /(^|\/)\.obsidian\//;
 const NOTION_ID = / [0-9a-f]{32}$/;
 const NOTION_WRAPPER = /^Export-[0-9a-f-]{36}$/;
 
@@ -40,8 +42,11 @@ export function planMarkdown(archive: Archive): Plan {
     places,
     paths.filter((path) => !MARKDOWN.test(path)),
   );
+  const isVault = [...archive.files.keys()].some((path) => OBSIDIAN_SETTINGS.test(path));
+  const textOf = (bytes: Uint8Array): string =>
+    isVault ? decodeText(bytes) : fromOutline(decodeText(bytes));
   const pages = places.map(
-    (place): PlannedPage => ({ ...place, prepare: (bytes) => links.mend(place.path, decodeText(bytes)) }),
+    (place): PlannedPage => ({ ...place, prepare: (bytes) => links.mend(place.path, textOf(bytes)) }),
   );
   // A folder that holds only attachments has nothing to show.
   const withFiles = new Set<string>();

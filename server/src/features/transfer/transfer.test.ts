@@ -64,6 +64,27 @@ test("two images of one name both arrive, and a Notion link loses its id", async
   });
 });
 
+test("Outline's notices become callouts and its empty paragraphs blank lines, but not in code or a vault", async () => {
+  const notices =
+    "# N\n\n\\\n\\\nWords\n\n:::tip\nOne\n\n- Two\n\n:::\nAfter\n\n:::success\n```\n:::\n```\n:::";
+  const untouched = {
+    "Code.md": "# Code\n\n```\n:::info\n\n\\\n:::\n```\n",
+    "Break.md": "# Break\n\nA line\n\\\nAnother\n",
+    "Unclosed.md": "# Unclosed\n\n:::info\nWords\n",
+    "Untitled.md": ":::info\nWords\n:::\n",
+  };
+  const importedAs = async (files) => {
+    const ada = await workspace.signIn();
+    await upload(ada, await zipOf(files));
+    return visible(await unzip(await download(ada)));
+  };
+  expect(await importedAs({ "N.md": notices, ...untouched })).toEqual({
+    "N.md": "# N\n\n\n\nWords\n\n> [!tip]\n> One\n>\n> - Two\n\nAfter\n\n> [!success]\n> ```\n> :::\n> ```\n",
+    ...untouched,
+  });
+  expect(await importedAs({ "N.md": notices, ".obsidian/app.json": "{}" })).toEqual({ "N.md": notices });
+});
+
 test("each link gets the file that its editor shows", async () => {
   const ada = await workspace.signIn();
   const id = "0123456789abcdef0123456789abcdef";
@@ -227,6 +248,8 @@ test.skipIf(!hasOutsideData)(
     expect(await (await imported(await vault("vault-kepano"), 103)).follows("Kevin Kelly")).toBe(true);
     const outline = await imported(file("export-outline/outline.zip"), 15);
     expect(outline.images).toHaveLength(4);
+    expect(outline.files["outline/Testing/Test Doc.md"]).toContain("> [!warning]\n> This is bad.\n\n");
+    expect(outline.files["outline/Testing/Sheets.md"]).toContain("# Sheets\n\n\n| ");
     expect(Object.keys(outline.files).join()).toContain("000 - 读写汉字");
 
     const notion = await imported(file("export-notion/Notion.Test.Export.zip"), 278);
