@@ -13,6 +13,7 @@ import getStarted from "../../../../docs/guide/get-started.md";
 import transfer from "../../../../docs/guide/import-and-export.md";
 import limits from "../../../../docs/guide/limits.md";
 import mail from "../../../../docs/guide/mail.md";
+import notifications from "../../../../docs/guide/notifications.md";
 import privacy from "../../../../docs/guide/privacy.md";
 import reading from "../../../../docs/guide/reading.md";
 import runs from "../../../../docs/guide/runs.md";
@@ -50,6 +51,7 @@ const tabs = [
           tasks,
           mail,
           approvals,
+          notifications,
           sharing,
           transfer,
           account,
