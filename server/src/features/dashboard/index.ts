@@ -29,8 +29,9 @@ export const dashboard: Feature = {
         (select count(*) from memories where ${own} and state = 'pending') as pending_memories,
         (select count(*) from suggestions where ${own} and state = 'pending') as pending_suggestions,
         (select count(*) from outbound_requests where ${own} and ${awaitsApproval(tx)}) as pending_approvals,
-        (select count(*) from comments where ${own} and state = 'open' and exists (
-          select from documents where ${own} and id = comments.document_id and deleted_at is null
+        (select count(*) from comments where ${own} and state = 'open' and (
+          -- Not a join, for which the planner may walk through all the pages.
+          select deleted_at is null from documents where ${own} and id = comments.document_id
         )) as open_comments,
         (select min(next_run_at) from tasks where ${own}) as next_run_at,
         exists (select from connections where ${own} and kind != 'builtin' and revoked_at is null) as has_connection,

@@ -4,29 +4,35 @@ import type { Tx } from "../../core/transaction.ts";
 
 /** The pages that a run wrote, from their history: what it did, whatever it claimed. */
 export async function outputsOf(tx: Tx, runId: string): Promise<Output[]> {
-  // Within a span, the count of everybody else's revisions so far stays the same.
-  const { rows } = await sql<Output>`
-    with written as (
-      select document_id, min(version) as first, max(version) as last, min(created_at) as began
-      from revisions where owner_id = ${tx.userId} and run_id = ${runId} group by document_id
-    )
-    select d.id, d.title, d.deleted_at is not null as in_trash, (
-      select json_agg(json_build_object('firstVersion', first, 'lastVersion', last) order by first)
-      from (
-        select min(version) as first, max(version) as last
-        from (
-          select version, run_id,
-            count(*) filter (where run_id is distinct from ${runId}) over (order by version) as others
-          from revisions r
-          where r.owner_id = d.owner_id and r.document_id = d.id
-            and r.version between written.first and written.last
-        ) history
-        where run_id = ${runId} group by others
-      ) spans
-    ) as spans
-    from written join documents d on d.owner_id = ${tx.userId} and d.id = written.document_id
-    where d.kind = 'page' order by written.began, d.id`.execute(tx.db);
-  return rows;
+  const { rows: revisions } = await sql<{ documentId: string; version: number; continues: boolean | null }>`
+    select document_id, version, (
+      select earlier.run_id = r.run_id from revisions earlier
+      where earlier.owner_id = r.owner_id and earlier.document_id = r.document_id and earlier.version < r.version
+      order by earlier.version desc limit 1
+    ) as continues
+    from revisions r where owner_id = ${tx.userId} and run_id = ${runId}
+    order by created_at, document_id, version`.execute(tx.db);
+  if (revisions.length === 0) return [];
+  const byPage = Map.groupBy(revisions, ({ documentId }) => documentId);
+  const { rows: pages } = await sql<Omit<Output, "spans">>`
+    select id, title, deleted_at is not null as in_trash from documents
+    where owner_id = ${tx.userId} and id = any(${[...byPage.keys()]}) and kind = 'page'`.execute(tx.db);
+  const pageById = new Map(pages.map((page) => [page.id, page]));
+  return [...byPage].flatMap(([id, written]) => {
+    const page = pageById.get(id);
+    return page ? { ...page, spans: spansOf(written) } : [];
+  });
+}
+
+/** A span ends where somebody else wrote. */
+function spansOf(revisions: { version: number; continues: boolean | null }[]): Output["spans"] {
+  const spans: Output["spans"] = [];
+  for (const { version, continues } of revisions.toSorted((a, b) => a.version - b.version)) {
+    const last = spans.at(-1);
+    if (last && continues) last.lastVersion = version;
+    else spans.push({ firstVersion: version, lastVersion: version });
+  }
+  return spans;
 }
 
 export function wasCreated({ spans }: Output): boolean {
