@@ -131,3 +131,34 @@ test("text typed into a page that was trashed meanwhile is not lost", async ({ p
   await expect(statusOn(page)).toHaveText("Saved");
   expect(await stored()).toBe("Still mine");
 });
+
+test("a folder is made from the picker, and takes the page", async ({ page, owner }) => {
+  const { id } = await edit(page, owner, "Text");
+  await page.getByRole("button", { name: /^Folder:/ }).click();
+  await page.getByRole("button", { name: "New folder" }).click();
+  await page.getByLabel("Folder name").fill("Garden");
+  await page.keyboard.press("Enter");
+  await expect(page.getByRole("button", { name: "Folder: Garden" })).toBeVisible();
+  const [folder] = (await owner.get("/api/folders")).items;
+  await expect.poll(() => owner.get(`/api/documents/${id}`)).toMatchObject({ folderId: folder.id });
+});
+
+test("a new page is saved without the `randomUUID` that plain http lacks", async ({ page, owner }) => {
+  await page.addInitScript(() => delete Crypto.prototype.randomUUID);
+  await page.goto("/wiki");
+  await page.getByRole("button", { name: "New page" }).click();
+  await page.getByLabel("Title").fill("At home");
+  await expect.poll(() => owner.get("/api/documents")).toMatchObject({ items: [{ title: "At home" }] });
+});
+
+test("a conflict found after leaving the editor is one press away", async ({ page, owner, context }) => {
+  const { id, stored } = await edit(page, owner, "One\nTwo");
+  await context.setOffline(true);
+  await page.keyboard.type(" mine");
+  await page.getByRole("button", { name: "Back" }).click();
+  await owner.post(`/api/documents/${id}/save`, { version: 1, body: "One theirs\nTwo" });
+  await context.setOffline(false);
+  await page.getByRole("button", { name: /changed elsewhere/ }).click();
+  await page.getByRole("button", { name: "Merge" }).click();
+  await expect.poll(stored).toBe("One theirs\nTwo mine");
+});

@@ -13,7 +13,7 @@ const sheets = {
   Inbox: [["Replace"], [/tariff/]],
   Account: [[/^Set a password/], [/^Sign in a phone/], [/^Import/], [/^Notifications/], [/^Delete account/]],
 };
-const phoneSheets = { Dashboard: [["Account, sharing and help"]], Document: [["Comments"]] };
+const phoneSheets = { Dashboard: [["Account, sharing and help"]], Document: [[/^Comments/]] };
 
 // The mailbox opens only with the key from the log, so it is visited signed out.
 const screens = Object.entries(screenPaths).filter(([name]) => name !== "Mailbox");

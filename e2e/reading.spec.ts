@@ -21,6 +21,30 @@ test.describe("on a phone", () => {
     expect(await page.getByRole("toolbar").boundingBox()).toEqual(toolbar);
     expect(await page.evaluate(() => visualViewport.scale)).toBe(1);
   });
+
+  test("an open comment is counted, leads to a task for its folder, and says what Run now did", async ({
+    page,
+    owner,
+  }) => {
+    const folder = await owner.post("/api/folders", { name: "Garden" });
+    const id = await owner.writePage("Beds", "Four", folder.id);
+    await owner.post(`/api/documents/${id}/comments`, { body: "Count again" });
+    await owner.connectAgent();
+    await page.goto(`/documents/${id}`);
+    await page.getByRole("button", { name: "Comments, 1" }).click();
+    await page.getByRole("button", { name: "Schedule a task" }).click();
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await page.getByLabel("Title").fill("Recount");
+    await page.getByLabel("Prompt").fill("Act on my comments.");
+    await page.getByRole("radio", { name: "A connected agent" }).click();
+    await page.getByRole("button", { name: "Create task" }).click();
+    await expect.poll(() => owner.get("/api/tasks")).toMatchObject({ items: [{ folderId: folder.id }] });
+
+    await page.goto(`/documents/${id}`);
+    await page.getByRole("button", { name: "Comments, 1" }).click();
+    await page.getByRole("button", { name: "Run now" }).click();
+    await expect(page.getByRole("article")).toContainText("“Recount” waits for a connected agent.");
+  });
 });
 
 test("a double click opens the editor at that very line", async ({ page, owner }) => {
@@ -118,4 +142,23 @@ test("every Markdown example and vault page is drawn with no error and no outsid
     }).toPass({ intervals: [50] });
   }
   expect(problems).toEqual([]);
+});
+
+test("a link to this server stays in the app, and a page in Trash is restored from its link", async ({
+  page,
+  owner,
+  server,
+}) => {
+  const target = await owner.writePage("Budget", "Ten thousand");
+  await owner.delete(`/api/documents/${target}`);
+  const links = `[the money](${server.url}/documents/${target}) [gone](${server.url}/documents/${crypto.randomUUID()})`;
+  await page.goto(`/documents/${await owner.writePage("Plan", links)}`);
+  await page.getByRole("link", { name: "the money" }).click();
+  await page.getByRole("button", { name: "Restore" }).click();
+  await expect(page.getByText("Ten thousand")).toBeVisible();
+
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("link", { name: "gone" }).click();
+  await page.getByRole("button", { name: "Open the wiki" }).click();
+  await expect(page).toHaveURL("/wiki");
 });

@@ -1,5 +1,5 @@
 import readQrCode from "jsqr";
-import { expect, PHONE, test } from "./fixtures.ts";
+import { expect, PHONE, signInOn, test } from "./fixtures.ts";
 
 test("acceptance check 1: a new account shows the empty prompts and zero counts", async ({
   page,
@@ -61,4 +61,15 @@ test("a QR code signs a phone in once, and the desktop says which", async ({ pag
   await phone.getByRole("button", { name: "Continue" }).click();
   await expect(phone.getByText(/expired or was already used/)).toBeVisible();
   await phone.close();
+});
+
+test("the tab that asked for a link follows when the link signs in another", async ({
+  page,
+  context,
+  server,
+}) => {
+  await page.goto("/tasks");
+  await page.getByLabel("E-mail address").waitFor();
+  await signInOn(await context.newPage(), server, `${crypto.randomUUID()}@example.com`);
+  await expect(page.getByRole("heading", { name: "Tasks", level: 1 })).toBeVisible();
 });

@@ -194,6 +194,7 @@ test("a week in the workspace, at a desk and on a phone", async ({ page, server,
     await cursor.call("request_action", { action: "email.send", payload });
     await cursor.call("finish_run", { run_id, summary: "Recounted the beds." });
     await phone.page.context().setOffline(false);
+    await expect(phone.find("group", "Theirs")).toContainText("AI · Cursor");
     await phone.press("Merge");
     await expect.poll(() => stored(beds)).toMatch(/^Nine raised.*Water at dusk\.$/s);
   });

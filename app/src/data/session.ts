@@ -3,6 +3,7 @@ import { refresh, type SignedIn, signOut as signOutRoute, type User } from "@wik
 import { create } from "zustand";
 import { serverUrl, setServerUrl, storedRefreshToken, storeRefreshToken } from "./device";
 import { ApiError, send } from "./send.ts";
+import { listenToAsyncStorage } from "./tabs";
 
 const USER_KEY = "user";
 
@@ -27,6 +28,13 @@ export async function beginSession({ user, refreshToken, ...signedIn }: SignedIn
   await Promise.all([storeRefreshToken(refreshToken), AsyncStorage.setItem(USER_KEY, JSON.stringify(user))]);
   accessToken = signedIn.accessToken;
   useSession.setState({ user });
+}
+
+/** A mailed link opens in a new tab, and the one that asked for it then follows. Returns a way to stop. */
+export function followSignInElsewhere(): () => void {
+  return listenToAsyncStorage(
+    (key) => key === USER_KEY && !useSession.getState().user && void restoreSession(),
+  );
 }
 
 /** Points a phone at another server, if `firstCall` succeeds there. */

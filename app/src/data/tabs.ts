@@ -8,6 +8,10 @@ export function listenToOtherTabs(_onChange: (key: string) => void): () => void 
   return () => undefined;
 }
 
+export function listenToAsyncStorage(_onChange: (key: string | null) => void): () => void {
+  return () => undefined;
+}
+
 export function inOneTab(_name: string, work: () => Promise<void>): Promise<void> {
   return work();
 }

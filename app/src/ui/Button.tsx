@@ -53,6 +53,8 @@ interface IconButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
   icon: Glyph;
   tone?: Tone;
+  /** How many things wait behind it. */
+  count?: number;
 }
 
 /** react-native-web passes no `title` on. */
@@ -62,10 +64,35 @@ function tooltip(title: string): object | undefined {
   });
 }
 
-export function IconButton({ label, icon, tone, style, ...props }: IconButtonProps): ReactNode {
+export function IconButton({ label, icon, tone, count, style, ...props }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={label} {...tooltip(label)} {...props} style={[{ alignItems: "center" }, style]}>
+    <Touchable
+      aria-label={count ? `${label}, ${count}` : label}
+      {...tooltip(label)}
+      {...props}
+      style={[{ alignItems: "center" }, style]}
+    >
       <Icon glyph={icon} tone={tone} />
+      {count ? <Count count={count} /> : null}
     </Touchable>
+  );
+}
+
+function Count({ count }: { count: number }): ReactNode {
+  const pill = {
+    minWidth: 18,
+    paddingHorizontal: space.xs,
+    borderRadius: 9,
+    backgroundColor: useColors().action,
+  };
+  return (
+    <Text
+      variant="label"
+      tone="onFill"
+      maxFontSizeMultiplier={1}
+      style={[pill, { position: "absolute", top: 2, right: 2, textAlign: "center" }]}
+    >
+      {count > 9 ? "9+" : count}
+    </Text>
   );
 }

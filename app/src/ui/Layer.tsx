@@ -1,4 +1,5 @@
-import { createContext, type ReactNode } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { createContext, type ReactNode, use, useSyncExternalStore } from "react";
 import { Modal, Platform, Pressable, StyleSheet } from "react-native";
 import { useReturnFocus } from "./keyboard";
 import { Magnifier } from "./Magnifier";
@@ -22,6 +23,7 @@ interface LayerProps {
 export function Layer({ label, clear, onClose, children }: LayerProps): ReactNode {
   const colors = useColors();
   useReturnFocus();
+  if (!useScreenIsInFront()) return null;
   return (
     <Modal
       transparent
@@ -46,5 +48,19 @@ export function Layer({ label, clear, onClose, children }: LayerProps): ReactNod
         </Magnifier>
       </Backdrop>
     </Modal>
+  );
+}
+
+/** A layer would otherwise stay on top of the screen that a link in it leads to. */
+function useScreenIsInFront(): boolean {
+  const navigation = use(NavigationContext);
+  return useSyncExternalStore(
+    (onChange) => {
+      const stops = [navigation?.addListener("focus", onChange), navigation?.addListener("blur", onChange)];
+      return () => {
+        for (const stop of stops) stop?.();
+      };
+    },
+    () => navigation?.isFocused() ?? true,
   );
 }

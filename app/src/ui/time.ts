@@ -14,3 +14,8 @@ export function formatMoment(instant: string): string {
   if (moment.toDateString() === now.toDateString()) return time.format(moment);
   return (moment.getFullYear() === now.getFullYear() ? dayAndTime : date).format(moment);
 }
+
+/** A time of day such as "16:00", as this device writes it. */
+export function formatClock(clock: string): string {
+  return time.format(new Date(`2001-01-01T${clock}`));
+}

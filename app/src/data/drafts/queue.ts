@@ -1,8 +1,8 @@
 import { saveDocument } from "@wiki/contract/documents";
-import { randomUUID } from "expo-crypto";
 import { createContext, use } from "react";
 import { AppState } from "react-native";
 import { api } from "../api.ts";
+import { newId } from "../ids";
 import { useNetwork } from "../network.ts";
 import { useSession } from "../session.ts";
 import { askBeforeClosing, inOneTab, listenToOtherTabs } from "../tabs";
@@ -37,7 +37,7 @@ export function startSaveQueue(userId: string, tell: (message: string) => void):
     },
     tell,
     now: Date.now,
-    newId: randomUUID,
+    newId,
   });
 
   function schedule(): void {

@@ -48,7 +48,7 @@ export function AccountScreen(): ReactNode {
         <SignOutRow />
       </Section>
       <Devices />
-      {Platform.OS === "web" && <SingleKeysSwitch />}
+
       <Section title="Your workspace">
         {!user.guest && (
           <Row
@@ -76,6 +76,11 @@ export function AccountScreen(): ReactNode {
         />
         <Row icon={Trash} tone="danger" title="Delete account" onPress={() => setSheet("delete")} />
       </Section>
+      {Platform.OS === "web" && (
+        <Section title="Keyboard">
+          <SingleKeysSwitch />
+        </Section>
+      )}
       {sheet === "password" && <PasswordSheet onClose={close} />}
       {sheet === "phone" && <PhoneSheet onClose={close} />}
       {sheet === "import" && <ImportSheet onClose={close} />}

@@ -41,6 +41,9 @@ export function PhoneSheet({ onClose }: { onClose(): void }): ReactNode {
   }
   return (
     <Sheet title="Sign in a phone" width={440} onClose={onClose}>
+      {link && isLoopback(new URL(link.url).hostname) && (
+        <Notice text="A phone cannot reach this server yet: it answers only on this computer. Start it with HOST=0.0.0.0 and this computer’s network address as PUBLIC_URL." />
+      )}
       <Text>
         Point your phone’s camera at this code. It signs in whoever scans it, once, within two minutes.
       </Text>
@@ -50,9 +53,6 @@ export function PhoneSheet({ onClose }: { onClose(): void }): ReactNode {
         {(isIdle || error) && <Button kind="filled" label="Show a new code" onPress={() => mutate({})} />}
       </Stack>
       <Problem error={error} />
-      {link && isLoopback(new URL(link.url).hostname) && (
-        <Notice text="A phone cannot reach this server yet: it answers only on this computer. Start it with HOST=0.0.0.0 and this computer’s network address as PUBLIC_URL." />
-      )}
     </Sheet>
   );
 }

@@ -14,6 +14,7 @@ import { useFolders } from "../folders/useFolders.ts";
 import { useGo } from "../frame/screens.ts";
 import { Change } from "../history/Change.tsx";
 import { useRunNow } from "../tasks/useRunNow.ts";
+import { WaitingForAgent } from "../tasks/WaitingForAgent.tsx";
 
 const inLine = { alignSelf: "flex-start", marginLeft: -space.m } as const;
 
@@ -87,7 +88,7 @@ export function Pickup({ folderId }: { folderId: string | null }): ReactNode {
       <Button
         kind="quiet"
         label="Schedule a task"
-        onPress={() => go.navigate("Task", { id: "new" })}
+        onPress={() => go.navigate("Task", { id: "new", ...(folderId && { folderId }) })}
         style={inLine}
       />
     </Stack>
@@ -96,6 +97,19 @@ export function Pickup({ folderId }: { folderId: string | null }): ReactNode {
 
 function PickedUpBy({ task }: { task: Task }): ReactNode {
   const hasNoModel = useRead(getModel, {}).data?.inUse === null;
+  const runNow = useRunNow(task);
+  const status = task.lastRun?.status;
+  if (status === "queued" || status === "running") {
+    const waitsForAgent = status === "queued" && task.doneBy === "agent";
+    return (
+      <Stack gap="s" role="status">
+        <Text variant="detail" tone="secondary">
+          “{task.title}” {waitsForAgent ? "waits for a connected agent." : "is running."}
+        </Text>
+        {waitsForAgent && <WaitingForAgent />}
+      </Stack>
+    );
+  }
   const when = task.nextRunAt
     ? `“${task.title}” picks this up at ${formatMoment(task.nextRunAt)}.`
     : `“${task.title}” covers this, but has no run scheduled.`;
@@ -107,7 +121,7 @@ function PickedUpBy({ task }: { task: Task }): ReactNode {
           hasNoModel &&
           " It has no model to act with: to have this done, ask a connected agent to act on your comments."}
       </Text>
-      <Button kind="quiet" label="Run now" onPress={useRunNow(task)} />
+      <Button kind="quiet" label="Run now" onPress={runNow} />
     </Stack>
   );
 }

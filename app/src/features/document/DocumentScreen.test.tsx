@@ -20,7 +20,7 @@ testScreen(
     await fireEvent.press(screen.getByLabelText("Edit comment"));
     await fireEvent.changeText(screen.getByLabelText("Your comment"), "add two sources");
     await fireEvent.press(screen.getByLabelText("Close"));
-    await fireEvent.press(screen.getByLabelText("Comments"));
+    await fireEvent.press(screen.getByLabelText("Comments, 1"));
     expect(await screen.findByLabelText("Your comment")).toHaveDisplayValue("add two sources");
     await fireEvent.press(screen.getByLabelText("Zoom in", { includeHiddenElements: true }));
     expect(screen.getByText("125%", { includeHiddenElements: true })).toBeOnTheScreen();

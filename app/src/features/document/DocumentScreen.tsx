@@ -1,4 +1,5 @@
 import type { LegendListRef } from "@legendapp/list/react-native";
+import { listComments } from "@wiki/contract/comments";
 import type { Document } from "@wiki/contract/documents";
 import { comparable } from "@wiki/contract/fields";
 import { limits } from "@wiki/contract/limits";
@@ -8,6 +9,7 @@ import Quote from "lucide-react-native/icons/quote";
 import { type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { usePage } from "../../data/drafts/usePage.ts";
+import { useList } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
 import { Pane } from "../../ui/Detail.tsx";
 import { Sheet } from "../../ui/Sheet.tsx";
@@ -23,16 +25,19 @@ import { Screen } from "../frame/Screen.tsx";
 import { type ScreenProps, useGo } from "../frame/screens.ts";
 import type { Reading } from "../markdown/reading.ts";
 import { toRows } from "../markdown/rows.ts";
+import { MissingPage } from "./MissingPage.tsx";
 import { Backlinks, PageHeader } from "./PageHeader.tsx";
 import { type PageSheet, PageSheets } from "./PageSheets.tsx";
 import { Reader } from "./Reader.tsx";
 import { Toolbar } from "./Toolbar.tsx";
+import { useOpenAddress } from "./useOpenAddress.ts";
 import { useOpenPage } from "./useOpenPage.ts";
 import { useSelectedText } from "./useSelectedText";
 
 export function DocumentScreen({ route: { params } }: ScreenProps<"Document">): ReactNode {
   const query = usePage(params.id);
-  const page = query.error?.code === "not_found" ? undefined : query.data;
+  if (query.error?.code === "not_found") return <MissingPage id={params.id} />;
+  const page = query.data;
   if (page)
     return <OpenPage key={page.id} page={page} heading={params.heading} commentId={params.commentId} />;
   return (
@@ -60,6 +65,7 @@ function OpenPage({
   const list = useRef<LegendListRef>(null);
   const selected = useSelectedText();
   const openElsewhere = useOpenPage(id, page.folderId);
+  const openAddress = useOpenAddress();
 
   const { rows, outline, env } = useMemo(() => {
     const blocks = parseBlocks(body);
@@ -109,12 +115,13 @@ function OpenPage({
       zoom,
       documentId: id,
       onQuote: comment,
+      openAddress,
       // A recipient has only this one page.
       openPage: isShared
         ? undefined
         : (target, part) => (target ? openElsewhere(target, part) : scrollTo(part)),
     }),
-    [env, zoom, id, comment, isShared, openElsewhere, scrollTo],
+    [env, zoom, id, comment, isShared, openAddress, openElsewhere, scrollTo],
   );
 
   const edit = shared
@@ -123,6 +130,9 @@ function OpenPage({
   useShortcut("e", edit && (() => edit()));
   useShortcut("c", () => comment(selected));
   const stored = page.version > 0;
+  const openComments = useList(listComments, { id }, { enabled: stored }).data?.filter(
+    ({ state }) => state === "open",
+  );
   const comments = stored && <Comments page={page} composing={composing} linkedId={commentId} />;
 
   return (
@@ -133,6 +143,7 @@ function OpenPage({
           onZoom={setZoom}
           onEdit={edit && (() => edit())}
           onShare={!shared && stored && page.kind === "page" ? () => setSheet("share") : undefined}
+          openComments={openComments?.length ?? 0}
           onComments={stored && !hasPane ? () => setSheet("comments") : undefined}
           onMenu={(stored && !shared) || outline.length > 1 ? () => setSheet("menu") : undefined}
         />

@@ -16,11 +16,20 @@ interface ToolbarProps {
   onZoom(zoom: number): void;
   onEdit: (() => void) | undefined;
   onShare: (() => void) | undefined;
+  openComments: number;
   onComments: (() => void) | undefined;
   onMenu: (() => void) | undefined;
 }
 
-export function Toolbar({ zoom, onZoom, onEdit, onShare, onComments, onMenu }: ToolbarProps): ReactNode {
+export function Toolbar({
+  zoom,
+  onZoom,
+  onEdit,
+  onShare,
+  openComments,
+  onComments,
+  onMenu,
+}: ToolbarProps): ReactNode {
   const colors = useColors();
   const { wide } = useLayout();
   const smaller = ZOOM_STEPS.findLast((step) => step < zoom);
@@ -51,7 +60,9 @@ export function Toolbar({ zoom, onZoom, onEdit, onShare, onComments, onMenu }: T
         {Math.round(zoom * 100)}%
       </Text>
       <IconButton label="Zoom in" icon={Plus} disabled={!larger} onPress={() => onZoom(larger ?? zoom)} />
-      {onComments && <IconButton label="Comments" icon={MessageSquare} onPress={onComments} />}
+      {onComments && (
+        <IconButton label="Comments" icon={MessageSquare} count={openComments} onPress={onComments} />
+      )}
       {onShare && wide && <Button kind="quiet" label="Share" onPress={onShare} />}
       {onEdit &&
         (wide ? (

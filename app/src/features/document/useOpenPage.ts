@@ -3,9 +3,9 @@ import { listAttachments } from "@wiki/contract/attachments";
 import { saveDocument } from "@wiki/contract/documents";
 import { comparable } from "@wiki/contract/fields";
 import { resolveLink } from "@wiki/contract/links";
-import { randomUUID } from "expo-crypto";
 import { useCallback } from "react";
 import { api } from "../../data/api.ts";
+import { newId } from "../../data/ids";
 import { queryKey } from "../../data/queries.ts";
 import { showToast } from "../../ui/Toasts.tsx";
 import { downloadAttachment } from "../attachments/download.ts";
@@ -23,7 +23,7 @@ export function useOpenPage(
       const report = (error: Error): void => showToast(error.message);
       const title = target.replace(/\.md$/i, "").split("/").at(-1) ?? target;
       const create = async (): Promise<void> => {
-        const id = randomUUID();
+        const id = newId();
         await api(saveDocument, { id, version: 0, title, body: "", folderId });
         go.push("Editor", { id });
       };

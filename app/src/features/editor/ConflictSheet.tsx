@@ -1,10 +1,11 @@
-import { UNTITLED } from "@wiki/contract/documents";
+import { getDocument, UNTITLED } from "@wiki/contract/documents";
 import { setAside } from "@wiki/contract/history";
 import { type ReactNode, useMemo } from "react";
 import { type Content, contentOf, type Entry, mergeContent, type Snapshot } from "../../data/drafts/entry.ts";
 import { useOnline } from "../../data/network.ts";
-import { useAction } from "../../data/queries.ts";
+import { useAction, useRead } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
+import { AiByline, PersonByline } from "../../ui/Byline.tsx";
 import { Diff } from "../../ui/Diff.tsx";
 import { Problem } from "../../ui/Notice.tsx";
 import { Sheet } from "../../ui/Sheet.tsx";
@@ -49,15 +50,37 @@ export function ConflictSheet({ page, entry: { id, base }, theirs, onClose }: Co
         {!online && " Keep theirs needs a connection."}
       </Text>
       <Stack row={wide} gap="l" align="stretch">
-        <Side name="Mine" base={base} content={mine} />
-        <Side name="Theirs" base={base} content={theirs} />
+        <Side name="Mine" base={base} content={mine} byline={<PersonByline name="You, on this device" />} />
+        <Side
+          name="Theirs"
+          base={base}
+          content={theirs}
+          byline={<LastAuthor id={id} version={theirs.version} />}
+        />
       </Stack>
       <Problem error={keepTheirs.error} />
     </Sheet>
   );
 }
 
-function Side({ name, base, content }: { name: string; base: Content; content: Content }): ReactNode {
+function LastAuthor({ id, version }: { id: string; version: number }): ReactNode {
+  const page = useRead(getDocument, { id }).data;
+  if (page?.version !== version) return null;
+  return page.updatedBy.kind === "agent" ? (
+    <AiByline label={page.updatedBy.label} at={page.updatedAt} />
+  ) : (
+    <PersonByline name="You, elsewhere" at={page.updatedAt} />
+  );
+}
+
+interface SideProps {
+  name: string;
+  byline: ReactNode;
+  base: Content;
+  content: Content;
+}
+
+function Side({ name, byline, base, content }: SideProps): ReactNode {
   const { wide } = useLayout();
   const folders = useFolders();
   const { title, body, folderId } = content;
@@ -67,6 +90,7 @@ function Side({ name, base, content }: { name: string; base: Content; content: C
       <Text variant="strong" heading={3}>
         {name}
       </Text>
+      {byline}
       {title.trim() !== base.title.trim() && <Text>Renamed to “{title.trim() || UNTITLED}”</Text>}
       {folderId !== base.folderId && <Text>Moved to {folder}</Text>}
       <Diff before={base.body} after={body} />

@@ -19,6 +19,7 @@ const titleOf = ({ draft }: Entry): string => draft?.title.trim() || UNTITLED;
 
 /** Keeps text that the server lacks in sight while its editor is closed. */
 export function DraftsBanner(): ReactNode {
+  const go = useGo();
   const colors = useColors();
   const online = useOnline();
   const [open, setOpen] = useState(false);
@@ -31,11 +32,13 @@ export function DraftsBanner(): ReactNode {
     return null;
   }
   const needsYou = waiting.some((entry) => entry.problem);
+  const conflict =
+    waiting.length === 1 ? waiting.find((entry) => entry.problem?.kind === "conflict") : undefined;
   const pages = waiting.length === 1 ? "1 page has" : `${waiting.length} pages have`;
   return (
     <>
       <Touchable
-        onPress={() => setOpen(true)}
+        onPress={() => (conflict ? go.navigate("Editor", { id: conflict.id }) : setOpen(true))}
         style={{
           borderRadius: 0,
           paddingHorizontal: space.l,
@@ -43,7 +46,9 @@ export function DraftsBanner(): ReactNode {
         }}
       >
         <Text variant="label" tone={needsYou ? "danger" : "action"} style={{ textAlign: "center" }}>
-          {pages} unsaved changes · Review
+          {conflict
+            ? "A page that you edited was changed elsewhere · Compare"
+            : `${pages} unsaved changes · Review`}
         </Text>
       </Touchable>
       {open && <DraftList waiting={waiting} onClose={() => setOpen(false)} />}

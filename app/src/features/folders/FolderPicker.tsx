@@ -1,7 +1,9 @@
 import { comparable } from "@wiki/contract/fields";
 import Check from "lucide-react-native/icons/check";
 import FolderIcon from "lucide-react-native/icons/folder";
+import FolderPlus from "lucide-react-native/icons/folder-plus";
 import { type ReactNode, useState } from "react";
+import { Button } from "../../ui/Button.tsx";
 import { Icon } from "../../ui/Icon.tsx";
 import { List } from "../../ui/List.tsx";
 import { PickerField } from "../../ui/PickerField.tsx";
@@ -12,6 +14,7 @@ import { Text } from "../../ui/Text.tsx";
 import { TextField } from "../../ui/TextField.tsx";
 import { Touchable } from "../../ui/Touchable.tsx";
 import { space } from "../../ui/theme.ts";
+import { NewFolderSheet } from "./NewFolderSheet.tsx";
 import { TOP_LEVEL, useFolders } from "./useFolders.ts";
 
 const FILTER_FROM = 10;
@@ -60,13 +63,21 @@ function Options({
 }: FolderPickerProps & { onClose(): void }): ReactNode {
   const folders = useFolders();
   const [filter, setFilter] = useState("");
+  const [adding, setAdding] = useState(false);
   const wanted = comparable(filter);
   const options = [
     { id: "", name: noneLabel, path: noneLabel, lineage: [] as string[] },
     ...(folders.data ?? []),
   ].filter(({ path, lineage }) => !lineage.includes(exclude) && comparable(path).includes(wanted));
+  // Until the list has the new folder, the field would call it deleted.
+  const chooseNew = async ({ id }: { id: string }): Promise<void> => {
+    await folders.refetch();
+    onChange(id);
+  };
+  if (adding) return <NewFolderSheet onCreated={chooseNew} onClose={onClose} />;
+  const add = <Button kind="quiet" icon={FolderPlus} label="New folder" onPress={() => setAdding(true)} />;
   return (
-    <Sheet title={label} onClose={onClose} fill width={440}>
+    <Sheet title={label} onClose={onClose} fill width={440} footer={add}>
       {(folders.data?.length ?? 0) >= FILTER_FROM && (
         <Stack style={{ paddingHorizontal: space.l, paddingVertical: space.xs }}>
           <TextField

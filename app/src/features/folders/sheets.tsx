@@ -1,5 +1,4 @@
-import { changeFolder, createFolder, deleteFolder, type Folder, FolderName } from "@wiki/contract/folders";
-import { limits } from "@wiki/contract/limits";
+import { changeFolder, deleteFolder, type Folder } from "@wiki/contract/folders";
 import { type ReactNode, useState } from "react";
 import { useAction } from "../../data/queries.ts";
 import { Confirm } from "../../ui/Confirm.tsx";
@@ -8,26 +7,11 @@ import { FolderPicker } from "./FolderPicker.tsx";
 import { GainedAccess } from "./GainedAccess.tsx";
 import { MoveSheet } from "./MoveSheet.tsx";
 import { NameSheet } from "./NameSheet.tsx";
-
-const nameField = { label: "Folder name", rule: FolderName, limit: limits.folderName };
+import { folderNameField } from "./NewFolderSheet.tsx";
 
 interface FolderSheetProps {
   folder: Folder;
   onClose(): void;
-}
-
-export function NewFolderSheet({ parent, onClose }: { parent?: Folder; onClose(): void }): ReactNode {
-  const create = useAction(createFolder, { onSuccess: onClose });
-  return (
-    <NameSheet
-      title={parent ? `New folder in “${parent.name}”` : "New folder"}
-      verb="Create"
-      field={nameField}
-      action={create}
-      onSubmit={(name) => create.mutate({ name, parentId: parent?.id })}
-      onClose={onClose}
-    />
-  );
 }
 
 export function RenameFolderSheet({ folder, onClose }: FolderSheetProps): ReactNode {
@@ -36,7 +20,7 @@ export function RenameFolderSheet({ folder, onClose }: FolderSheetProps): ReactN
     <NameSheet
       title="Rename folder"
       verb="Rename"
-      field={nameField}
+      field={folderNameField}
       initial={folder.name}
       action={change}
       onSubmit={(name) => change.mutate({ id: folder.id, name })}

@@ -17,7 +17,7 @@ export type ScreenParams = {
   Connection: { id: string };
   Consent: { id: string };
   Tasks: { tab?: string } | undefined;
-  Task: { id: string };
+  Task: { id: string; folderId?: string };
   Run: { id: string };
   Model: undefined;
   Inbox: undefined;

@@ -1,6 +1,5 @@
 import { getBrief, saveBrief } from "@wiki/contract/brief";
-import type { InputOf } from "@wiki/contract/route";
-import { createTask, listTasks } from "@wiki/contract/tasks";
+import { createTask, listTasks, type Task } from "@wiki/contract/tasks";
 import type { ReactNode } from "react";
 import { useOnline } from "../../data/network.ts";
 import { useAction, useList, useRead } from "../../data/queries.ts";
@@ -11,25 +10,23 @@ import { Section } from "../../ui/Section.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
 import { useGo } from "../frame/screens.ts";
 import { starterBriefs } from "../instructions/starters.ts";
+import { deviceZone, rhythm } from "../tasks/schedule-text.ts";
 
-const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+const timeZone = deviceZone();
 
-const readyTasks: (InputOf<typeof createTask> & { when: string })[] = [
+const readyTasks: Pick<Task, "title" | "prompt" | "schedule">[] = [
   {
     title: "Morning digest",
-    when: "Daily at 07:00",
     prompt: "Sum up what changed in the wiki since yesterday, and list what needs my decision.",
     schedule: { type: "daily", time: "07:00", timeZone },
   },
   {
     title: "Work on my comments",
-    when: "Daily at 18:00",
     prompt: "Act on each open comment, and answer it.",
     schedule: { type: "daily", time: "18:00", timeZone },
   },
   {
     title: "Weekly review",
-    when: "Fridays at 16:00",
     prompt: "Review this week's pages: decisions made, questions still open and what to do next week.",
     schedule: { type: "weekly", weekday: 5, time: "16:00", timeZone },
   },
@@ -57,11 +54,11 @@ export function Ideas(): ReactNode {
         title="Tasks"
         hint={online ? "Each starts on its schedule. Change it under Tasks." : "Adding needs a connection."}
       >
-        {readyTasks.map(({ when, ...task }) => (
+        {readyTasks.map((task) => (
           <Idea
             key={task.title}
             title={task.title}
-            detail={`${when}. ${task.prompt}`}
+            detail={`${rhythm(task.schedule)}. ${task.prompt}`}
             added={tasks?.some(({ title }) => title === task.title)}
             busy={addTask.isPending && addTask.variables.title === task.title}
             onAdd={() => addTask.mutate(task)}

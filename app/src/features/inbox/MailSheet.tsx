@@ -19,8 +19,10 @@ import { Confirm } from "../../ui/Confirm.tsx";
 import { Detail } from "../../ui/Detail.tsx";
 import { Notice, Problem } from "../../ui/Notice.tsx";
 import { Row } from "../../ui/Row.tsx";
+import { Stack } from "../../ui/Stack.tsx";
 import { Loaded } from "../../ui/States.tsx";
 import { Text } from "../../ui/Text.tsx";
+import { space } from "../../ui/theme.ts";
 import { formatMoment } from "../../ui/time.ts";
 import { useGo } from "../frame/screens.ts";
 
@@ -56,25 +58,28 @@ export function MailSheet({ id, title, onClose }: { id: string; title: string; o
       />
     );
   }
-  const footer = (
+  const footer = taskId && (
     <>
-      <Problem error={handOver.error} />
-      <Button kind="quiet" danger label="Delete" onPress={() => setDeleting(true)} />
-      {taskId && (
-        <Button
-          label="Hand to a connected agent"
-          disabled={!online}
-          busy={handOver.isPending}
-          onPress={() => handOver.mutate({ id })}
-        />
-      )}
-      {taskId && <Button kind={resultId ? "outlined" : "filled"} label="Open its task" onPress={openTask} />}
+      <Button kind={resultId ? "outlined" : "filled"} label="Open its task" onPress={openTask} />
       {resultId && <Button kind="filled" label="Read the result" onPress={openResult} />}
     </>
   );
   return (
     <Detail title={title} onClose={onClose} footer={footer} width={680}>
       <Loaded query={mail}>{(loaded) => <MailBody mail={loaded} content={loaded.content} />}</Loaded>
+      <Problem error={handOver.error} />
+      <Stack row wrap style={{ marginHorizontal: -space.m }}>
+        {taskId && (
+          <Button
+            kind="quiet"
+            label="Hand to a connected agent"
+            disabled={!online}
+            busy={handOver.isPending}
+            onPress={() => handOver.mutate({ id })}
+          />
+        )}
+        <Button kind="quiet" danger label="Delete" onPress={() => setDeleting(true)} />
+      </Stack>
     </Detail>
   );
 }
@@ -124,5 +129,5 @@ function MailBody({ mail, content }: { mail: InboundEmail; content: MailContent 
 }
 
 function formatSize(bytes: number): string {
-  return `${Math.ceil(bytes / KB).toLocaleString("en")} KB`;
+  return `${Math.ceil(bytes / KB).toLocaleString("en")}\u00a0KB`;
 }

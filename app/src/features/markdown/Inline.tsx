@@ -154,8 +154,11 @@ function stretchesOf(tokens: Token[], reading: Reading): Stretch[] {
   return stretches;
 }
 
-function openerOf(href: string, { openPage, documentId }: Reading): Piece["open"] {
-  if (HAS_SCHEME.test(href)) return OPENS.test(href) ? () => void Linking.openURL(href) : undefined;
+function openerOf(
+  href: string,
+  { openPage, openAddress = (url) => void Linking.openURL(url), documentId }: Reading,
+): Piece["open"] {
+  if (HAS_SCHEME.test(href)) return OPENS.test(href) ? () => openAddress(href) : undefined;
   const [path = "", heading] = href.split("#");
   // A recipient follows no links to pages, so what is not plainly one may be a file.
   if (IS_FILE.test(path) || (!openPage && !/^$|\.md$/i.test(path)))

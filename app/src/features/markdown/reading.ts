@@ -9,6 +9,7 @@ export interface Reading {
   /** The page whose files its images are. */
   documentId?: string;
   openPage?(target: string, heading: string | undefined): void;
+  openAddress?(url: string): void;
   /** A finger or pointer came down on this source line. `exact` beats the row around it. */
   onTouchLine?(line: number, exact: boolean): void;
   onQuote?(passage: string): void;

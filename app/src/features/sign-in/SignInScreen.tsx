@@ -2,7 +2,7 @@ import { CommonActions } from "@react-navigation/native";
 import { type ReactNode, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { serverUrl } from "../../data/device";
-import { useSession } from "../../data/session.ts";
+import { followSignInElsewhere, useSession } from "../../data/session.ts";
 import { Button } from "../../ui/Button.tsx";
 import { PlainPage } from "../frame/PlainPage.tsx";
 import { useGo } from "../frame/screens.ts";
@@ -20,6 +20,7 @@ export function SignInScreen(): ReactNode {
   const [email, setEmail] = useState("");
   const [mailed, setMailed] = useState(false);
   const [choosingServer, setChoosingServer] = useState(serverUrl() === "");
+  useEffect(followSignInElsewhere, []);
 
   if (token && (serverUrl() || fragment.has("server"))) {
     return (

@@ -41,17 +41,18 @@ const doers: { value: DoneBy; label: string }[] = [
   { value: "agent", label: "A connected agent" },
 ];
 
-function valuesOf(task?: Task): z.input<typeof Form> {
-  const { title = "", prompt = "", folderId = null, enabled = true, doneBy = "builtin" } = task ?? {};
-  return { title, prompt, folderId, enabled, doneBy, schedule: draftOf(task?.schedule) };
+function valuesOf(task: Partial<Task>): z.input<typeof Form> {
+  const { title = "", prompt = "", folderId = null, enabled = true, doneBy = "builtin" } = task;
+  return { title, prompt, folderId, enabled, doneBy, schedule: draftOf(task.schedule) };
 }
 
-export function TaskForm({ task }: { task?: Task }): ReactNode {
+/** A new task starts in `folderId`. */
+export function TaskForm({ task, folderId }: { task?: Task; folderId?: string }): ReactNode {
   const go = useGo();
   const online = useOnline();
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(Form),
-    values: valuesOf(task),
+    values: valuesOf(task ?? { folderId }),
     // A change from another device must not replace what is being typed.
     resetOptions: { keepDirtyValues: true },
   });

@@ -21,12 +21,12 @@ const FIRST_RUNS = 3;
 const MORE_RUNS = 20;
 
 export function TaskScreen({ route }: ScreenProps<"Task">): ReactNode {
-  const { id } = route.params;
+  const { id, folderId } = route.params;
   const query = useRead(getTask, { id }, { enabled: id !== "new" });
   if (id === "new") {
     return (
       <Page title="New task">
-        <TaskForm />
+        <TaskForm folderId={folderId} />
       </Page>
     );
   }

@@ -1,6 +1,6 @@
 import type { Schedule } from "@wiki/contract/schedule";
 import type { Task } from "@wiki/contract/tasks";
-import { formatMoment } from "../../ui/time.ts";
+import { formatClock, formatMoment } from "../../ui/time.ts";
 
 export const WEEKDAYS = ["Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday"];
 
@@ -13,15 +13,15 @@ export function zoneName(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
 }
 
-function rhythm(schedule: Schedule): string {
+export function rhythm(schedule: Schedule): string {
   const zone = schedule.timeZone === deviceZone() ? "" : ` (${zoneName(schedule.timeZone)})`;
   switch (schedule.type) {
     case "hourly":
       return "Every hour";
     case "daily":
-      return `Every day at ${schedule.time}${zone}`;
+      return `Every day at ${formatClock(schedule.time)}${zone}`;
     case "weekly":
-      return `${WEEKDAYS[schedule.weekday - 1]}s at ${schedule.time}${zone}`;
+      return `${WEEKDAYS[schedule.weekday - 1]}s at ${formatClock(schedule.time)}${zone}`;
     case "once":
       return "Once";
   }

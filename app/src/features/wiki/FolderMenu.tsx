@@ -5,7 +5,8 @@ import FolderPlus from "lucide-react-native/icons/folder-plus";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactNode } from "react";
-import { DeleteFolderSheet, MoveFolderSheet, NewFolderSheet, RenameFolderSheet } from "../folders/sheets.tsx";
+import { NewFolderSheet } from "../folders/NewFolderSheet.tsx";
+import { DeleteFolderSheet, MoveFolderSheet, RenameFolderSheet } from "../folders/sheets.tsx";
 import { SheetMenu } from "./SheetMenu.tsx";
 import { useNewPage } from "./useNewPage.ts";
 

@@ -11,7 +11,7 @@ import { Stack } from "../../ui/Stack.tsx";
 import { Empty } from "../../ui/States.tsx";
 import { space } from "../../ui/theme.ts";
 import { ImportSheet } from "../account/ImportSheet.tsx";
-import { NewFolderSheet } from "../folders/sheets.tsx";
+import { NewFolderSheet } from "../folders/NewFolderSheet.tsx";
 import { type PlacedFolder, useFolders } from "../folders/useFolders.ts";
 import { useGo } from "../frame/screens.ts";
 import { Breadcrumbs } from "./Breadcrumbs.tsx";

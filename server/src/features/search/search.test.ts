@@ -169,3 +169,10 @@ test.skipIf(!hasOutsideData)(
   },
   240_000,
 );
+
+test("a passage is shown without Markdown's marks", async () => {
+  const ada = await workspace.signIn();
+  await ada.writePage("Frost", "> [!tip] Cover\n\n---\n\n| Kale | Depth |\n|--|--:|\n| **Red** | 1 \\* 2 |");
+  const [{ snippet }] = (await ada.get("/api/search?query=kale")).items;
+  expect(snippet).toBe("Cover Kale | Depth | Red | 1 * 2 |");
+});

@@ -34,6 +34,8 @@ export function snippetOf(body: string, wanted: ReadonlySet<string>): string {
   const plain = passage
     .replace(/!?\[([^[\]]*)\]\([^()]*\)/g, "$1")
     .replace(/^#{1,6} |^ *(?:[-*>] )+(?:\[[ x]\] )?|\*\*|`+|\[\[|\]\]/gm, "")
+    // Rules, callouts' types and escapes. A table keeps the bars between its cells.
+    .replace(/^[-|: ]{3,}$|\[![\w-]+\][+-]?|^\| |\\(?=[\\`*_[\]<>#|~&])/gm, "")
     .replace(/\s+/g, " ")
     .trim();
   return `${start > 0 ? "…" : ""}${plain}${start + LENGTH < body.length ? "…" : ""}`;
