@@ -1,8 +1,9 @@
 import { once } from "node:events";
 import { request } from "node:http";
+import { createServer } from "node:net";
 import PostalMime from "postal-mime";
 import { SMTPServer } from "smtp-server";
-import { afterAll, beforeAll, expect, test, vi } from "vitest";
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
 import { WebSocket } from "ws";
 import { startCaddy } from "../../testing/caddy.ts";
 import { connectAgent, httpClient, signIn } from "../../testing/clients.ts";
@@ -32,7 +33,7 @@ const site = {
 };
 let env;
 let server;
-let stopCaddy;
+let caddy;
 let owner;
 
 beforeAll(async () => {
@@ -48,14 +49,14 @@ beforeAll(async () => {
     SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
     MAIL_FROM: "wiki@example.com",
   };
-  [server, stopCaddy] = await Promise.all([startProcess(env), startCaddy(port, upstream)]);
+  [server, caddy] = await Promise.all([startProcess(env), startCaddy(port, upstream)]);
   await vi.waitFor(() => httpClient(site).get("/api/health"), 20_000);
   await runCommand(env, "invite", " Ada@Example.com");
   owner = await signIn(site, "ada@example.com");
 }, 300_000);
 
 afterAll(async () => {
-  await Promise.all([server?.stop(), stopCaddy?.()]);
+  await Promise.all([server?.stop(), caddy?.stop()]);
   smtp.close();
 });
 
@@ -137,4 +138,14 @@ test("a made-up forwarded address does not get a caller past Caddy's", async () 
     statuses.push((await fetch(`${site.url}/api/auth/link`, { method: "POST", headers, body })).status);
   }
   expect([statuses[0], statuses.at(-1)]).toEqual([200, 429]);
+});
+
+test("a request that Caddy cannot deliver is logged without what it asked", async () => {
+  await server.stop();
+  const broken = createServer((socket) => socket.once("data", () => socket.end("not HTTP\r\n\r\n")));
+  await once(broken.listen(env.PORT, "127.0.0.1"), "listening");
+  onTestFinished(() => void broken.close());
+  expect((await fetch(`${site.url}/api/search?q=diagnosis`, { method: "POST" })).status).toBe(502);
+  await expect.poll(caddy.log).toContain('"status":502');
+  expect(caddy.log()).not.toMatch(/diagnosis|remote_ip/);
 });

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import fs, { mkdtempSync, renameSync, statSync } from "node:fs";
+import fs, { mkdtempSync, renameSync, statSync, writeFileSync } from "node:fs";
 import { syncBuiltinESMExports } from "node:module";
 import { join } from "node:path";
 import { expect, inject, onTestFinished, test, vi } from "vitest";
@@ -29,6 +29,12 @@ test("a taken port, a second process, a wrong key and a lost key each stop the s
   await expect(startProcess({ DATA_DIR })).rejects.toThrow(
     oneSentence("The key to the data in .* is missing"),
   );
+}, 180_000);
+
+test("a damaged database stops the start with what to do", async () => {
+  const env = await emptyStorage();
+  writeFileSync(join(env.DATA_DIR, "postgres/global/pg_control"), randomBytes(8192));
+  await expect(startProcess(env)).rejects.toThrow(oneSentence("The database in .* restore a backup"));
 }, 180_000);
 
 test("a commit reaches the disk before it is acknowledged", async () => {

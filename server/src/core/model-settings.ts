@@ -2,6 +2,7 @@ import { Provider } from "@wiki/contract/models";
 import * as z from "zod";
 
 const Address = z.url({ protocol: /^https?$/, error: "must be an http or https address", abort: true });
+const Count = z.coerce.number("must be a whole number above 0").int().min(1);
 
 export const ModelEnvironment = z
   .object({
@@ -12,9 +13,9 @@ export const ModelEnvironment = z
     ANTHROPIC_BASE_URL: Address.default("https://api.anthropic.com/v1"),
     OPENAI_BASE_URL: Address.default("https://api.openai.com/v1"),
     MISTRAL_BASE_URL: Address.default("https://api.mistral.ai/v1"),
-    MODEL_MAX_STEPS: z.coerce.number("must be a number").int().min(1).default(30),
-    MODEL_MAX_TOKENS: z.coerce.number("must be a number").int().min(1).default(500_000),
-    MODEL_RUNS_A_DAY: z.coerce.number("must be a number").int().min(1).default(100),
+    MODEL_MAX_STEPS: Count.default(30),
+    MODEL_MAX_TOKENS: Count.default(500_000),
+    MODEL_RUNS_A_DAY: Count.default(100),
     // pg-boss gives up on a job after 15 minutes.
     MODEL_MAX_SECONDS: z.coerce
       .number("must be a number")
