@@ -1,4 +1,4 @@
-import { expect, vi } from "vitest";
+import { setTimeout as sleep } from "node:timers/promises";
 import { fillWorkspace } from "./full-workspace.ts";
 import { transfer } from "./zips.ts";
 
@@ -37,7 +37,11 @@ export async function liveInWorkspace(server, marker) {
 
   await owner.post("/api/inbox/sample");
   const statuses = async () => (await owner.get("/api/runs")).items.map(({ status }) => status);
-  await vi.waitFor(async () => expect(await statuses()).toEqual(Array(4).fill("succeeded")), 30_000);
+  // Not vitest's own waiting, because store-backup.ts runs this as a plain script.
+  for (let tries = 0; String(await statuses()) !== String(Array(4).fill("succeeded")); tries++) {
+    if (tries === 300) throw new Error(`The runs are ${await statuses()}.`);
+    await sleep(100);
+  }
   await owner.put("/api/brief", { version: 1, name: "Second", rules: ["Be brief"], behaviour: "" });
   await owner.post("/api/tasks", {
     title: "Digest",

@@ -19,6 +19,7 @@ const env = {
 };
 const password = "StoredSample";
 const server = await startProcess(env);
+process.on("exit", () => void server.stop());
 const { owner, agent, ids } = await fillWorkspace(server, password);
 const [, page, , , run] = ids;
 

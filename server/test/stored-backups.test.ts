@@ -3,6 +3,7 @@ import { basename, dirname, join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
 import { httpClient } from "../../testing/clients.ts";
 import { emptyStorage, newWorkspace } from "../../testing/workspace.ts";
+import { DAY } from "../src/core/clock.ts";
 import { readSettings } from "../src/core/settings.ts";
 import { backupsIn } from "../src/storage/backup/folder.ts";
 import { loadBackup } from "../src/storage/backup/restore.ts";
@@ -35,6 +36,8 @@ test.each(stored)("the data in %s opens whole, after a backup if it needs upgrad
     upgraded ? ["before-upgrade"] : [],
   );
   expect(workspace.services.inboundSecret).toBe(inboundSecret);
+  // A sample must not pass only because it is still young.
+  workspace.advanceClock(400 * DAY);
   const { accessToken } = await workspace.visitor().post("/api/auth/password", { email, password });
   expect(Object.keys(answers).length).toBeGreaterThan(10);
   for (const [route, answer] of Object.entries(answers))
