@@ -3,12 +3,18 @@ import { expect, test } from "./fixtures.ts";
 
 const PICTURE = '<svg xmlns="http://www.w3.org/2000/svg" width="40" height="40"/>';
 
-async function choose(page, button, name, content) {
+async function choose(page, button, files) {
   const [chooser] = await Promise.all([
     page.waitForEvent("filechooser"),
     page.getByRole("button", { name: button }).click(),
   ]);
-  await chooser.setFiles({ name, mimeType: "application/octet-stream", buffer: Buffer.from(content) });
+  await chooser.setFiles(
+    Object.entries(files).map(([name, content]) => ({
+      name,
+      mimeType: "application/octet-stream",
+      buffer: Buffer.from(content),
+    })),
+  );
 }
 
 test("a vault is imported from the empty wiki with its image, and exported again", async ({
@@ -17,10 +23,10 @@ test("a vault is imported from the empty wiki with its image, and exported again
 }) => {
   await page.goto("/wiki");
   await page.getByRole("button", { name: "Import notes" }).click();
-  await choose(page, "Choose files", "notion.zip", await zipOf({ "Page.html": "" }));
+  await choose(page, "Choose files", { "notion.zip": await zipOf({ "Page.html": "" }) });
   await expect(page.getByRole("alert")).toContainText("Markdown & CSV");
   const vault = await zipOf({ "Trip.md": "![[map.svg]]", "files/map.svg": PICTURE, "notes.pdf": "" });
-  await choose(page, "Choose files", "vault.zip", vault);
+  await choose(page, "Choose files", { "vault.zip": vault });
   await expect(page.getByText("1 page imported.")).toBeVisible();
   await expect(page.getByText("notes.pdf")).toBeVisible();
   await page.getByRole("button", { name: "Open the wiki" }).click();
@@ -36,6 +42,23 @@ test("a vault is imported from the empty wiki with its image, and exported again
   expect(exported).toMatchObject({ "Trip.md": "![[map.svg]]", "Trip files/map.svg": PICTURE });
 });
 
+test("loose pages come in with the image that was chosen beside them", async ({ page, owner }) => {
+  await page.goto("/account");
+  await page.getByRole("button", { name: /^Import/ }).click();
+  const zip = await zipOf({ "Zipped.md": "" });
+  await choose(page, "Choose files", {
+    "Café.md": "![](img/map.svg)",
+    "map.svg": PICTURE,
+    "stray.png": "",
+    "more.zip": zip,
+  });
+  await expect(page.getByText("2 pages imported.")).toBeVisible();
+  await expect(page.getByText("• stray.png")).toBeVisible();
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  await page.goto(`/documents/${(await owner.get("/api/links/resolve?target=Café")).id}`);
+  await expect(page.getByRole("img", { name: "map.svg" }).first()).toBeVisible();
+});
+
 test("an import shows its progress, and its report waits for a sheet that was closed", async ({
   page,
   owner: _,
@@ -44,7 +67,7 @@ test("an import shows its progress, and its report waits for a sheet that was cl
   await page.route(/\/api\/import\?/, (route) => released.then(() => route.continue()));
   await page.goto("/account");
   await page.getByRole("button", { name: /^Import/ }).click();
-  await choose(page, "Choose files", "Note.md", "Words");
+  await choose(page, "Choose files", { "Note.md": "Words" });
   await expect(page.getByRole("progressbar", { name: "Import" })).toBeVisible();
   await page.keyboard.press("Escape");
   await expect(page.getByRole("dialog")).toBeHidden();
@@ -62,7 +85,7 @@ test("files are attached by picker, paste and drop, and one over 10 MB is refuse
   await page.goto(`/documents/${id}/edit`);
   const body = page.getByRole("textbox", { name: "Body" });
   await body.click();
-  await choose(page, "Attach a file", "picked (1).svg", PICTURE);
+  await choose(page, "Attach a file", { "picked (1).svg": PICTURE });
   await expect(body).toContainText("picked");
   for (const [event, name] of [
     ["paste", "pasted.svg"],
@@ -81,7 +104,7 @@ test("files are attached by picker, paste and drop, and one over 10 MB is refuse
     );
     await expect(body).toContainText(name);
   }
-  await choose(page, "Attach a file", "huge.bin", Buffer.alloc(10 * 1024 * 1024 + 1));
+  await choose(page, "Attach a file", { "huge.bin": Buffer.alloc(10 * 1024 * 1024 + 1) });
   await expect(page.getByText("huge.bin was not attached")).toBeVisible();
   await expect.poll(async () => (await owner.get(`/api/documents/${id}`)).body).toContain("dropped.txt");
 
@@ -101,14 +124,15 @@ test("a link downloads its file whatever the extension, for the owner and for a 
   server,
 }) => {
   const sharer = await server.signIn();
-  const body = "[Makefile](Makefile) [data.7z](data.7z) [[report.pdf]]";
+  const body =
+    "[Makefile](Makefile) [data.7z](data.7z) [[report.pdf]] [notes.md](notes.md) [Next](Next.md) [Far](Plans/Far.md)";
   const [own, shared] = [await owner.writePage("Own", body), await sharer.writePage("Shared", body)];
   await sharer.post(`/api/documents/${shared}/shares`, { email: owner.email, role: "read" });
   for (const [person, id] of [
     [owner, own],
     [sharer, shared],
   ]) {
-    for (const name of ["Makefile", "data.7z", "report.pdf"]) {
+    for (const name of ["Makefile", "data.7z", "report.pdf", "notes.md"]) {
       await transfer(server, person, `/api/documents/${id}/attachments?name=${name}`, "bytes");
       await page.goto(`/documents/${id}`);
       const [download] = await Promise.all([
@@ -118,6 +142,9 @@ test("a link downloads its file whatever the extension, for the owner and for a 
       expect(download.suggestedFilename()).toBe(name);
     }
   }
+  await expect(page.getByRole("link", { name: "Far" })).toHaveCount(0);
+  await page.getByRole("link", { name: "Next" }).click();
+  await expect(page.getByText("not part of this share")).toBeVisible();
 });
 
 test("Ideas are added with one tap, and Help opens offline", async ({ page, owner, context }) => {

@@ -10,6 +10,9 @@ export const importLimits = {
   ratio: 200,
 } as const;
 
+/** The name of a file that becomes a page. */
+export const MARKDOWN = /\.(md|markdown)$/i;
+
 export const ImportReport = z.object({
   imported: z.int(),
   skipped: z.array(z.object({ path: z.string(), reason: z.string() })),

@@ -5,6 +5,7 @@ import { useEffect } from "react";
 import { api } from "../../data/api.ts";
 import type { PickedFile } from "../../data/files";
 import { showToast } from "../../ui/Toasts.tsx";
+import { uploadsOf } from "./uploads.ts";
 
 export interface Outcome extends ImportReport {
   /** Chosen files of which nothing came in. */
@@ -46,7 +47,7 @@ export function useImport(): State & {
 
   async function start(files: PickedFile[]): Promise<void> {
     const outcome: Outcome = { imported: 0, skipped: [], refused: [] };
-    for (const file of files) {
+    for (const file of uploadsOf(files)) {
       client.setQueryData<State>(STATE, { current: file.name });
       try {
         if (file.size > importLimits.uploadBytes)

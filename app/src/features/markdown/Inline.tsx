@@ -1,4 +1,4 @@
-import { attachmentNameOf, imageTypeOf } from "@wiki/contract/attachments";
+import { attachmentNameOf, imageTypeOf, isRemote } from "@wiki/contract/attachments";
 import { parseInline, plainText, wikilinkOf } from "@wiki/contract/markdown/parser";
 import { type ReactNode, use, useMemo } from "react";
 import { Linking, Platform, type TextStyle } from "react-native";
@@ -25,8 +25,9 @@ interface Piece {
 /** Text, as the pieces of each source line, or an image. */
 type Stretch = { offset: number; pieces: Piece[] }[] | { source: string; alt: string };
 
-const HAS_SCHEME = /^([a-z][\w+.-]*:|\/\/)/i;
 const OPENS = /^(https?|mailto):/i;
+/** A heading of this page, or a page in some folder. The editor links an attached `.md` file by its name alone. */
+const PLAINLY_A_PAGE = /^$|\/[^/]*\.md$/i;
 const IS_FILE = /\.(?!md$)[a-z][a-z\d]{1,4}$/i;
 
 interface InlineProps extends Omit<TextProps, "children" | "style"> {
@@ -158,11 +159,17 @@ function openerOf(
   href: string,
   { openPage, openAddress = (url) => void Linking.openURL(url), documentId }: Reading,
 ): Piece["open"] {
-  if (HAS_SCHEME.test(href)) return OPENS.test(href) ? () => openAddress(href) : undefined;
+  if (isRemote(href)) return OPENS.test(href) ? () => openAddress(href) : undefined;
   const [path = "", heading] = href.split("#");
   // A recipient follows no links to pages, so what is not plainly one may be a file.
-  if (IS_FILE.test(path) || (!openPage && !/^$|\.md$/i.test(path)))
-    return documentId ? () => void downloadAttachment(documentId, attachmentNameOf(path)) : undefined;
+  if (IS_FILE.test(path) || (!openPage && !PLAINLY_A_PAGE.test(path))) {
+    const ifMissing = IS_FILE.test(path)
+      ? undefined
+      : "That link leads to something that is not part of this share.";
+    return documentId
+      ? () => void downloadAttachment(documentId, attachmentNameOf(path), ifMissing)
+      : undefined;
+  }
   return (
     openPage &&
     (() => openPage(path.split("/").map(attachmentNameOf).join("/"), heading && attachmentNameOf(heading)))

@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import { posix } from "node:path";
 import { setImmediate as letOthersIn } from "node:timers/promises";
 import { comparable } from "@wiki/contract/fields";
+import { MARKDOWN } from "@wiki/contract/transfer";
 import type { Person } from "../../core/actor.ts";
 import type { Call } from "../../core/operation.ts";
 import { transact } from "../../core/transaction.ts";
@@ -12,7 +13,6 @@ import { contentOf, pages, RECORD_TABLES, type Read, records } from "./export-ro
 import { FileNames } from "./file-names.ts";
 import { MANIFEST, type Manifest, RECORDS } from "./manifest.ts";
 import { linkedPaths } from "./mend-links.ts";
-import { MARKDOWN } from "./plan.ts";
 
 export type ExportedFile = [path: string, content?: Uint8Array | AsyncIterable<Uint8Array>];
 

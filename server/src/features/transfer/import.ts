@@ -1,11 +1,11 @@
 import type { ImportReport } from "@wiki/contract/transfer";
+import { MARKDOWN } from "@wiki/contract/transfer";
 import type { Person } from "../../core/actor.ts";
 import type { Call } from "../../core/operation.ts";
 import { type Importing, importPages } from "./import-pages.ts";
 import { writerFor } from "./insert-rows.ts";
 import { makeFolders } from "./make-folders.ts";
 import { MANIFEST } from "./manifest.ts";
-import { MARKDOWN } from "./plan.ts";
 import { HIDDEN, planMarkdown } from "./plan-markdown.ts";
 import { restoreExport } from "./restore/index.ts";
 import { type Archive, openArchive, within } from "./zip.ts";

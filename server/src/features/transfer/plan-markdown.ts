@@ -4,10 +4,11 @@ import { legacyHookDecode } from "@exodus/bytes/encoding.js";
 import { UNTITLED } from "@wiki/contract/documents";
 import { comparable, cutTo } from "@wiki/contract/fields";
 import { limits } from "@wiki/contract/limits";
+import { MARKDOWN } from "@wiki/contract/transfer";
 import { AppError } from "../../core/errors.ts";
 import { LinkMender } from "./mend-links.ts";
 import { fromOutline } from "./outline-syntax.ts";
-import { MARKDOWN, type Plan, type PlannedPage, Skip } from "./plan.ts";
+import { type Plan, type PlannedPage, Skip } from "./plan.ts";
 import type { Archive } from "./zip.ts";
 
 export const HIDDEN = /(^|\/)\.[^/]*\//;

@@ -1,8 +1,6 @@
 import type { Tx } from "../../core/transaction.ts";
 import type { NewRow } from "./insert-rows.ts";
 
-export const MARKDOWN = /\.(md|markdown)$/i;
-
 /** A page's record and those of its past, all but the text. */
 export interface PageRows {
   page: Omit<NewRow<"documents">, "title" | "titleHash" | "body" | "folderId">;
