@@ -3,7 +3,7 @@ import { Stack } from "./Stack.tsx";
 import { Text } from "./Text.tsx";
 import { radius, space, useColors } from "./theme.ts";
 
-type Tint = "neutral" | "action" | "ai" | "added" | "danger";
+export type Tint = "neutral" | "action" | "ai" | "added" | "danger";
 
 function useTint(tint: Tint): string {
   const colors = useColors();

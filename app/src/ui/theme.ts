@@ -61,3 +61,6 @@ export function useLayout(): Layout {
 
 /** Only floating layers have a shadow. */
 export const floatingShadow = "0 8px 32px #00000033";
+
+/** Lines a quiet button's label up with the text above it. */
+export const flushLeft = { alignSelf: "flex-start", marginLeft: -space.m } as const;

@@ -9,12 +9,15 @@ test("plain HTTP is accepted only on this machine or a private network", () => {
     "http://localhost:4100",
     "http://[::1]:4100",
     "http://192.168.1.20:4100",
+    "http://100.64.0.1",
+    "http://[fd00::1]",
   ]) {
     expect(readSettings({ PUBLIC_URL: `${url}/` }).publicUrl).toBe(url);
   }
-  expect(() => readSettings({ PUBLIC_URL: "http://wiki.example.com" })).toThrow(
-    "The setting PUBLIC_URL must use https",
-  );
+  for (const host of ["wiki.example.com", "172.32.0.1", "[2001:db8::1]"])
+    expect(() => readSettings({ PUBLIC_URL: `http://${host}` })).toThrow(
+      "The setting PUBLIC_URL must use https",
+    );
 });
 
 test.each([

@@ -4,12 +4,11 @@ import { type ReactNode, useEffect, useState } from "react";
 import { useOnline } from "../../data/network.ts";
 import { useAction, useRead } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
-import { AiByline } from "../../ui/Byline.tsx";
 import { Problem } from "../../ui/Notice.tsx";
 import { ReviewCard } from "../../ui/ReviewCard.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
-import { useGo } from "../frame/screens.ts";
+import { RunByline } from "../runs/RunByline.tsx";
 import { ActionContent } from "./ActionContent.tsx";
 import { DenyForm } from "./DenyForm.tsx";
 import { consequenceOf, standingOf, titleOf } from "./wording.ts";
@@ -18,7 +17,6 @@ const SETTLE_MS = 500;
 
 export function ApprovalCard({ approval, position }: { approval: Approval; position: number }): ReactNode {
   const { id, runId } = approval;
-  const go = useGo();
   const online = useOnline();
   const settled = useSettled(position);
   const usesMailbox = useRead(getServerInfo, {}).data?.mail === "mailbox";
@@ -26,13 +24,7 @@ export function ApprovalCard({ approval, position }: { approval: Approval; posit
   const approve = useAction(approveAction, { onSuccess: (decided) => showToast(standingOf(decided).text) });
   return (
     <ReviewCard
-      source={
-        <AiByline
-          label={approval.label}
-          at={approval.createdAt}
-          onPress={runId ? () => go.navigate("Run", { id: runId }) : undefined}
-        />
-      }
+      source={<RunByline runId={runId} label={approval.label} at={approval.createdAt} />}
       consequence={online ? consequenceOf(approval, usesMailbox) : "You can decide once you are back online."}
       actions={
         denying ? (

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from "react";
 import { useOnline } from "../../data/network.ts";
 import { useAction } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
-import { AiByline } from "../../ui/Byline.tsx";
 import { Card } from "../../ui/Card.tsx";
 import { Confirm } from "../../ui/Confirm.tsx";
 import { Badge, Notice, Problem } from "../../ui/Notice.tsx";
@@ -12,7 +11,7 @@ import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { space } from "../../ui/theme.ts";
 import { formatMoment } from "../../ui/time.ts";
-import { useGo } from "../frame/screens.ts";
+import { RunByline } from "../runs/RunByline.tsx";
 import { ActionContent } from "./ActionContent.tsx";
 import { fieldsOf, revealAsText } from "./reveal.ts";
 import { standingOf, titleOf } from "./wording.ts";
@@ -45,7 +44,6 @@ export function PastApproval({ approval }: { approval: Approval }): ReactNode {
 
 function Details({ approval }: { approval: Approval }): ReactNode {
   const { id, runId, state, outcome, reason, detail } = approval;
-  const go = useGo();
   const online = useOnline();
   const [deleting, setDeleting] = useState(false);
   const takeBack = useAction(denyAction);
@@ -54,11 +52,7 @@ function Details({ approval }: { approval: Approval }): ReactNode {
   const unused = state === "approved" && !outcome;
   return (
     <Card style={{ marginTop: space.xs, marginBottom: space.m }}>
-      <AiByline
-        label={approval.label}
-        at={approval.createdAt}
-        onPress={runId ? () => go.navigate("Run", { id: runId }) : undefined}
-      />
+      <RunByline runId={runId} label={approval.label} at={approval.createdAt} />
       <Notice
         tint={tint}
         text={[text, reason && `Your reason: ${reason}`, detail && revealAsText(detail)]

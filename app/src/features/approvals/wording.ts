@@ -1,4 +1,5 @@
 import { type Approval, SEND_EMAIL } from "@wiki/contract/approvals";
+import type { Tint } from "../../ui/Notice.tsx";
 import { formatMoment } from "../../ui/time.ts";
 import { revealAsText } from "./reveal.ts";
 
@@ -19,7 +20,7 @@ export function consequenceOf({ performer, expiresAt }: Approval, usesMailbox: b
 
 interface Standing {
   label: string;
-  tint: "neutral" | "action" | "added" | "danger";
+  tint: Tint;
   text: string;
 }
 

@@ -20,8 +20,9 @@ import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { TextField } from "../../ui/TextField.tsx";
 import { space, useColors } from "../../ui/theme.ts";
-import { Answer, Pickup } from "./Answer.tsx";
+import { Answer } from "./Answer.tsx";
 import { useCommentEdit } from "./draft.ts";
+import { Pickup } from "./Pickup.tsx";
 
 interface CommentCardProps {
   comment: Comment;

@@ -11,7 +11,7 @@ import { Row } from "../../ui/Row.tsx";
 import { Section } from "../../ui/Section.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
-import { space } from "../../ui/theme.ts";
+import { flushLeft } from "../../ui/theme.ts";
 import { ImportSheet } from "../account/ImportSheet.tsx";
 import { FIRST_PROMPT } from "../connections/assistants.ts";
 import { placeIcons } from "../frame/places.ts";
@@ -74,7 +74,7 @@ export function GetStarted({ hasBrief }: { hasBrief: boolean | undefined }): Rea
         kind="quiet"
         label="Import notes that you already have"
         onPress={() => setImporting(true)}
-        style={{ alignSelf: "flex-start", marginLeft: -space.m }}
+        style={flushLeft}
       />
       {importing && <ImportSheet onClose={() => setImporting(false)} />}
     </Section>

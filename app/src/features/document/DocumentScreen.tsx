@@ -1,7 +1,7 @@
 import type { LegendListRef } from "@legendapp/list/react-native";
 import { listComments } from "@wiki/contract/comments";
 import type { Document } from "@wiki/contract/documents";
-import { comparable } from "@wiki/contract/fields";
+import { comparable, cutTo } from "@wiki/contract/fields";
 import { limits } from "@wiki/contract/limits";
 import { type Heading, headings } from "@wiki/contract/markdown/outline";
 import { parseBlocks } from "@wiki/contract/markdown/parser";
@@ -25,8 +25,9 @@ import { Screen } from "../frame/Screen.tsx";
 import { type ScreenProps, useGo } from "../frame/screens.ts";
 import type { Reading } from "../markdown/reading.ts";
 import { toRows } from "../markdown/rows.ts";
+import { Backlinks } from "./Backlinks.tsx";
 import { MissingPage } from "./MissingPage.tsx";
-import { Backlinks, PageHeader } from "./PageHeader.tsx";
+import { PageHeader } from "./PageHeader.tsx";
 import { type PageSheet, PageSheets } from "./PageSheets.tsx";
 import { Reader } from "./Reader.tsx";
 import { Toolbar } from "./Toolbar.tsx";
@@ -102,7 +103,7 @@ function OpenPage({
   );
   const comment = useCallback(
     (passage: string): void => {
-      if (passage) changeCommentDraft(id, { quote: [...passage].slice(0, limits.quote).join("") });
+      if (passage) changeCommentDraft(id, { quote: cutTo(passage, limits.quote) });
       setSheet("comments");
       setComposing((count) => count + 1);
     },

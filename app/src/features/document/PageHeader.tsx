@@ -1,15 +1,11 @@
 import { type Document, markRead } from "@wiki/contract/documents";
-import { listBacklinks } from "@wiki/contract/links";
-import FileText from "lucide-react-native/icons/file-text";
 import FolderIcon from "lucide-react-native/icons/folder";
 import { type ReactNode, useEffect, useState } from "react";
 import { api } from "../../data/api.ts";
-import { useList } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
-import { AiByline, PersonByline } from "../../ui/Byline.tsx";
+import { PersonByline } from "../../ui/Byline.tsx";
 import { Icon } from "../../ui/Icon.tsx";
 import { Notice } from "../../ui/Notice.tsx";
-import { Row } from "../../ui/Row.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { Touchable } from "../../ui/Touchable.tsx";
@@ -17,13 +13,13 @@ import { space, typography, useLayout } from "../../ui/theme.ts";
 import { useFolders } from "../folders/useFolders.ts";
 import { useGo } from "../frame/screens.ts";
 import { zoomed } from "../markdown/reading.ts";
+import { RunByline } from "../runs/RunByline.tsx";
 import { ReleaseNotice } from "../sharing/Release.tsx";
 
 /** A longer one would fill a phone's first screen. */
 const LONG_TITLE = 60;
 
 export function PageHeader({ page, zoom }: { page: Document; zoom: number }): ReactNode {
-  const go = useGo();
   const { wide } = useLayout();
   const { kind, label, runId } = page.updatedBy;
   const stored = !page.shared && page.version > 0;
@@ -41,11 +37,7 @@ export function PageHeader({ page, zoom }: { page: Document; zoom: number }): Re
         {page.title}
       </Text>
       {kind === "agent" ? (
-        <AiByline
-          label={label}
-          at={page.updatedAt}
-          onPress={runId ? () => go.navigate("Run", { id: runId }) : undefined}
-        />
+        <RunByline runId={runId} label={label} at={page.updatedAt} />
       ) : (
         <PersonByline name={page.shared?.by ?? "You"} at={page.updatedAt} />
       )}
@@ -107,28 +99,5 @@ function UnseenChanges({
         onPress={() => go.navigate("History", { id, from: String(since), to: String(version) })}
       />
     </Notice>
-  );
-}
-
-export function Backlinks({ id }: { id: string }): ReactNode {
-  const go = useGo();
-  const { data } = useList(listBacklinks, { id });
-  const [shown, setShown] = useState(20);
-  if (!data?.length) return null;
-  return (
-    <Stack>
-      <Text variant="label" tone="secondary" heading={2}>
-        Linked from
-      </Text>
-      {data.slice(0, shown).map((page) => (
-        <Row
-          key={page.id}
-          icon={FileText}
-          title={page.title}
-          onPress={() => go.push("Document", { id: page.id })}
-        />
-      ))}
-      {data.length > shown && <Button kind="quiet" label="Show more" onPress={() => setShown(shown + 100)} />}
-    </Stack>
   );
 }

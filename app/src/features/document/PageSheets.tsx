@@ -17,6 +17,7 @@ import { space } from "../../ui/theme.ts";
 import { FilesSheet } from "../attachments/FilesSheet.tsx";
 import { MoveSheet } from "../folders/MoveSheet.tsx";
 import { useGo } from "../frame/screens.ts";
+import { useGoBack } from "../frame/useGoBack.ts";
 import { ShareSheet } from "../sharing/ShareSheet.tsx";
 import { useTrashPage } from "../wiki/useTrashPage.ts";
 
@@ -36,7 +37,7 @@ export function PageSheets({ page, outline, sheet, onSheet, onHeading }: PageShe
   const go = useGo();
   const { id } = page;
   const close = (): void => onSheet(undefined);
-  const trash = useTrashPage(() => (go.canGoBack() ? go.goBack() : go.replace("Wiki")));
+  const trash = useTrashPage(useGoBack());
   const refile = useAction(refileDocument, { onSuccess: close });
   if (sheet === "move")
     return (

@@ -12,7 +12,7 @@ import { Sheet } from "../../ui/Sheet.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { useLayout } from "../../ui/theme.ts";
-import { TOP_LEVEL, useFolders } from "../folders/useFolders.ts";
+import { placeName, useFolders } from "../folders/useFolders.ts";
 import type { OpenPage } from "./useWriting.ts";
 
 interface ConflictProps {
@@ -84,7 +84,6 @@ function Side({ name, byline, base, content }: SideProps): ReactNode {
   const { wide } = useLayout();
   const folders = useFolders();
   const { title, body, folderId } = content;
-  const folder = folderId ? (folders.byId(folderId)?.path ?? "a deleted folder") : TOP_LEVEL;
   return (
     <Stack grow={wide} gap="s" role="group" aria-label={name}>
       <Text variant="strong" heading={3}>
@@ -92,7 +91,7 @@ function Side({ name, byline, base, content }: SideProps): ReactNode {
       </Text>
       {byline}
       {title.trim() !== base.title.trim() && <Text>Renamed to “{title.trim() || UNTITLED}”</Text>}
-      {folderId !== base.folderId && <Text>Moved to {folder}</Text>}
+      {folderId !== base.folderId && <Text>Moved to {placeName(folders, folderId)}</Text>}
       <Diff before={base.body} after={body} />
     </Stack>
   );

@@ -27,6 +27,11 @@ export function useFolders(): Folders {
   }, [data, error, refetch]);
 }
 
+/** Where a page is or was, for use in a sentence. */
+export function placeName(folders: Folders, id: string | null): string {
+  return id ? (folders.byId(id)?.path ?? "a deleted folder") : TOP_LEVEL;
+}
+
 function inTreeOrder(folders: readonly Folder[]): PlacedFolder[] {
   const children = new Map<string | null, Folder[]>();
   for (const folder of folders) {

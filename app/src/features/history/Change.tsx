@@ -5,7 +5,7 @@ import { Diff } from "../../ui/Diff.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Loaded } from "../../ui/States.tsx";
 import { Text } from "../../ui/Text.tsx";
-import { TOP_LEVEL, useFolders } from "../folders/useFolders.ts";
+import { placeName, useFolders } from "../folders/useFolders.ts";
 
 interface ChangeProps {
   documentId: string;
@@ -36,8 +36,6 @@ export function Change({ documentId: id, firstVersion, lastVersion }: ChangeProp
 
 export function Comparison({ before, after }: { before: PastContent; after: PastContent }): ReactNode {
   const folders = useFolders();
-  const place = ({ folderId }: PastContent): string =>
-    folderId ? (folders.byId(folderId)?.path ?? "a deleted folder") : TOP_LEVEL;
   return (
     <Stack gap="s">
       {before.title !== after.title && (
@@ -47,7 +45,7 @@ export function Comparison({ before, after }: { before: PastContent; after: Past
       )}
       {before.folderId !== after.folderId && (
         <Text tone="secondary">
-          Moved from {place(before)} to {place(after)}.
+          Moved from {placeName(folders, before.folderId)} to {placeName(folders, after.folderId)}.
         </Text>
       )}
       <Diff before={before.body} after={after.body} />

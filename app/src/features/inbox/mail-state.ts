@@ -1,8 +1,9 @@
 import type { InboundEmail } from "@wiki/contract/inbox";
+import type { Tint } from "../../ui/Notice.tsx";
 
 export function describeState({ state, isConfirmation }: InboundEmail): {
   label: string;
-  tint: "neutral" | "action" | "added" | "danger";
+  tint: Tint;
 } {
   if (state === "rejected") return { label: "Rejected: too large", tint: "danger" };
   if (state === "converted") return { label: "Converted", tint: "added" };

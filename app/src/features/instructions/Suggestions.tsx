@@ -10,7 +10,6 @@ import type { ReactNode } from "react";
 import { useOnline } from "../../data/network.ts";
 import { useAction, useList } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
-import { AiByline } from "../../ui/Byline.tsx";
 import { Diff } from "../../ui/Diff.tsx";
 import { Notice, Problem } from "../../ui/Notice.tsx";
 import { ReviewCard } from "../../ui/ReviewCard.tsx";
@@ -18,11 +17,10 @@ import { useReviewQueue } from "../../ui/review-queue.ts";
 import { Section } from "../../ui/Section.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { showToast } from "../../ui/Toasts.tsx";
-import { useGo } from "../frame/screens.ts";
+import { RunByline } from "../runs/RunByline.tsx";
 import { briefLines } from "./draft.ts";
 
 export function Suggestions({ brief }: { brief: Brief }): ReactNode {
-  const go = useGo();
   const online = useOnline();
   const { data } = useList(listSuggestions, { state: "pending" });
   const accepting = useAction(acceptSuggestion, { onSuccess: () => showToast("Your brief is updated") });
@@ -42,13 +40,7 @@ export function Suggestions({ brief }: { brief: Brief }): ReactNode {
           <ReviewCard
             key={id}
             current={id === current?.id}
-            source={
-              <AiByline
-                label={runLabel}
-                at={createdAt}
-                onPress={runId ? () => go.navigate("Run", { id: runId }) : undefined}
-              />
-            }
+            source={<RunByline runId={runId} label={runLabel} at={createdAt} />}
             consequence={applies ? "If you accept it, every future run will read this." : undefined}
             actions={
               <>

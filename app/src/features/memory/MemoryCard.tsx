@@ -3,13 +3,13 @@ import { type ReactNode, useState } from "react";
 import { useOnline } from "../../data/network.ts";
 import { useAction } from "../../data/queries.ts";
 import { Button } from "../../ui/Button.tsx";
-import { AiByline, PersonByline } from "../../ui/Byline.tsx";
+import { PersonByline } from "../../ui/Byline.tsx";
 import { Confirm } from "../../ui/Confirm.tsx";
 import { Badge, Notice, Problem } from "../../ui/Notice.tsx";
 import { ReviewCard } from "../../ui/ReviewCard.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import { Text } from "../../ui/Text.tsx";
-import { useGo } from "../frame/screens.ts";
+import { RunByline } from "../runs/RunByline.tsx";
 import { kindLabels } from "./kinds.ts";
 
 interface MemoryCardProps {
@@ -20,7 +20,6 @@ interface MemoryCardProps {
 }
 
 export function MemoryCard({ memory, current, onDecide, onEdit }: MemoryCardProps): ReactNode {
-  const go = useGo();
   const disabled = !useOnline();
   const { id, state, pinned, similar, sourceRunId, createdAt } = memory;
   const pin = useAction(editMemory);
@@ -31,11 +30,7 @@ export function MemoryCard({ memory, current, onDecide, onEdit }: MemoryCardProp
     <Stack row gap="s">
       <Stack grow>
         {memory.proposed ? (
-          <AiByline
-            label={memory.sourceLabel}
-            at={createdAt}
-            onPress={sourceRunId ? () => go.navigate("Run", { id: sourceRunId }) : undefined}
-          />
+          <RunByline runId={sourceRunId} label={memory.sourceLabel} at={createdAt} />
         ) : (
           <PersonByline name="You" at={createdAt} />
         )}

@@ -19,6 +19,7 @@ import { formatMoment } from "../../ui/time.ts";
 import { Page } from "../frame/Page.tsx";
 import { placeIcons } from "../frame/places.ts";
 import { type ScreenProps, useGo } from "../frame/screens.ts";
+import { useGoBack } from "../frame/useGoBack.ts";
 import { WaitingForAgent } from "../tasks/WaitingForAgent.tsx";
 import { Given } from "./Given.tsx";
 import { Results } from "./Results.tsx";
@@ -125,12 +126,9 @@ function factsOf({ startedAt, endedAt, undoneAt, usage }: Run): string {
 }
 
 function DeleteButton({ id }: { id: string }): ReactNode {
-  const go = useGo();
   const online = useOnline();
   const [asking, setAsking] = useState(false);
-  const remove = useAction(deleteRun, {
-    onSuccess: () => (go.canGoBack() ? go.goBack() : go.replace("Tasks")),
-  });
+  const remove = useAction(deleteRun, { onSuccess: useGoBack() });
   return (
     <>
       <IconButton label="Delete run" icon={Trash} disabled={!online} onPress={() => setAsking(true)} />

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { Button } from "../../ui/Button.tsx";
 import { Stack } from "../../ui/Stack.tsx";
-import { type Space, space } from "../../ui/theme.ts";
+import { flushLeft, type Space } from "../../ui/theme.ts";
 
 const MORE = 50;
 
@@ -23,7 +23,7 @@ export function Some<Item>({ items, first = 6, gap, children }: SomeProps<Item>)
         <Button
           kind="quiet"
           label={rest > MORE ? `Show ${MORE} of ${rest} more` : `Show ${rest} more`}
-          style={{ alignSelf: "flex-start", marginLeft: -space.m }}
+          style={flushLeft}
           onPress={() => setShown(shown + MORE)}
         />
       )}
