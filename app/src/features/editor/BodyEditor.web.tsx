@@ -3,12 +3,12 @@ import { Later, laterChunk } from "../../ui/later-chunk.tsx";
 import { Stack } from "../../ui/Stack.tsx";
 import type { BodyEditorProps } from "./body-editor.ts";
 
-const chunk = laterChunk(() => import("./codemirror/CodeMirror.tsx"));
+export const editorChunk = laterChunk(() => import("./codemirror/CodeMirror.tsx"));
 
 export function BodyEditor(props: BodyEditorProps): ReactNode {
   return (
     <Stack grow style={{ minHeight: 0 }}>
-      <Later chunk={chunk} pick={(loaded) => loaded.CodeMirror} props={props} />
+      <Later chunk={editorChunk} pick={(loaded) => loaded.CodeMirror} props={props} />
     </Stack>
   );
 }
