@@ -16,7 +16,10 @@ const sheets = {
 const phoneSheets = { Dashboard: [["Account, sharing and help"]], Document: [[/^Comments/]] };
 
 // The mailbox opens only with the key from the log, so it is visited signed out.
-const screens = Object.entries(screenPaths).filter(([name]) => name !== "Mailbox");
+// Signed in, Sign in stays on screen only for a link.
+const screens = Object.entries({ ...screenPaths, SignIn: "sign-in#token=unused" }).filter(
+  ([name]) => name !== "Mailbox",
+);
 
 /** Fills the workspace, and returns each screen's name and path. One with an id in its URL needs a line here. */
 async function overfullScreens(server, owner) {

@@ -162,3 +162,15 @@ test("a link to this server stays in the app, and a page in Trash is restored fr
   await page.getByRole("button", { name: "Open the wiki" }).click();
   await expect(page).toHaveURL("/wiki");
 });
+
+test("Edit opens at the passage being read, and a cut-off link says so", async ({ page, owner }) => {
+  const body = Array.from({ length: 200 }, (_, index) => `Paragraph ${index}`).join("\n\n");
+  const id = await owner.writePage("Long", `${body}\n\n## Middle\n\n${body}`);
+  await page.goto(`/documents/${id}?heading=Middle`);
+  await expect(page.getByRole("heading", { name: "Middle" })).toBeInViewport();
+  await page.getByRole("button", { name: "Edit" }).click();
+  await expect(page.getByText("## Middle")).toBeInViewport();
+
+  await page.goto(`/documents/${id.slice(0, 20)}`);
+  await expect(page.getByText("This link is cut off or mistyped.")).toBeVisible();
+});

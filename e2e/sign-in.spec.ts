@@ -53,6 +53,7 @@ test("a QR code signs a phone in once, and the desktop says which", async ({ pag
   await expect(phone.getByRole("button", { name: "Open in the installed app" })).toBeVisible();
   await phone.getByRole("button", { name: "Continue" }).click();
   await expect(phone.getByRole("heading", { name: "Dashboard" })).toBeVisible();
+  await expect(phone).toHaveURL(new URL("/", link).href);
   await phone.goto(new URL("/account", link).href);
   await expect(phone.getByText(owner.email)).toBeVisible();
   await expect(page.getByText(/^Chrome on .* is signed in/)).toBeVisible();
@@ -72,4 +73,11 @@ test("the tab that asked for a link follows when the link signs in another", asy
   await page.getByLabel("E-mail address").waitFor();
   await signInOn(await context.newPage(), server, `${crypto.randomUUID()}@example.com`);
   await expect(page.getByRole("heading", { name: "Tasks", level: 1 })).toBeVisible();
+});
+
+test("a revoked device says why it is at Sign in, and offers its address", async ({ page, owner }) => {
+  const { id } = (await owner.get("/api/me/devices")).items.find(({ isThisOne }) => !isThisOne);
+  await owner.delete(`/api/me/devices/${id}`);
+  await expect(page.getByText(/^This device was signed out/)).toBeVisible();
+  await expect(page.getByLabel("E-mail address")).toHaveValue(owner.email);
 });

@@ -7,8 +7,14 @@ import { listenToAsyncStorage } from "./tabs";
 
 const USER_KEY = "user";
 
-/** `user` is undefined until the device has been read, and null when nobody is signed in. */
-export const useSession = create<{ user: User | null | undefined }>(() => ({ user: undefined }));
+interface Session {
+  /** Undefined until the device has been read, and null when nobody is signed in. */
+  user: User | null | undefined;
+  /** The address of the account whose session the server ended. */
+  endedFor?: string;
+}
+
+export const useSession = create<Session>(() => ({ user: undefined }));
 
 let accessToken: string | undefined;
 let renewal: Promise<string> | undefined;
@@ -57,9 +63,9 @@ export async function signOut(): Promise<void> {
   await forgetSession();
 }
 
-export async function forgetSession(): Promise<void> {
+export async function forgetSession(endedFor?: string): Promise<void> {
   accessToken = undefined;
-  useSession.setState({ user: null });
+  useSession.setState({ user: null, endedFor });
   await Promise.all([storeRefreshToken(undefined), AsyncStorage.removeItem(USER_KEY)]);
 }
 
@@ -73,16 +79,17 @@ export async function getAccessToken(refused?: string): Promise<string> {
 }
 
 async function renew(): Promise<string> {
-  const expectedId = useSession.getState().user?.id;
+  const expected = useSession.getState().user;
   try {
     const signedIn = await send(refresh, { refreshToken: await storedRefreshToken() });
     await beginSession(signedIn);
     // Another tab signed in as somebody else: this request must not be made in their name.
-    if (signedIn.user.id !== expectedId)
+    if (signedIn.user.id !== expected?.id)
       throw new ApiError("unauthenticated", "Another account is signed in now.");
     return signedIn.accessToken;
   } catch (error) {
-    if (error instanceof ApiError && error.code === "session_ended") await forgetSession();
+    if (error instanceof ApiError && error.code === "session_ended")
+      await forgetSession(useSession.getState().user?.email ?? useSession.getState().endedFor);
     throw error;
   }
 }

@@ -32,7 +32,7 @@ export function Empty({
 
 export interface Fetching<Data> {
   data: Data | undefined;
-  error: Error | null;
+  error: (Error & { code?: string }) | null;
   refetch(): unknown;
 }
 
@@ -46,6 +46,10 @@ export function Loaded<Data>({
 }): ReactNode {
   if (query.data !== undefined) return children(query.data);
   if (!query.error) return <Placeholders />;
+  // Trying again mends neither a missing record nor a bad id in the screen's URL.
+  if (query.error.code === "invalid" && query.error.message.startsWith("id:"))
+    return <Notice text="This link is cut off or mistyped." />;
+  if (query.error.code === "not_found") return <Notice text={query.error.message} />;
   return (
     <Notice text={query.error.message}>
       <Button label="Try again" kind="quiet" onPress={() => query.refetch()} />

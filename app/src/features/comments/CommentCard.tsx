@@ -112,7 +112,7 @@ export function CommentCard({ comment, page, linked }: CommentCardProps): ReactN
           danger
           label="Delete"
           onPress={() => setDeleting(true)}
-          style={{ alignSelf: "flex-start" }}
+          style={{ alignSelf: "flex-start", marginLeft: -space.m, marginBottom: -space.s }}
         />
       )}
       {deleting && (

@@ -125,9 +125,13 @@ function OpenPage({
     [env, zoom, id, comment, isShared, openAddress, openElsewhere, scrollTo],
   );
 
+  const lineInView = (): number | undefined => {
+    const start = list.current?.getState().start;
+    return start ? rows[start]?.line : undefined;
+  };
   const edit = shared
     ? undefined
-    : (line?: number): void => go.navigate("Editor", { id, ...(line && { line: String(line) }) });
+    : (line = lineInView()): void => go.navigate("Editor", { id, ...(line && { line: String(line) }) });
   useShortcut("e", edit && (() => edit()));
   useShortcut("c", () => comment(selected));
   const stored = page.version > 0;

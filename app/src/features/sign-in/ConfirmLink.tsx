@@ -10,7 +10,7 @@ import { Problem } from "../../ui/Notice.tsx";
 import { Text } from "../../ui/Text.tsx";
 import { APP_SCHEME } from "../frame/paths.ts";
 import { useDestination } from "./destination.ts";
-import { useFragment } from "./fragment";
+import { forgetFragment, useFragment } from "./fragment";
 import { ServerAddress } from "./server-address.ts";
 
 const inBrowser = Platform.OS === "web";
@@ -25,7 +25,7 @@ export function ConfirmLink({ token }: { token: string }): ReactNode {
       const signedIn = await moveToServer(server, () => send(confirmLink, { token }));
       useDestination.setState(({ path }) => ({ path: fragment.get("next") ?? path ?? "/" }));
       await beginSession(signedIn);
-      forgetLink();
+      forgetFragment();
     },
   });
   const openInApp = (): void =>
@@ -39,18 +39,14 @@ export function ConfirmLink({ token }: { token: string }): ReactNode {
       </Text>
       <Problem error={confirm.error} />
       {confirm.error?.code === "unauthenticated" ? (
-        <Button kind="filled" label="Get a new link" onPress={forgetLink} />
+        <Button kind="filled" label="Get a new link" onPress={forgetFragment} />
       ) : (
         <Button kind="filled" label="Continue" busy={confirm.isPending} onPress={() => confirm.mutate()} />
       )}
       {inBrowser && matchMedia("(pointer: coarse)").matches && (
         <Button kind="quiet" label="Open in the installed app" onPress={openInApp} />
       )}
-      {!inBrowser && <Button kind="quiet" label="Cancel" onPress={forgetLink} />}
+      {!inBrowser && <Button kind="quiet" label="Cancel" onPress={forgetFragment} />}
     </>
   );
-}
-
-function forgetLink(): void {
-  useFragment.setState(new URLSearchParams(), true);
 }

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { serverUrl } from "../../data/device";
 import { followSignInElsewhere, useSession } from "../../data/session.ts";
 import { Button } from "../../ui/Button.tsx";
+import { Notice } from "../../ui/Notice.tsx";
 import { PlainPage } from "../frame/PlainPage.tsx";
 import { useGo } from "../frame/screens.ts";
 import { AddressForm } from "./AddressForm.tsx";
@@ -17,7 +18,8 @@ export function SignInScreen(): ReactNode {
   const fragment = useFragment();
   const token = fragment.get("token");
   const signedIn = useSession((session) => Boolean(session.user));
-  const [email, setEmail] = useState("");
+  const endedFor = useSession((session) => session.endedFor);
+  const [email, setEmail] = useState(endedFor ?? "");
   const [mailed, setMailed] = useState(false);
   const [choosingServer, setChoosingServer] = useState(serverUrl() === "");
   useEffect(followSignInElsewhere, []);
@@ -43,6 +45,9 @@ export function SignInScreen(): ReactNode {
     </PlainPage>
   ) : (
     <PlainPage title="Sign in">
+      {endedFor && (
+        <Notice text="This device was signed out. Any unsaved changes to pages are sent once you sign in again." />
+      )}
       <AddressForm
         email={email}
         firstAccountKey={fragment.get("first") ?? undefined}

@@ -6,3 +6,7 @@ const read = (url: string | null): URLSearchParams => new URLSearchParams(url?.s
 /** What follows the `#` of the link that opened the app. Secrets travel there, unseen by servers. */
 export const useFragment = create(() => read(getLinkingURL()));
 addEventListener("url", ({ url }) => useFragment.setState(read(url), true));
+
+export function forgetFragment(): void {
+  useFragment.setState(read(null), true);
+}
