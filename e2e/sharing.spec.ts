@@ -39,7 +39,7 @@ test("acceptance check 10: a hidden share moves to Hidden, and the owner still l
   await expect(page.getByText("Can read", { exact: true })).toHaveCount(2);
 
   await revoke.click();
-  await expect(theirs.getByText("That page was not found.")).toBeVisible();
+  await expect(theirs.getByText("This page was deleted, or is not shared with you.")).toBeVisible();
   await expect(theirs.getByText("Shared words")).toBeHidden();
   await expect.poll(() => keptOn(theirs)).not.toMatch(/Shared words|"Plan/);
   await theirs.context().close();
