@@ -50,9 +50,13 @@ jest.mock("expo-secure-store", () => {
 });
 // LegendList draws rows only after a native layout pass.
 jest.mock("@legendapp/list/react-native", () => ({
-  LegendList: (props) => {
+  LegendList: ({ ref, ...props }) => {
     const { FlatList } = require("react-native");
-    return <FlatList initialNumToRender={200} {...props} />;
+    const list = require("react").useRef(null);
+    require("react").useImperativeHandle(ref, () =>
+      Object.assign(list.current, { getState: () => ({ start: 0 }) }),
+    );
+    return <FlatList ref={list} initialNumToRender={200} {...props} />;
   },
 }));
 jest.mock("expo-notifications", () => require("./notification-tray.ts"));
