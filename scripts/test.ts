@@ -21,26 +21,41 @@ const steps: Record<string, () => Promise<string>> = {
   },
   app: () => run("jest", [], { cwd: app }),
   phones: async () => (await exportBundles()) + (await checkNativeProjects()),
+  "web-build": () => buildWeb().then(() => ""),
   browser: async () => {
     await buildWeb();
     return run("playwright", ["test"], { env: { CHROMIUM_PATH: await ensureChromium() } });
   },
 };
 
-const chosen = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(steps);
+/** Stages run in order, and a stage's lanes at once. The server's tests leave cores idle, which the builds use. */
+const STAGES = [
+  [["lint", "types", "dead-code"]],
+  [
+    ["server", "faults"],
+    ["phones", "web-build"],
+  ],
+  [["app", "browser"]],
+];
+
+const stages = process.argv.length > 2 ? [[process.argv.slice(2)]] : STAGES;
 const failed: string[] = [];
-for (const name of chosen) {
-  const step = steps[name];
-  if (!step) throw new Error(`There is no step "${name}". Choose from: ${Object.keys(steps).join(", ")}.`);
-  console.log(`\n== ${name}`);
-  const started = performance.now();
-  try {
-    console.log((await step()).trim().split("\n").slice(-8).join("\n"));
-  } catch (error) {
-    console.log((error as Error).message);
-    failed.push(name);
-  }
-  console.log(`== ${name} took ${Math.round((performance.now() - started) / 1000)} s`);
-}
-console.log(`\nsteps: ${chosen.length - failed.length} passed, ${failed.length} failed`);
+for (const lanes of stages) await Promise.all(lanes.map(runInOrder));
+console.log(`\nsteps: ${stages.flat(2).length - failed.length} passed, ${failed.length} failed`);
 process.exitCode = failed.length > 0 ? 1 : 0;
+
+async function runInOrder(names: string[]): Promise<void> {
+  for (const name of names) {
+    const step = steps[name];
+    if (!step) throw new Error(`There is no step "${name}". Choose from: ${Object.keys(steps).join(", ")}.`);
+    const started = performance.now();
+    const report = await step().then(
+      (output) => output.trim().split("\n").slice(-8).join("\n"),
+      (error: Error) => {
+        failed.push(name);
+        return error.message;
+      },
+    );
+    console.log(`\n== ${name} took ${Math.round((performance.now() - started) / 1000)} s\n${report}`);
+  }
+}
